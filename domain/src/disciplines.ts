@@ -1,0 +1,38 @@
+import { defineEnumeration, type ValueOf } from './strings';
+
+export const DISCIPLINES = defineEnumeration('disciplines', {
+  sales: 'Sales',
+  marketing: 'Marketing',
+  accounting: 'Accounting and audit',
+  banking: 'Banking and insurance',
+  admin: 'Admin and office',
+  management: 'Management',
+  customer_service: 'Customer service',
+  human_resources: 'Human resources',
+  engineering: 'Engineering',
+  software: 'Software and IT',
+  data: 'Data and research',
+  education: 'Teaching and training',
+  design: 'Design',
+  media: 'Media and content',
+  hospitality: 'Hotels and hospitality',
+  catering: 'Food and catering',
+  medical: 'Medical and health',
+  driving: 'Driving and dispatch',
+  logistics: 'Logistics and procurement',
+  project_management: 'Project management',
+  legal: 'Legal',
+  construction: 'Building and construction',
+  trades: 'Skilled trades',
+  consulting: 'Consulting',
+  real_estate: 'Real estate',
+  safety: 'Safety and security',
+  manufacturing: 'Manufacturing',
+  agriculture: 'Agriculture',
+  ngo: 'NGO and development',
+  energy: 'Oil, gas and power',
+  domestic: 'Domestic and cleaning',
+  other: 'Other',
+});
+
+export type Discipline = ValueOf<typeof DISCIPLINES>;

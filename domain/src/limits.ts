@@ -1,0 +1,31 @@
+export const PAGE_SIZE = 20;
+
+/** Size limits. Lengths are in characters. */
+export const LIMITS = {
+  lineLength: 250,
+  descriptionLength: 30_000,
+  messageLength: 2_000,
+  paragraphLength: 5_000,
+  resumeEntryCount: 100,
+  batchCallCount: 20,
+  requestBytes: 1024 * 1024,
+  fileBytes: 5 * 1024 * 1024,
+  logoPixelCount: 50_000_000,
+} as const;
+
+export const SIGN_IN_LIMITS = {
+  codeLifetimeMinutes: 10,
+  attemptsPerCode: 5,
+  unusedCodesPerHour: 5,
+  unusedCodesPerDay: 20,
+  sessionLifetimeDays: 90,
+} as const;
+
+export const RATE_LIMITS = {
+  codesPerIpAddress: { count: 600, period: 'hour' },
+  applications: { count: 100, period: 'hour' },
+  publishedJobs: { count: 200, period: 'hour' },
+  uploads: { count: 60, period: 'hour' },
+} as const;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -1,0 +1,34 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './db/connection';
+import type { RateLimiter } from './rate-limiter';
+import type { Clock } from './services/clock';
+import type { FileStore } from './services/file-store';
+import type { Mailer } from './services/mailer';
+import type { Settings } from './settings';
+import type { TaskQueue } from './task-queue';
+
+/** The dependencies that an entry point passes to `createServer`. */
+export interface Services {
+  clock: Clock;
+  fileStore: FileStore;
+  logger: FastifyBaseLogger;
+  mailer: Mailer;
+}
+
+export interface Context extends Services {
+  settings: Settings;
+  db: Database;
+  rateLimiter: RateLimiter;
+  tasks: TaskQueue;
+}
+
+/**
+ * Runs `action` with a copy of `ctx` whose `db` is a transaction. Tasks and live events that it
+ * creates take effect only if the transaction commits.
+ */
+export function runInTransaction<Ctx extends Context, Result>(
+  ctx: Ctx,
+  action: (ctx: Ctx) => Promise<Result>,
+): Promise<Result> {
+  return ctx.db.transaction().execute((db) => action({ ...ctx, db }));
+}

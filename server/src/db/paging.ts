@@ -1,0 +1,32 @@
+import { idSchema } from '@portal/domain/fields';
+import { PAGE_SIZE } from '@portal/domain/limits';
+import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
+import { FieldValidationError } from '../errors';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createCursorError(): FieldValidationError {
+  return new FieldValidationError({ cursor: 'Use the nextCursor of an earlier page' });
+}
+
+/** Builds a page from up to PAGE_SIZE + 1 rows. The extra row shows that another page exists. */
+export function createPage<Item>(rows: Item[], getCursor: (lastItem: Item) => string): Page<Item> {
+  const items = rows.slice(0, PAGE_SIZE);
+  const lastItem = items.at(-1);
+  return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? getCursor(lastItem) : null };
+}
+
+/** Fetches one page of `query` by keyset on `idColumn`, newest first. */
+export async function fetchPageById<Schema, Table extends keyof Schema, Item extends { id: string }>(
+  query: SelectQueryBuilder<Schema, Table, Item>,
+  idColumn: StringReference<Schema, Table>,
+  cursor: string | null | undefined,
+): Promise<Page<Item>> {
+  if (cursor && !idSchema.isValidSync(cursor)) throw createCursorError();
+  const remainingRows = cursor ? query.where(sql.ref(idColumn), '<', cursor) : query;
+  const rows = await remainingRows.orderBy(idColumn, 'desc').limit(PAGE_SIZE + 1).execute();
+  return createPage(rows as Item[], (item) => item.id);
+}

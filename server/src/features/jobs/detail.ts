@@ -1,0 +1,65 @@
+import { getApplyRefusal } from '@portal/domain/applications';
+import { getLagosDate } from '@portal/domain/dates';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { createKeyedHash } from '../../keyed-hash';
+import type { RequestContext } from '../../trpc';
+import { invalidateForUsers } from '../live/events';
+import { applicantCountColumn, selectJobCards, viewCountColumn } from './queries';
+
+/** Counts one view a viewer a day. The hash differs by job and day, so it cannot track a person. */
+async function recordJobView(ctx: RequestContext, jobId: string, ownerUserId: string | null): Promise<void> {
+  const day = getLagosDate(ctx.clock.now());
+  const identity = (await ctx.getViewer())?.userId ?? `${ctx.ipAddress}:${ctx.userAgent}`;
+  const viewerHash = createKeyedHash(ctx, 'jobView', `${jobId}:${day}:${identity}`).slice(0, 16);
+  const newView = await ctx.db
+    .insertInto('jobViews')
+    .values({ jobId, day, viewerHash })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('jobId')
+    .executeTakeFirst();
+  if (newView) await invalidateForUsers(ctx, [ownerUserId], ['jobs.mine']);
+}
+
+/** Returns a job as the current viewer may see it and counts the view, or null if it is hidden. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
+export async function viewJob(ctx: RequestContext, id: string) {
+  const viewer = await ctx.getViewer();
+  const row = await selectJobCards(ctx)
+    .select([
+      'jobs.address', 'jobs.lat', 'jobs.lng', 'jobs.experienceLevel', 'jobs.minQualification', 'jobs.isOpenToNysc',
+      'jobs.description', 'jobs.requirements', 'jobs.deadline', 'jobs.updatedAt', 'jobs.moderation',
+      'companies.industry', 'companies.sizeBand', 'companies.website', 'companies.ownerUserId',
+      applicantCountColumn,
+    ])
+    .$if(viewer?.role === 'employer', (query) => query.select(viewCountColumn))
+    .$if(viewer?.role === 'seeker', (query) =>
+      query.select((eb) =>
+        jsonArrayFrom(
+          eb
+            .selectFrom('applications')
+            .select((eb) => [eb.cast<string>('applications.id', 'text').as('id'), 'stage'])
+            .whereRef('jobId', '=', 'jobs.id')
+            .where('seekerId', '=', viewer?.userId ?? null)
+            .orderBy('applications.id', 'desc'),
+        ).as('applications'),
+      ),
+    )
+    .where('jobs.id', '=', id)
+    .executeTakeFirst();
+  if (!row) return null;
+
+  const { ownerUserId, applications = [], viewCount, ...job } = row;
+  const isOwner = viewer?.companyId === job.companyId;
+  const isHidden = job.status === 'draft' || (job.moderation !== null && !viewer?.isOperator);
+  if (isHidden && !isOwner) return null;
+  if (!isOwner) await recordJobView(ctx, id, ownerUserId);
+
+  return {
+    ...job,
+    isOwner,
+    viewCount: isOwner ? viewCount : undefined,
+    /** The viewer's latest application to this job. */
+    application: applications[0] ?? null,
+    applyRefusal: getApplyRefusal(job.status, applications.map(({ stage }) => stage)),
+  };
+}

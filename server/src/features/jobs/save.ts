@@ -1,0 +1,36 @@
+import { getEffectiveStatus, getPublishErrors } from '@portal/domain/job-rules';
+import type { Updateable } from 'kysely';
+import type { Context } from '../../context';
+import type { Jobs } from '../../db/types';
+import { FieldValidationError } from '../../errors';
+import { invalidateForEveryone, invalidateForUsers } from '../live/events';
+import type { JobRow } from './queries';
+
+/** Call in the transaction of every write to `jobs`. */
+export async function publishJobChanges(ctx: Context, jobIds: string[]): Promise<void> {
+  const jobs = await ctx.db
+    .selectFrom('jobs')
+    .innerJoin('companies', 'companies.id', 'jobs.companyId')
+    .select(['companies.ownerUserId', 'jobs.status'])
+    .where((eb) => eb('jobs.id', '=', eb.fn.any(eb.val(jobIds))))
+    .execute();
+  await invalidateForUsers(ctx, jobs.map((job) => job.ownerUserId), ['jobs.mine', 'jobs.get']);
+  if (jobs.some((job) => job.status !== 'draft')) await invalidateForEveryone(ctx, ['jobs.feedChanges']);
+}
+
+/** Applies `changes` to a locked job. A job that is open afterwards must pass the publishing rules. */
+export async function saveJob(ctx: Context, current: JobRow, changes: Updateable<Jobs>): Promise<JobRow> {
+  const now = ctx.clock.now();
+  const job = await ctx.db
+    .updateTable('jobs')
+    .set({ status: getEffectiveStatus(current, now), ...changes, updatedAt: now })
+    .where('id', '=', current.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (job.status === 'open') {
+    const errors = getPublishErrors(job, now);
+    if (Object.keys(errors).length > 0) throw new FieldValidationError(errors);
+  }
+  await publishJobChanges(ctx, [job.id]);
+  return job;
+}

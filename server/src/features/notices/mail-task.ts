@@ -1,0 +1,40 @@
+import { defineStrings } from '@portal/domain/strings';
+import { renderMail } from '../../mail-template';
+import type { Task } from '../../task-queue';
+
+const t = defineStrings('noticeMail', {
+  open: 'Open in the app',
+  footer: 'A genuine employer never asks you to pay.',
+});
+
+export const mailNoticeTask: Task = {
+  name: 'mail-notice',
+  async run(ctx, noticeId) {
+    const notice = await ctx.db
+      .selectFrom('notices')
+      .innerJoin('users', 'users.id', 'notices.userId')
+      .selectAll('notices')
+      .select('users.email')
+      .where('notices.id', '=', noticeId)
+      .where('mailedAt', 'is', null)
+      .executeTakeFirst();
+    if (!notice) return;
+
+    const { publicUrl } = ctx.settings;
+    await ctx.mailer.send({
+      ...renderMail({
+        subject: notice.title,
+        body: notice.body,
+        action: { label: t('open'), url: publicUrl + notice.path },
+        footer: t('footer'),
+      }),
+      to: notice.email,
+      // A stable Message-ID lets a mailbox discard a copy that is resent after a crash.
+      messageId: `<notice.${notice.id}.${notice.createdAt.getTime()}@${new URL(publicUrl).hostname}>`,
+      attachments: notice.calendarEvent
+        ? [{ filename: 'interview.ics', contentType: 'text/calendar; charset=utf-8', content: notice.calendarEvent }]
+        : [],
+    });
+    await ctx.db.updateTable('notices').set({ mailedAt: ctx.clock.now() }).where('id', '=', noticeId).execute();
+  },
+};

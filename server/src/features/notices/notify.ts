@@ -1,0 +1,35 @@
+import type { Context } from '../../context';
+import type { NoticeCategory } from '../../db/types';
+import { invalidateForUsers } from '../live/events';
+import { mailNoticeTask } from './mail-task';
+
+// A statement can have 65,535 parameters.
+const ROWS_PER_INSERT = 1_000;
+
+export interface NewNotice {
+  /** The recipient. A null id (a deleted user) is skipped. */
+  userId: string | null;
+  /** The user whose name or text the notice quotes. Deleting that account deletes the notice. */
+  aboutUserId?: string | null;
+  category: NoticeCategory;
+  title: string;
+  body: string;
+  /** The app screen that the notice opens. */
+  path: string;
+  /** An iCalendar document to attach to the mail. */
+  calendarEvent?: string;
+}
+
+/** Creates in-app notices, their live events and their mail. Call it in the write's transaction. */
+export async function notify(ctx: Context, notices: NewNotice[], { inAppOnly = false } = {}): Promise<void> {
+  const createdAt = ctx.clock.now();
+  const rows = notices.flatMap(({ userId, ...notice }) => (userId ? { ...notice, userId, createdAt } : []));
+  const noticeIds: string[] = [];
+  for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
+    const inserted = await ctx.db.insertInto('notices').values(rows.slice(offset, offset + ROWS_PER_INSERT)).returning('id').execute();
+    noticeIds.push(...inserted.map(({ id }) => id));
+  }
+  await invalidateForUsers(ctx, rows.map(({ userId }) => userId), ['notices']);
+  if (inAppOnly) return;
+  await ctx.tasks.enqueue(ctx.db, mailNoticeTask, noticeIds);
+}

@@ -1,0 +1,39 @@
+import { normalizePhoneNumber } from '@portal/domain/phone';
+import { getProfileCompleteness, profileSchema } from '@portal/domain/profiles';
+import { defineStrings } from '@portal/domain/strings';
+import type { Selectable } from 'kysely';
+import { runInTransaction, type Context } from '../../context';
+import type { SeekerProfiles } from '../../db/types';
+import { FieldValidationError } from '../../errors';
+import { createRouter, seekerProcedure } from '../../trpc';
+import { validateInput } from '../../validation';
+import { publishSeekerChange } from './changes';
+
+const t = defineStrings('profilesRouter', { notPhone: 'Enter a mobile number such as 0803 123 4567' });
+
+async function getProfile(ctx: Context, userId: string): Promise<Selectable<SeekerProfiles> & { completeness: number }> {
+  const profile = await ctx.db.selectFrom('seekerProfiles').selectAll().where('userId', '=', userId).executeTakeFirstOrThrow();
+  return { ...profile, completeness: getProfileCompleteness(profile) };
+}
+
+// Not part of profileSchema, which would add libphonenumber to the app's download.
+function parsePhoneField(text: string | null): string | null {
+  if (!text) return null;
+  const phone = normalizePhoneNumber(text);
+  if (!phone) throw new FieldValidationError({ phone: t('notPhone') });
+  return phone;
+}
+
+export const profilesRouter = createRouter({
+  mine: seekerProcedure.query(({ ctx }) => getProfile(ctx, ctx.viewer.userId)),
+
+  save: seekerProcedure.input(validateInput(profileSchema)).mutation(({ ctx, input }) =>
+    runInTransaction(ctx, async (ctx) => {
+      const { userId } = ctx.viewer;
+      const phone = input.phone === undefined ? undefined : parsePhoneField(input.phone);
+      await ctx.db.updateTable('seekerProfiles').set({ ...input, phone }).where('userId', '=', userId).execute();
+      await publishSeekerChange(ctx, userId, ['auth.me']);
+      return getProfile(ctx, userId);
+    }),
+  ),
+});

@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { createNotFoundError } from '../errors';
+import { StartupError } from '../settings';
+
+const CONTENT_HASH = /[.-][\da-f]{32}[.@]/;
+
+/** Serves the exported web app. Every path that is not a route or a file gets the app's shell. */
+export async function serveWebApp(app: FastifyInstance, directory: string): Promise<void> {
+  if (!existsSync(directory)) throw new StartupError('The web app is not built. Run "npm run build" first.');
+
+  await app.register(fastifyStatic, {
+    root: directory,
+    index: false,
+    wildcard: false,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (reply, filePath) => {
+      const isImmutable = CONTENT_HASH.test(path.basename(filePath));
+      reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+
+  app.setNotFoundHandler((request, reply) => {
+    const isScreen = ['GET', 'HEAD'].includes(request.method) && !/^\/(api|_expo|assets|\.well-known)\//.test(request.url);
+    if (!isScreen) throw createNotFoundError('address');
+    return reply.sendFile('index.html');
+  });
+}

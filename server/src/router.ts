@@ -1,0 +1,23 @@
+import type { inferRouterInputs, inferRouterOutputs } from '@trpc/server';
+import { applicationsRouter } from './features/applications/router';
+import { authRouter } from './features/auth/router';
+import { companiesRouter } from './features/companies/router';
+import { jobsRouter } from './features/jobs/router';
+import { noticesRouter } from './features/notices/router';
+import { profilesRouter } from './features/profiles/router';
+import { resumesRouter } from './features/resumes/router';
+import { createRouter } from './trpc';
+
+export const appRouter = createRouter({
+  applications: applicationsRouter,
+  auth: authRouter,
+  companies: companiesRouter,
+  jobs: jobsRouter,
+  notices: noticesRouter,
+  profiles: profilesRouter,
+  resumes: resumesRouter,
+});
+
+export type AppRouter = typeof appRouter;
+export type Inputs = inferRouterInputs<AppRouter>;
+export type Outputs = inferRouterOutputs<AppRouter>;

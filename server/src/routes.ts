@@ -1,0 +1,15 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from './context';
+import { logoPolicy } from './features/companies/logo';
+import { registerFileRoutes } from './features/files/routes';
+import { registerLiveRoute } from './features/live/route';
+import { resumePdfPolicy } from './features/resumes/pdf';
+import { registerHealthRoute } from './http/health';
+
+/** Registers the HTTP routes that are not tRPC procedures. */
+export async function registerRoutes(app: FastifyInstance, ctx: Context): Promise<void> {
+  registerHealthRoute(app, ctx);
+  registerFileRoutes(app, ctx, logoPolicy);
+  registerFileRoutes(app, ctx, resumePdfPolicy);
+  await registerLiveRoute(app, ctx);
+}

@@ -1,0 +1,67 @@
+import { array, number, object, string, ValidationError, type InferType } from 'yup';
+
+export const DEFAULT_PORT = 3000;
+export const DEFAULT_MAP_TILE_URL = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
+
+/** The settings that features read. Services receive theirs when they are constructed. */
+export interface Settings {
+  databaseUrl: string;
+  /** An origin, with no trailing slash. */
+  publicUrl: string;
+  sessionSecret: string;
+  operatorEmails: string[];
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  mapTileUrl: string;
+}
+
+const requiredSchema = string().trim().required('${path} is not set');
+
+const listSchema = array(string().required())
+  .transform((_value, text: string) => text.toLowerCase().split(/[\s,;]+/).filter(Boolean))
+  .default([]);
+
+function createUrlSchema(pattern: RegExp, example: string): typeof requiredSchema {
+  return requiredSchema.matches(pattern, { message: `\${path} must be a URL such as ${example}`, excludeEmptyString: true });
+}
+
+const environmentSchema = object({
+  DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database'),
+  PORT: number().typeError('PORT must be a number').integer().min(1).max(65535).default(DEFAULT_PORT),
+  HOST: string().default('0.0.0.0'),
+  PUBLIC_URL: createUrlSchema(/^https?:\/\/[^/\s]+\/?$/, 'https://jobs.example.com'),
+  SESSION_SECRET: requiredSchema.min(32, 'SESSION_SECRET must have at least 32 characters'),
+  SMTP_URL: createUrlSchema(/^smtps?:\/\//, 'smtps://user:password@host'),
+  MAIL_FROM: requiredSchema,
+  FILES_DIR: requiredSchema,
+  OPERATOR_EMAILS: listSchema,
+  TRUSTED_PROXIES: listSchema,
+  MAP_TILE_URL: createUrlSchema(/^https?:\/\/.*\{z\}/, DEFAULT_MAP_TILE_URL).default(DEFAULT_MAP_TILE_URL),
+  LOG_LEVEL: string().oneOf(['error', 'warn', 'info']).default('info'),
+});
+
+export type Environment = InferType<typeof environmentSchema>;
+
+/** A configuration fault. The entry point prints its message without a stack trace. */
+export class StartupError extends Error {}
+
+export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
+  const nonEmptyVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  try {
+    return environmentSchema.validateSync(nonEmptyVariables, { abortEarly: false, stripUnknown: true });
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    throw new StartupError(`${error.errors.join('; ')}. See docs/settings.md.`);
+  }
+}
+
+export function getSettings(environment: Environment): Settings {
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    publicUrl: new URL(environment.PUBLIC_URL).origin,
+    sessionSecret: environment.SESSION_SECRET,
+    operatorEmails: environment.OPERATOR_EMAILS,
+    trustedProxies: environment.TRUSTED_PROXIES,
+    mapTileUrl: environment.MAP_TILE_URL,
+  };
+}
