@@ -11,7 +11,9 @@ const UNDEFINED_DATABASE = '3D000';
 export function getDevelopmentDatabaseUrl(): string {
   const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   if (DATABASE_URL) return DATABASE_URL;
-  const socketDirectory = SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/.s.PGSQL.${PGPORT}`));
+  const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
+    existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
+  );
   const host = encodeURIComponent(PGHOST ?? socketDirectory ?? 'localhost');
   return `postgres://${encodeURIComponent(PGUSER)}@${host}:${PGPORT}/job_portal_dev`;
 }
@@ -44,7 +46,9 @@ export function runAdminStatement(statement: string): Promise<void> {
 }
 
 function createDatabase(name: string): Promise<void> {
-  return runAdminStatement(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+  return runAdminStatement(
+    `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+  );
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {

@@ -21,7 +21,8 @@ await runEntryPoint(async () => {
       // A JSON column is read as its parsed value and written as a string.
       overrides: {
         columns: {
-          'applications.resume_snapshot': 'ColumnType<ResumeSnapshot | null, string | null, string | null>',
+          'applications.resume_snapshot':
+            'ColumnType<ResumeSnapshot | null, string | null, string | null>',
           'resumes.education': 'ColumnType<EducationEntry[], string, string>',
           'resumes.experience': 'ColumnType<ExperienceEntry[], string, string>',
         },

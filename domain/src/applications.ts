@@ -44,7 +44,10 @@ export const applySchema = object({
   coverNote: createTextSchema(LIMITS.messageLength).nullable(),
 });
 
-export const setStageSchema = object({ id: idSchema, stage: createChoiceSchema(STAGES).required() });
+export const setStageSchema = object({
+  id: idSchema,
+  stage: createChoiceSchema(STAGES).required(),
+});
 
 /** Returns the stages to which the employer may move an application. */
 export function getNextStages(stage: Stage): Stage[] {
@@ -57,7 +60,10 @@ export function canWithdraw(stage: Stage): boolean {
 }
 
 /** Returns why a seeker whose applications to a job are at `previousStages` cannot apply, or null. */
-export function getApplyRefusal(jobStatus: JobStatus, previousStages: Stage[]): ApplyRefusal | null {
+export function getApplyRefusal(
+  jobStatus: JobStatus,
+  previousStages: Stage[],
+): ApplyRefusal | null {
   if (previousStages.some((stage) => stage !== 'withdrawn')) return 'alreadyApplied';
   if (jobStatus !== 'open') return 'jobClosed';
   return previousStages.length >= MAX_APPLICATIONS_PER_JOB ? 'withdrawnTwice' : null;

@@ -46,7 +46,8 @@ export const SIZE_BANDS = defineEnumeration('sizeBands', {
 });
 export type SizeBand = ValueOf<typeof SIZE_BANDS>;
 
-const WEBSITE_PATTERN = /^https?:\/\/(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,63}(?::\d{1,5})?(?:[/?#]\S*)?$/i;
+const WEBSITE_PATTERN =
+  /^https?:\/\/(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,63}(?::\d{1,5})?(?:[/?#]\S*)?$/i;
 
 function normalizeWebsite(text: string): string | null {
   const website = cleanLine(text);

@@ -8,7 +8,18 @@ export const DAY_MS = 24 * HOUR_MS;
 const LAGOS_OFFSET_MS = HOUR_MS;
 
 export const MONTHS = defineEnumeration('months', {
-  '1': 'Jan', '2': 'Feb', '3': 'Mar', '4': 'Apr', '5': 'May', '6': 'Jun', '7': 'Jul', '8': 'Aug', '9': 'Sep', '10': 'Oct', '11': 'Nov', '12': 'Dec',
+  '1': 'Jan',
+  '2': 'Feb',
+  '3': 'Mar',
+  '4': 'Apr',
+  '5': 'May',
+  '6': 'Jun',
+  '7': 'Jul',
+  '8': 'Aug',
+  '9': 'Sep',
+  '10': 'Oct',
+  '11': 'Nov',
+  '12': 'Dec',
 });
 
 const t = defineStrings('dates', {
@@ -33,7 +44,11 @@ export function getLagosDate(instant: Instant): string {
 }
 
 export function isCalendarDate(text: string): boolean {
-  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && getLagosDate(text) === text;
+  return (
+    /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) &&
+    !Number.isNaN(Date.parse(text)) &&
+    getLagosDate(text) === text
+  );
 }
 
 /** Formats "2027-03" as "Mar 2027". */

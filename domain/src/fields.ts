@@ -1,4 +1,16 @@
-import { array, boolean, number, object, setLocale, string, type BooleanSchema, type NumberSchema, type Schema, type StringSchema } from 'yup';
+import {
+  array,
+  boolean,
+  number,
+  object,
+  setLocale,
+  string,
+  type BooleanSchema,
+  type ISchema,
+  type NumberSchema,
+  type Schema,
+  type StringSchema,
+} from 'yup';
 import { isCalendarDate } from './dates';
 import { LIMITS } from './limits';
 import { formatInteger } from './numbers';
@@ -43,7 +55,9 @@ setLocale({
 export type FieldErrors = Record<string, string>;
 
 /** Wraps `convert` as a yup transform that leaves non-string input to the type check. */
-export function transformString(convert: (text: string) => unknown): (value: unknown, original: unknown) => unknown {
+export function transformString(
+  convert: (text: string) => unknown,
+): (value: unknown, original: unknown) => unknown {
   return (value, original) => (typeof original === 'string' ? convert(original) : value);
 }
 
@@ -52,7 +66,10 @@ export function createTextSchema(maxLength: number): StringSchema {
 }
 
 /** An optional integer. Empty text becomes null. */
-export function createIntegerSchema(minimum: number, maximum: number): NumberSchema<number | null | undefined> {
+export function createIntegerSchema(
+  minimum: number,
+  maximum: number,
+): NumberSchema<number | null | undefined> {
   return number()
     .transform(transformString((text) => (cleanLine(text) === '' ? null : Number(cleanLine(text)))))
     .typeError(() => t('notInteger'))
@@ -62,22 +79,30 @@ export function createIntegerSchema(minimum: number, maximum: number): NumberSch
     .nullable();
 }
 
-export function createChoiceSchema<Value extends string>(list: Enumeration<Value>): StringSchema<Value | undefined> {
+export function createChoiceSchema<Value extends string>(
+  list: Enumeration<Value>,
+): StringSchema<Value | undefined> {
   return string<Value>().oneOf(list.values);
 }
 
 /** An optional array. Its length is checked before its items, so an oversized one fails quickly. */
-export function createListSchema<Item>(itemSchema: Schema<Item, object, unknown, '' | 'd'>, maxCount: number): Schema<Item[] | undefined> {
+export function createListSchema<Item>(
+  itemSchema: ISchema<Item>,
+  maxCount: number,
+): Schema<Item[] | undefined> {
   return array(itemSchema)
     .transform((value: unknown) => (Array.isArray(value) ? value.slice(0, maxCount + 1) : value))
     .max(maxCount);
 }
 
 /** An optional set of an enumeration's values. Duplicates are removed. */
-export function createMultiChoiceSchema<Value extends string>(list: Enumeration<Value>): Schema<Value[] | undefined> {
-  return createListSchema(createChoiceSchema(list).defined() as Schema<Value>, list.values.length).transform(
-    (value: unknown) => (Array.isArray(value) ? [...new Set<unknown>(value)] : value),
-  );
+export function createMultiChoiceSchema<Value extends string>(
+  list: Enumeration<Value>,
+): Schema<Value[] | undefined> {
+  return createListSchema(
+    createChoiceSchema(list).defined() as Schema<Value>,
+    list.values.length,
+  ).transform((value: unknown) => (Array.isArray(value) ? [...new Set<unknown>(value)] : value));
 }
 
 export const lineSchema = string().transform(transformString(cleanLine)).max(LIMITS.lineLength);
@@ -100,7 +125,9 @@ export const emailSchema = string()
 
 /** An optional amount in naira. Empty text and zero mean that no amount is stated. */
 export const nairaSchema = number()
-  .transform(transformString((text) => (cleanLine(text) === '' ? null : parseNaira(cleanLine(text)))))
+  .transform(
+    transformString((text) => (cleanLine(text) === '' ? null : parseNaira(cleanLine(text)))),
+  )
   .transform((value: unknown) => (value === 0 ? null : value))
   .typeError(() => t('notAmount'))
   .integer()
@@ -111,7 +138,11 @@ export const nairaSchema = number()
 export const dateSchema = string()
   .transform(transformString((text) => text.trim() || null))
   .nullable()
-  .test('date', () => t('notDate'), (value) => !value || isCalendarDate(value));
+  .test(
+    'date',
+    () => t('notDate'),
+    (value) => !value || isCalendarDate(value),
+  );
 
 export const monthSchema = string()
   .transform(transformString((text) => text.trim() || null))

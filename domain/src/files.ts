@@ -1,7 +1,9 @@
 import { LIMITS } from './limits';
 import { defineStrings } from './strings';
 
-const t = defineStrings('files', { tooLarge: 'This file is larger than {{megabytes}} MB. Choose a smaller one' });
+const t = defineStrings('files', {
+  tooLarge: 'This file is larger than {{megabytes}} MB. Choose a smaller one',
+});
 
 export type FileKind = 'logo' | 'resume' | 'certificate';
 

@@ -22,7 +22,10 @@ export function hasDeadlinePassed(deadline: string | null | undefined, now: Date
 }
 
 /** An open job counts as closed from its deadline, before the daily task updates its row. */
-export function getEffectiveStatus(job: { status: JobStatus; deadline: string | null }, now: Date): JobStatus {
+export function getEffectiveStatus(
+  job: { status: JobStatus; deadline: string | null },
+  now: Date,
+): JobStatus {
   return job.status === 'open' && hasDeadlinePassed(job.deadline, now) ? 'closed' : job.status;
 }
 

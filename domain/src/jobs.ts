@@ -1,6 +1,14 @@
 import { number, object, type InferType } from 'yup';
 import { DISCIPLINES } from './disciplines';
-import { createChoiceSchema, createMultiChoiceSchema, createTextSchema, dateSchema, flagSchema, lineSchema, nairaSchema } from './fields';
+import {
+  createChoiceSchema,
+  createMultiChoiceSchema,
+  createTextSchema,
+  dateSchema,
+  flagSchema,
+  lineSchema,
+  nairaSchema,
+} from './fields';
 import { LIMITS } from './limits';
 import { formatLocation, STATES, type StateCode } from './states';
 import { defineEnumeration, defineStrings, type ValueOf } from './strings';
@@ -19,7 +27,11 @@ export const JOB_TYPES = defineEnumeration('jobTypes', {
 });
 export type JobType = ValueOf<typeof JOB_TYPES>;
 
-export const WORK_MODES = defineEnumeration('workModes', { onsite: 'On-site', hybrid: 'Hybrid', remote: 'Remote' });
+export const WORK_MODES = defineEnumeration('workModes', {
+  onsite: 'On-site',
+  hybrid: 'Hybrid',
+  remote: 'Remote',
+});
 
 export const EXPERIENCE_LEVELS = defineEnumeration('experienceLevels', {
   entry: 'Entry level',
@@ -36,7 +48,11 @@ export const QUALIFICATIONS = defineEnumeration('qualifications', {
   postgraduate: 'Postgraduate',
 });
 
-export const JOB_STATUSES = defineEnumeration('jobStatuses', { open: 'Open', draft: 'Draft', closed: 'Closed' });
+export const JOB_STATUSES = defineEnumeration('jobStatuses', {
+  open: 'Open',
+  draft: 'Draft',
+  closed: 'Closed',
+});
 export type JobStatus = ValueOf<typeof JOB_STATUSES>;
 
 /** A draft may omit any field. `getPublishErrors` holds the stricter rules for an open job. */
@@ -75,6 +91,8 @@ export const feedFilterSchema = object({
 });
 
 export type FeedFilter = InferType<typeof feedFilterSchema>;
+
+export const ownJobsFilterSchema = object({ status: createChoiceSchema(JOB_STATUSES) });
 
 /** The number of loaded jobs whose status a feed keeps current. */
 export const MAX_WATCHED_JOB_COUNT = 200;

@@ -1,6 +1,12 @@
 import { object, type InferType } from 'yup';
 import { DISCIPLINES } from './disciplines';
-import { createChoiceSchema, createIntegerSchema, createMultiChoiceSchema, flagSchema, lineSchema } from './fields';
+import {
+  createChoiceSchema,
+  createIntegerSchema,
+  createMultiChoiceSchema,
+  flagSchema,
+  lineSchema,
+} from './fields';
 import { STATES } from './states';
 import { defineEnumeration, defineStrings, type ValueOf } from './strings';
 
@@ -33,7 +39,9 @@ export const COMPLETENESS_FIELDS = defineEnumeration('completenessFields', {
 
 export type CompletenessField = ValueOf<typeof COMPLETENESS_FIELDS>;
 
-export function getMissingProfileFields(profile: Record<CompletenessField, unknown>): CompletenessField[] {
+export function getMissingProfileFields(
+  profile: Record<CompletenessField, unknown>,
+): CompletenessField[] {
   return COMPLETENESS_FIELDS.values.filter((field) => {
     const value = profile[field];
     return value === null || value === '' || (Array.isArray(value) && value.length === 0);

@@ -1,6 +1,13 @@
 import { object, type InferType } from 'yup';
 import { formatMonth } from './dates';
-import { createIntegerSchema, createListSchema, createTextSchema, lineSchema, monthSchema, tokenSchema } from './fields';
+import {
+  createIntegerSchema,
+  createListSchema,
+  createTextSchema,
+  lineSchema,
+  monthSchema,
+  tokenSchema,
+} from './fields';
 import { LIMITS } from './limits';
 import { defineStrings } from './strings';
 import { cleanLine, deduplicateLines } from './text';
@@ -21,10 +28,14 @@ const experienceSchema = object({
   employer: lineSchema.default(''),
   role: lineSchema.default(''),
   start: monthSchema.default(null),
-  end: monthSchema.default(null).test('order', () => t('endBeforeStart'), (end, { parent }) => {
-    const { start } = parent as { start: unknown };
-    return !end || typeof start !== 'string' || end >= start;
-  }),
+  end: monthSchema.default(null).test(
+    'order',
+    () => t('endBeforeStart'),
+    (end, { parent }) => {
+      const { start } = parent as { start: unknown };
+      return !end || typeof start !== 'string' || end >= start;
+    },
+  ),
   details: createTextSchema(LIMITS.paragraphLength).default(''),
 });
 
@@ -38,8 +49,11 @@ function isStringArray(value: unknown): value is string[] {
   return Array.isArray(value) && value.every((item) => typeof item === 'string');
 }
 
-const uniqueLinesSchema = createListSchema(lineSchema.defined(), LIMITS.resumeEntryCount).transform((value: unknown) =>
-  isStringArray(value) && value.length <= LIMITS.resumeEntryCount ? deduplicateLines(value.map(cleanLine)) : value,
+const uniqueLinesSchema = createListSchema(lineSchema.defined(), LIMITS.resumeEntryCount).transform(
+  (value: unknown) =>
+    isStringArray(value) && value.length <= LIMITS.resumeEntryCount
+      ? deduplicateLines(value.map(cleanLine))
+      : value,
 );
 
 /** A draft may omit any field. `getResumeGaps` holds the stricter rules for applying. */

@@ -14,7 +14,8 @@ const HEADING = /^#{1,6}(?:\s+(?!\d[\d,]{3})|$)/;
 const RULE = /^(?:[-=_*]\s?){3,}$/;
 const ESCAPE = /\\([!-/:-@[-`{-~])/g;
 // Markdown's **bold**, or WhatsApp's *bold*, whose asterisks must be at word boundaries.
-const BOLD = /\*{2,3}([^*]+)\*{2,3}|(?<![\p{L}\p{N}*\\])\*([^*\s](?:[^*]*[^*\s\\])?)\*(?![\p{L}\p{N}*])/gu;
+const BOLD =
+  /\*{2,3}([^*]+)\*{2,3}|(?<![\p{L}\p{N}*\\])\*([^*\s](?:[^*]*[^*\s\\])?)\*(?![\p{L}\p{N}*])/gu;
 
 function parseSpans(line: string): TextSpan[] {
   const spans: TextSpan[] = [];
@@ -22,7 +23,9 @@ function parseSpans(line: string): TextSpan[] {
     if (text !== '') spans.push({ text: text.replace(ESCAPE, '$1'), isBold });
   };
   // Four asterisks end one bold span and start the next.
-  const text = line.replace(/(?<=[^*\s])\*{4}(?=[^*])/g, (run) => (line.startsWith('**') ? '' : run));
+  const text = line.replace(/(?<=[^*\s])\*{4}(?=[^*])/g, (run) =>
+    line.startsWith('**') ? '' : run,
+  );
   let offset = 0;
   for (const match of text.matchAll(BOLD)) {
     addSpan(text.slice(offset, match.index), false);
@@ -36,11 +39,19 @@ function parseSpans(line: string): TextSpan[] {
 function parseLine(line: string): TextBlock {
   if (HEADING.test(line)) return { type: 'heading', spans: parseSpans(line.replace(HEADING, '')) };
   if (BULLET.test(line)) {
-    return { type: 'listItem', marker: '•', spans: parseSpans(line.replace(BULLET, '').replace(BULLET, '')) };
+    return {
+      type: 'listItem',
+      marker: '•',
+      spans: parseSpans(line.replace(BULLET, '').replace(BULLET, '')),
+    };
   }
   const numbered = NUMBER.exec(line);
   if (numbered) {
-    return { type: 'listItem', marker: numbered.slice(1).join(''), spans: parseSpans(line.replace(NUMBER, '')) };
+    return {
+      type: 'listItem',
+      marker: numbered.slice(1).join(''),
+      spans: parseSpans(line.replace(NUMBER, '')),
+    };
   }
   return { type: 'paragraph', spans: parseSpans(line) };
 }

@@ -16,11 +16,18 @@ export interface SalaryRange {
   salaryMaxNgn: number | null;
 }
 
+export function hasSalary(salary: SalaryRange): boolean {
+  return salary.salaryMinNgn !== null || salary.salaryMaxNgn !== null;
+}
+
 export function formatNaira(amount: number): string {
   return `₦${formatInteger(amount)}`;
 }
 
-export function formatSalary({ salaryMinNgn: minimum, salaryMaxNgn: maximum }: SalaryRange): string {
+export function formatSalary({
+  salaryMinNgn: minimum,
+  salaryMaxNgn: maximum,
+}: SalaryRange): string {
   if (minimum === null) {
     return maximum === null ? t('notStated') : t('upTo', { amount: formatNaira(maximum) });
   }
@@ -40,5 +47,7 @@ export function parseNaira(text: string): number {
   const [, integerPart = '', fraction = '0', suffix = ''] = match;
   // "250.000" could mean 250 or 250,000.
   if (suffix === '' && fraction.length > 2) return NaN;
-  return Math.round(Number(`${integerPart.replaceAll(',', '')}.${fraction}`) * (MULTIPLIERS[suffix] ?? 1));
+  return Math.round(
+    Number(`${integerPart.replaceAll(',', '')}.${fraction}`) * (MULTIPLIERS[suffix] ?? 1),
+  );
 }

@@ -5,7 +5,12 @@ export const PRODUCT_NAME = 'Nigerian Job Portal';
 export const i18n = createInstance();
 
 // React and the mail templates escape their output, so i18next must not escape it again.
-void i18n.init({ lng: 'en', resources: {}, initAsync: false, interpolation: { escapeValue: false } });
+void i18n.init({
+  lng: 'en',
+  resources: {},
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 type WithoutPluralSuffix<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
 

@@ -24,11 +24,12 @@ export interface Context extends Services {
 
 /**
  * Runs `action` with a copy of `ctx` whose `db` is a transaction. Tasks and live events that it
- * creates take effect only if the transaction commits.
+ * creates take effect only if the transaction commits. A nested call joins the outer transaction.
  */
 export function runInTransaction<Ctx extends Context, Result>(
   ctx: Ctx,
   action: (ctx: Ctx) => Promise<Result>,
 ): Promise<Result> {
+  if (ctx.db.isTransaction) return action(ctx);
   return ctx.db.transaction().execute((db) => action({ ...ctx, db }));
 }

@@ -5,8 +5,10 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { createError } from './errors';
 
 const t = defineStrings('rateLimits', {
-  exceeded_one: 'You have reached the limit of {{limit}} {{action}} {{period}}. Try again in a minute',
-  exceeded_other: 'You have reached the limit of {{limit}} {{action}} {{period}}. Try again in {{count}} minutes',
+  exceeded_one:
+    'You have reached the limit of {{limit}} {{action}} {{period}}. Try again in a minute',
+  exceeded_other:
+    'You have reached the limit of {{limit}} {{action}} {{period}}. Try again in {{count}} minutes',
   minute: 'a minute',
   hour: 'an hour',
   day: 'a day',
@@ -45,7 +47,10 @@ export function createRateLimiter(pool: Pool): RateLimiter {
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         const count = Math.ceil(rejection.msBeforeNext / 60_000);
-        throw createError('TOO_MANY_REQUESTS', t('exceeded', { limit, action: t(name), period: t(period), count }));
+        throw createError(
+          'TOO_MANY_REQUESTS',
+          t('exceeded', { limit, action: t(name), period: t(period), count }),
+        );
       }
     },
   };

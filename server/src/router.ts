@@ -1,4 +1,5 @@
 import type { inferRouterInputs, inferRouterOutputs } from '@trpc/server';
+import { applyProcedure } from './features/applications/apply';
 import { applicationsRouter } from './features/applications/router';
 import { authRouter } from './features/auth/router';
 import { companiesRouter } from './features/companies/router';
@@ -10,6 +11,8 @@ import { createRouter } from './trpc';
 
 export const appRouter = createRouter({
   applications: applicationsRouter,
+  // tRPC reserves the key "apply", so this procedure is registered under its full path.
+  'applications.apply': applyProcedure,
   auth: authRouter,
   companies: companiesRouter,
   jobs: jobsRouter,

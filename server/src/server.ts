@@ -18,7 +18,13 @@ export interface Server {
 export async function createServer(settings: Settings, services: Services): Promise<Server> {
   const { db, pool } = await openDatabase(settings.databaseUrl, services.logger);
   const tasks = await createTaskQueue(pool, TASKS, services.logger);
-  const context: Context = { ...services, settings, db, tasks, rateLimiter: createRateLimiter(pool) };
+  const context: Context = {
+    ...services,
+    settings,
+    db,
+    tasks,
+    rateLimiter: createRateLimiter(pool),
+  };
   const app = await createHttpApp(context);
 
   return {

@@ -18,16 +18,29 @@ export interface Settings {
 const requiredSchema = string().trim().required('${path} is not set');
 
 const listSchema = array(string().required())
-  .transform((_value, text: string) => text.toLowerCase().split(/[\s,;]+/).filter(Boolean))
+  .transform((_value, text: string) =>
+    text
+      .toLowerCase()
+      .split(/[\s,;]+/)
+      .filter(Boolean),
+  )
   .default([]);
 
 function createUrlSchema(pattern: RegExp, example: string): typeof requiredSchema {
-  return requiredSchema.matches(pattern, { message: `\${path} must be a URL such as ${example}`, excludeEmptyString: true });
+  return requiredSchema.matches(pattern, {
+    message: `\${path} must be a URL such as ${example}`,
+    excludeEmptyString: true,
+  });
 }
 
 const environmentSchema = object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database'),
-  PORT: number().typeError('PORT must be a number').integer().min(1).max(65535).default(DEFAULT_PORT),
+  PORT: number()
+    .typeError('PORT must be a number')
+    .integer()
+    .min(1)
+    .max(65535)
+    .default(DEFAULT_PORT),
   HOST: string().default('0.0.0.0'),
   PUBLIC_URL: createUrlSchema(/^https?:\/\/[^/\s]+\/?$/, 'https://jobs.example.com'),
   SESSION_SECRET: requiredSchema.min(32, 'SESSION_SECRET must have at least 32 characters'),
@@ -36,7 +49,9 @@ const environmentSchema = object({
   FILES_DIR: requiredSchema,
   OPERATOR_EMAILS: listSchema,
   TRUSTED_PROXIES: listSchema,
-  MAP_TILE_URL: createUrlSchema(/^https?:\/\/.*\{z\}/, DEFAULT_MAP_TILE_URL).default(DEFAULT_MAP_TILE_URL),
+  MAP_TILE_URL: createUrlSchema(/^https?:\/\/.*\{z\}/, DEFAULT_MAP_TILE_URL).default(
+    DEFAULT_MAP_TILE_URL,
+  ),
   LOG_LEVEL: string().oneOf(['error', 'warn', 'info']).default('info'),
 });
 
@@ -46,9 +61,14 @@ export type Environment = InferType<typeof environmentSchema>;
 export class StartupError extends Error {}
 
 export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
-  const nonEmptyVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const nonEmptyVariables = Object.fromEntries(
+    Object.entries(variables).filter(([, value]) => value),
+  );
   try {
-    return environmentSchema.validateSync(nonEmptyVariables, { abortEarly: false, stripUnknown: true });
+    return environmentSchema.validateSync(nonEmptyVariables, {
+      abortEarly: false,
+      stripUnknown: true,
+    });
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
     throw new StartupError(`${error.errors.join('; ')}. See docs/settings.md.`);

@@ -16,7 +16,12 @@ export interface Task {
 
 export interface TaskQueue {
   /** Queues one run of `task` for each id, in the transaction of `db` if it has one. */
-  enqueue: (db: Database, task: Task, ids: string[], options?: { delaySeconds: number }) => Promise<void>;
+  enqueue: (
+    db: Database,
+    task: Task,
+    ids: string[],
+    options?: { delaySeconds: number },
+  ) => Promise<void>;
   startWorkers: (ctx: Context) => Promise<void>;
   /** Runs every queued task now, ignoring delays and backoff, until the queues are empty. */
   drain: (ctx: Context) => Promise<void>;
@@ -28,7 +33,11 @@ type Payload = { id: string } | null;
 const BATCH_SIZE = 20;
 const QUEUE_OPTIONS = { retryLimit: 3, retryDelay: 15, retryBackoff: true, expireInSeconds: 120 };
 
-export async function createTaskQueue(pool: Pool, tasks: Task[], logger: FastifyBaseLogger): Promise<TaskQueue> {
+export async function createTaskQueue(
+  pool: Pool,
+  tasks: Task[],
+  logger: FastifyBaseLogger,
+): Promise<TaskQueue> {
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
     maintenanceIntervalSeconds: 30,
@@ -70,7 +79,10 @@ export async function createTaskQueue(pool: Pool, tasks: Task[], logger: Fastify
     async startWorkers(ctx) {
       for (const task of tasks) {
         if (task.cron) await boss.schedule(task.name, task.cron, undefined, { tz: 'Africa/Lagos' });
-        const options = { batchSize: task.cron ? 1 : BATCH_SIZE, pollingIntervalSeconds: task.cron ? 5 : 0.5 };
+        const options = {
+          batchSize: task.cron ? 1 : BATCH_SIZE,
+          pollingIntervalSeconds: task.cron ? 5 : 0.5,
+        };
         await boss.work<Payload>(task.name, options, (batch) => runBatch(ctx, task, batch));
       }
     },
@@ -80,7 +92,10 @@ export async function createTaskQueue(pool: Pool, tasks: Task[], logger: Fastify
       do {
         runCount = 0;
         for (const task of tasks) {
-          const batch = await boss.fetch<Payload>(task.name, { batchSize: BATCH_SIZE, ignoreStartAfter: true });
+          const batch = await boss.fetch<Payload>(task.name, {
+            batchSize: BATCH_SIZE,
+            ignoreStartAfter: true,
+          });
           await runBatch(ctx, task, batch);
           runCount += batch.length;
         }

@@ -27,7 +27,10 @@ const trpc = initTRPC.context<RequestContext>().create({
   errorFormatter: ({ shape, error }) => ({
     ...shape,
     message: error.code === 'INTERNAL_SERVER_ERROR' ? getInternalErrorMessage() : shape.message,
-    data: { ...shape.data, fieldErrors: error instanceof FieldValidationError ? error.fieldErrors : undefined },
+    data: {
+      ...shape.data,
+      fieldErrors: error instanceof FieldValidationError ? error.fieldErrors : undefined,
+    },
   }),
 });
 

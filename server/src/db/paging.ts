@@ -20,13 +20,20 @@ export function createPage<Item>(rows: Item[], getCursor: (lastItem: Item) => st
 }
 
 /** Fetches one page of `query` by keyset on `idColumn`, newest first. */
-export async function fetchPageById<Schema, Table extends keyof Schema, Item extends { id: string }>(
+export async function fetchPageById<
+  Schema,
+  Table extends keyof Schema,
+  Item extends { id: string },
+>(
   query: SelectQueryBuilder<Schema, Table, Item>,
   idColumn: StringReference<Schema, Table>,
   cursor: string | null | undefined,
 ): Promise<Page<Item>> {
   if (cursor && !idSchema.isValidSync(cursor)) throw createCursorError();
   const remainingRows = cursor ? query.where(sql.ref(idColumn), '<', cursor) : query;
-  const rows = await remainingRows.orderBy(idColumn, 'desc').limit(PAGE_SIZE + 1).execute();
+  const rows = await remainingRows
+    .orderBy(idColumn, 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
   return createPage(rows as Item[], (item) => item.id);
 }

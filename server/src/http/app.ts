@@ -40,7 +40,8 @@ export async function createHttpApp(ctx: Context): Promise<FastifyInstance> {
       createContext: ({ req, res }) => createRequestContext(ctx, req, res),
       responseMeta: () => ({ headers: { 'cache-control': 'no-store' } }),
       onError: ({ error, path }) => {
-        if (error.code === 'INTERNAL_SERVER_ERROR') ctx.logger.error({ err: error.cause ?? error, procedure: path }, 'procedure failed');
+        if (error.code === 'INTERNAL_SERVER_ERROR')
+          ctx.logger.error({ err: error.cause ?? error, procedure: path }, 'procedure failed');
       },
     },
   } satisfies FastifyTRPCPluginOptions<AppRouter>);

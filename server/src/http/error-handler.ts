@@ -4,9 +4,15 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { getInternalErrorMessage } from '../errors';
 
 /** Answers a failed request outside tRPC with its status and `{message}`. */
-export function handleHttpError(error: FastifyError | TRPCError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const statusCode = error instanceof TRPCError ? getHTTPStatusCodeFromError(error) : (error.statusCode ?? 500);
-  if (statusCode === 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+export function handleHttpError(
+  error: FastifyError | TRPCError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const statusCode =
+    error instanceof TRPCError ? getHTTPStatusCodeFromError(error) : (error.statusCode ?? 500);
+  if (statusCode === 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   return reply
     .code(statusCode)
     .type('application/json')

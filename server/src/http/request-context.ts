@@ -9,12 +9,20 @@ import type { RequestContext } from '../trpc';
 const SESSION_COOKIE = 'session';
 
 /** Phones send the token as a bearer token; browsers send it as a cookie. */
-export async function findRequestViewer(ctx: Context, request: FastifyRequest): Promise<Viewer | null> {
-  const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? request.cookies[SESSION_COOKIE];
+export async function findRequestViewer(
+  ctx: Context,
+  request: FastifyRequest,
+): Promise<Viewer | null> {
+  const token =
+    request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? request.cookies[SESSION_COOKIE];
   return token ? findViewer(ctx, token) : null;
 }
 
-export function createRequestContext(ctx: Context, request: FastifyRequest, reply: FastifyReply): RequestContext {
+export function createRequestContext(
+  ctx: Context,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): RequestContext {
   let viewer: Promise<Viewer | null> | undefined;
   return {
     ...ctx,

@@ -42,6 +42,8 @@ export async function registerSecurity(app: FastifyInstance, settings: Settings)
 
   app.addHook('preValidation', (request, _reply, done) => {
     const isRefused = isCrossSiteRequest(request, settings.publicUrl);
-    done(isRefused ? createError('FORBIDDEN', 'Requests from other sites are not allowed') : undefined);
+    done(
+      isRefused ? createError('FORBIDDEN', 'Requests from other sites are not allowed') : undefined,
+    );
   });
 }

@@ -9,7 +9,8 @@ const CONTENT_HASH = /[.-][\da-f]{32}[.@]/;
 
 /** Serves the exported web app. Every path that is not a route or a file gets the app's shell. */
 export async function serveWebApp(app: FastifyInstance, directory: string): Promise<void> {
-  if (!existsSync(directory)) throw new StartupError('The web app is not built. Run "npm run build" first.');
+  if (!existsSync(directory))
+    throw new StartupError('The web app is not built. Run "npm run build" first.');
 
   await app.register(fastifyStatic, {
     root: directory,
@@ -19,12 +20,17 @@ export async function serveWebApp(app: FastifyInstance, directory: string): Prom
     cacheControl: false,
     setHeaders: (reply, filePath) => {
       const isImmutable = CONTENT_HASH.test(path.basename(filePath));
-      reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+      reply.header(
+        'cache-control',
+        isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
     },
   });
 
   app.setNotFoundHandler((request, reply) => {
-    const isScreen = ['GET', 'HEAD'].includes(request.method) && !/^\/(api|_expo|assets|\.well-known)\//.test(request.url);
+    const isScreen =
+      ['GET', 'HEAD'].includes(request.method) &&
+      !/^\/(api|_expo|assets|\.well-known)\//.test(request.url);
     if (!isScreen) throw createNotFoundError('address');
     return reply.sendFile('index.html');
   });

@@ -9,8 +9,14 @@ function serializeError(error: NodeJS.ErrnoException): object {
   return {
     type: error.name,
     code: error.code,
-    message: String(error.message).slice(0, 500).replace(/\S+@\S+/g, '[address]').replace(/: ".*/s, ': [value]'),
-    stack: error.stack?.split('\n').filter((line) => line.startsWith('    at ')).join('\n'),
+    message: String(error.message)
+      .slice(0, 500)
+      .replace(/\S+@\S+/g, '[address]')
+      .replace(/: ".*/s, ': [value]'),
+    stack: error.stack
+      ?.split('\n')
+      .filter((line) => line.startsWith('    at '))
+      .join('\n'),
   };
 }
 

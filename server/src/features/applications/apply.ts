@@ -1,4 +1,9 @@
-import { APPLY_REFUSALS, applySchema, getApplyRefusal, type ResumeSnapshot } from '@portal/domain/applications';
+import {
+  APPLY_REFUSALS,
+  applySchema,
+  getApplyRefusal,
+  type ResumeSnapshot,
+} from '@portal/domain/applications';
 import { getResumeContent, getResumeGaps } from '@portal/domain/resumes';
 import { defineStrings } from '@portal/domain/strings';
 import { runInTransaction, type Context } from '../../context';
@@ -18,7 +23,10 @@ const t = defineStrings('applyProcedure', {
   noticeBody: '{{name}} has applied.',
 });
 
-async function createSnapshot(ctx: Context & { viewer: Viewer }, resumeId: string): Promise<ResumeSnapshot> {
+async function createSnapshot(
+  ctx: Context & { viewer: Viewer },
+  resumeId: string,
+): Promise<ResumeSnapshot> {
   const resume = await getOwnResume(ctx, resumeId);
   const gaps = getResumeGaps(resume);
   if (gaps.length > 0) throw createError('BAD_REQUEST', gaps.map((gap) => gap.message).join('. '));
@@ -31,53 +39,62 @@ async function createSnapshot(ctx: Context & { viewer: Viewer }, resumeId: strin
   return { ...profile, email: ctx.viewer.email, ...getResumeContent(resume) };
 }
 
-export const applyProcedure = seekerProcedure.input(validateInput(applySchema)).mutation(async ({ ctx, input }) => {
-  const { jobId, resumeId } = input;
-  const seekerId = ctx.viewer.userId;
-  await ctx.rateLimiter.consume('applications', seekerId);
+export const applyProcedure = seekerProcedure
+  .input(validateInput(applySchema))
+  .mutation(async ({ ctx, input }) => {
+    const { jobId, resumeId } = input;
+    const seekerId = ctx.viewer.userId;
+    await ctx.rateLimiter.consume('applications', seekerId);
 
-  return runInTransaction(ctx, async (ctx) => {
-    // This lock also makes the seeker's simultaneous applications run one after another.
-    await lockResumes(ctx);
-    const job = await selectJobCards(ctx)
-      .select('companies.ownerUserId')
-      .where('jobs.id', '=', jobId)
-      .where('jobs.status', '<>', 'draft')
-      .where('jobs.moderation', 'is', null)
-      .forShare('jobs')
-      .executeTakeFirstOrThrow(() => createNotFoundError('job'));
-    const snapshot = await createSnapshot(ctx, resumeId);
+    return runInTransaction(ctx, async (ctx) => {
+      // This lock also makes the seeker's simultaneous applications run one after another.
+      await lockResumes(ctx);
+      const job = await selectJobCards(ctx)
+        .select('companies.ownerUserId')
+        .where('jobs.id', '=', jobId)
+        .where('jobs.status', '<>', 'draft')
+        .where('jobs.moderation', 'is', null)
+        .forShare('jobs')
+        .executeTakeFirstOrThrow(() => createNotFoundError('job'));
+      const snapshot = await createSnapshot(ctx, resumeId);
 
-    const previous = await ctx.db.selectFrom('applications').select('stage').where((eb) => eb.and({ jobId, seekerId })).execute();
-    const refusal = getApplyRefusal(job.status, previous.map(({ stage }) => stage));
-    if (refusal) throw createError('CONFLICT', APPLY_REFUSALS.getLabel(refusal));
+      const previous = await ctx.db
+        .selectFrom('applications')
+        .select('stage')
+        .where((eb) => eb.and({ jobId, seekerId }))
+        .execute();
+      const refusal = getApplyRefusal(
+        job.status,
+        previous.map(({ stage }) => stage),
+      );
+      if (refusal) throw createError('CONFLICT', APPLY_REFUSALS.getLabel(refusal));
 
-    const application = await ctx.db
-      .insertInto('applications')
-      .values({
-        jobId,
-        seekerId,
-        resumeId,
-        resumeSnapshot: JSON.stringify(snapshot),
-        pdfKey: snapshot.pdfKey,
-        coverNote: input.coverNote || null,
-        createdAt: ctx.clock.now(),
-        stageChangedAt: ctx.clock.now(),
-      })
-      .returning(['id', 'jobId', 'stage', 'createdAt'])
-      .executeTakeFirstOrThrow();
+      const application = await ctx.db
+        .insertInto('applications')
+        .values({
+          jobId,
+          seekerId,
+          resumeId,
+          resumeSnapshot: JSON.stringify(snapshot),
+          pdfKey: snapshot.pdfKey,
+          coverNote: input.coverNote || null,
+          createdAt: ctx.clock.now(),
+          stageChangedAt: ctx.clock.now(),
+        })
+        .returning(['id', 'jobId', 'stage', 'createdAt'])
+        .executeTakeFirstOrThrow();
 
-    await notify(ctx, [
-      {
-        userId: job.ownerUserId,
-        aboutUserId: seekerId,
-        category: 'applications',
-        title: t('noticeTitle', { job: job.title }),
-        body: t('noticeBody', { name: snapshot.fullName }),
-        path: `/employer/applicants/${application.id}`,
-      },
-    ]);
-    await invalidateForUsers(ctx, [seekerId, job.ownerUserId], APPLICATION_TOPICS);
-    return application;
+      await notify(ctx, [
+        {
+          userId: job.ownerUserId,
+          aboutUserId: seekerId,
+          category: 'applications',
+          title: t('noticeTitle', { job: job.title }),
+          body: t('noticeBody', { name: snapshot.fullName }),
+          path: `/employer/applicants/${application.id}`,
+        },
+      ]);
+      await invalidateForUsers(ctx, [seekerId, job.ownerUserId], APPLICATION_TOPICS);
+      return application;
+    });
   });
-});

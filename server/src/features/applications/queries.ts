@@ -12,8 +12,16 @@ export function selectApplications(ctx: Context) {
     .innerJoin('jobs', 'jobs.id', 'applications.jobId')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .select([
-      'applications.id', 'applications.jobId', 'applications.stage', 'applications.createdAt', 'applications.stageChangedAt',
-      'jobs.title as jobTitle', 'jobs.companyId', 'companies.name as companyName', 'companies.logoKey', 'companies.isVerified',
+      'applications.id',
+      'applications.jobId',
+      'applications.stage',
+      'applications.createdAt',
+      'applications.stageChangedAt',
+      'jobs.title as jobTitle',
+      'jobs.companyId',
+      'companies.name as companyName',
+      'companies.logoKey',
+      'companies.isVerified',
       buildEffectiveStatus(ctx).as('jobStatus'),
     ]);
 }

@@ -24,7 +24,11 @@ interface CodeRecipient {
   deviceId?: string;
 }
 
-export async function rememberDevice(ctx: Context, userId: string, deviceId: string): Promise<void> {
+export async function rememberDevice(
+  ctx: Context,
+  userId: string,
+  deviceId: string,
+): Promise<void> {
   await ctx.db
     .insertInto('knownDevices')
     .values({ userId, deviceHash: createKeyedHash(ctx, 'device', deviceId) })
@@ -36,7 +40,10 @@ export async function rememberDevice(ctx: Context, userId: string, deviceId: str
  * Returns the hash of a device that has signed in to `email` before, or '' for any other device.
  * Codes are scoped to this value, so that a stranger cannot use up the owner's codes or attempts.
  */
-async function getKnownDeviceHash(ctx: Context, { email, deviceId }: CodeRecipient): Promise<string> {
+async function getKnownDeviceHash(
+  ctx: Context,
+  { email, deviceId }: CodeRecipient,
+): Promise<string> {
   if (!deviceId) return '';
   const device = await ctx.db
     .selectFrom('knownDevices')
@@ -61,9 +68,13 @@ async function storeCode(ctx: Context, recipient: CodeRecipient, code: string): 
     .where((eb) => eb.and({ email, deviceHash }))
     .where('createdAt', '>', addMilliseconds(now, -DAY_MS))
     .execute();
-  const lastHourCodes = lastDayCodes.filter(({ createdAt }) => createdAt > addMilliseconds(now, -HOUR_MS));
-  if (lastDayCodes.length >= SIGN_IN_LIMITS.unusedCodesPerDay) throw createError('TOO_MANY_REQUESTS', t('dailyLimit'));
-  if (lastHourCodes.length >= SIGN_IN_LIMITS.unusedCodesPerHour) throw createError('TOO_MANY_REQUESTS', t('hourlyLimit'));
+  const lastHourCodes = lastDayCodes.filter(
+    ({ createdAt }) => createdAt > addMilliseconds(now, -HOUR_MS),
+  );
+  if (lastDayCodes.length >= SIGN_IN_LIMITS.unusedCodesPerDay)
+    throw createError('TOO_MANY_REQUESTS', t('dailyLimit'));
+  if (lastHourCodes.length >= SIGN_IN_LIMITS.unusedCodesPerHour)
+    throw createError('TOO_MANY_REQUESTS', t('hourlyLimit'));
 
   await ctx.db
     .updateTable('signInCodes')
@@ -98,13 +109,21 @@ export async function sendCode(ctx: Context, recipient: CodeRecipient): Promise<
   } catch (error) {
     ctx.logger.warn({ err: error }, 'sign-in mail failed');
     // A code that was not sent does not count against the allowance.
-    await ctx.db.deleteFrom('signInCodes').where('id', '=', codeId).where('attemptCount', '=', 0).execute();
+    await ctx.db
+      .deleteFrom('signInCodes')
+      .where('id', '=', codeId)
+      .where('attemptCount', '=', 0)
+      .execute();
     throw createError('SERVICE_UNAVAILABLE', t('sendFailed'));
   }
 }
 
 /** Uses up `code`, or throws. Call it outside a transaction, so that a wrong attempt is committed. */
-export async function consumeCode(ctx: Context, recipient: CodeRecipient, code: string): Promise<void> {
+export async function consumeCode(
+  ctx: Context,
+  recipient: CodeRecipient,
+  code: string,
+): Promise<void> {
   const { email } = recipient;
   const deviceHash = await getKnownDeviceHash(ctx, recipient);
   // One statement counts the attempt and reads the hash, so parallel guesses cannot exceed the limit.

@@ -8,7 +8,9 @@ import { validateInput } from '../../validation';
 import { consumeCode, rememberDevice, sendCode } from './codes';
 import { createSession, endSessions } from './sessions';
 
-const t = defineStrings('authRouter', { roleIsFixed: 'Your role is already set and cannot be changed' });
+const t = defineStrings('authRouter', {
+  roleIsFixed: 'Your role is already set and cannot be changed',
+});
 
 interface Account {
   id: string;
@@ -24,7 +26,12 @@ async function getAccount(ctx: Context, userId: string): Promise<Account> {
     .selectFrom('users')
     .leftJoin('seekerProfiles', 'seekerProfiles.userId', 'users.id')
     .leftJoin('companies', 'companies.ownerUserId', 'users.id')
-    .select((eb) => ['users.id', 'users.email', 'users.role', eb.fn.coalesce('fullName', 'companies.name', eb.val('')).as('name')])
+    .select((eb) => [
+      'users.id',
+      'users.email',
+      'users.role',
+      eb.fn.coalesce('fullName', 'companies.name', eb.val('')).as('name'),
+    ])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
   return { ...user, isOperator: ctx.settings.operatorEmails.includes(user.email) };
@@ -37,40 +44,51 @@ export const authRouter = createRouter({
   }),
 
   sendCode: guestProcedure.input(validateInput(sendCodeSchema)).mutation(async ({ ctx, input }) => {
-    await ctx.rateLimiter.consume('codesPerIpAddress', createKeyedHash(ctx, 'ipAddress', ctx.ipAddress));
+    await ctx.rateLimiter.consume(
+      'codesPerIpAddress',
+      createKeyedHash(ctx, 'ipAddress', ctx.ipAddress),
+    );
     await sendCode(ctx, input);
   }),
 
-  verifyCode: guestProcedure.input(validateInput(verifyCodeSchema)).mutation(async ({ ctx, input }) => {
-    await consumeCode(ctx, input, input.code);
-    const user = await ctx.db
-      .insertInto('users')
-      .values({ email: input.email, createdAt: ctx.clock.now() })
-      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email: input.email }))
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    if (input.deviceId) await rememberDevice(ctx, user.id, input.deviceId);
-    const token = await createSession(ctx, user.id);
-    ctx.setSessionCookie(token);
-    return { token, account: await getAccount(ctx, user.id) };
-  }),
-
-  chooseRole: userProcedure.input(validateInput(chooseRoleSchema)).mutation(({ ctx, input: { role } }) =>
-    runInTransaction(ctx, async (ctx) => {
-      const { userId } = ctx.viewer;
-      await ctx.db
-        .updateTable('users')
-        .set({ role })
-        .where('id', '=', userId)
-        .where((eb) => eb('role', 'is', null).or('role', '=', role))
+  verifyCode: guestProcedure
+    .input(validateInput(verifyCodeSchema))
+    .mutation(async ({ ctx, input }) => {
+      await consumeCode(ctx, input, input.code);
+      const user = await ctx.db
+        .insertInto('users')
+        .values({ email: input.email, createdAt: ctx.clock.now() })
+        .onConflict((conflict) => conflict.column('email').doUpdateSet({ email: input.email }))
         .returning('id')
-        .executeTakeFirstOrThrow(() => createError('CONFLICT', t('roleIsFixed')));
-      if (role === 'seeker') {
-        await ctx.db.insertInto('seekerProfiles').values({ userId }).onConflict((conflict) => conflict.doNothing()).execute();
-      }
-      return getAccount(ctx, userId);
+        .executeTakeFirstOrThrow();
+      if (input.deviceId) await rememberDevice(ctx, user.id, input.deviceId);
+      const token = await createSession(ctx, user.id);
+      ctx.setSessionCookie(token);
+      return { token, account: await getAccount(ctx, user.id) };
     }),
-  ),
+
+  chooseRole: userProcedure
+    .input(validateInput(chooseRoleSchema))
+    .mutation(({ ctx, input: { role } }) =>
+      runInTransaction(ctx, async (ctx) => {
+        const { userId } = ctx.viewer;
+        await ctx.db
+          .updateTable('users')
+          .set({ role })
+          .where('id', '=', userId)
+          .where((eb) => eb('role', 'is', null).or('role', '=', role))
+          .returning('id')
+          .executeTakeFirstOrThrow(() => createError('CONFLICT', t('roleIsFixed')));
+        if (role === 'seeker') {
+          await ctx.db
+            .insertInto('seekerProfiles')
+            .values({ userId })
+            .onConflict((conflict) => conflict.doNothing())
+            .execute();
+        }
+        return getAccount(ctx, userId);
+      }),
+    ),
 
   signOut: userProcedure.mutation(async ({ ctx }) => {
     await endSessions(ctx, ctx.viewer.userId, ctx.viewer.sessionId);

@@ -17,7 +17,11 @@ export interface Viewer {
 /** Creates a session and returns its signed token. */
 export async function createSession(ctx: Context, userId: string): Promise<string> {
   const expiresAt = addMilliseconds(ctx.clock.now(), SIGN_IN_LIMITS.sessionLifetimeDays * DAY_MS);
-  const session = await ctx.db.insertInto('sessions').values({ userId, expiresAt }).returning('id').executeTakeFirstOrThrow();
+  const session = await ctx.db
+    .insertInto('sessions')
+    .values({ userId, expiresAt })
+    .returning('id')
+    .executeTakeFirstOrThrow();
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
@@ -38,7 +42,13 @@ export async function findViewer(ctx: Context, token: string): Promise<Viewer | 
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('companies', 'companies.ownerUserId', 'users.id')
-    .select(['sessions.id as sessionId', 'sessions.userId', 'users.email', 'users.role', 'companies.id as companyId'])
+    .select([
+      'sessions.id as sessionId',
+      'sessions.userId',
+      'users.email',
+      'users.role',
+      'companies.id as companyId',
+    ])
     .where('sessions.id', '=', verified.payload.jti)
     .executeTakeFirst();
   return user ? { ...user, isOperator: ctx.settings.operatorEmails.includes(user.email) } : null;

@@ -7,7 +7,8 @@ import type { FilePolicy } from '../files/routes';
 
 const t = defineStrings('logo', {
   notImage: 'This file is not a picture that we can read. Choose a PNG, JPEG or WebP',
-  unreadable: 'This picture is damaged or larger than {{megapixels}} megapixels. Choose another one',
+  unreadable:
+    'This picture is damaged or larger than {{megapixels}} megapixels. Choose another one',
 });
 
 const LOGO_SIZE_PIXELS = 128;
@@ -19,17 +20,25 @@ export const logoPolicy: FilePolicy = {
   canRead: 'public',
   async prepareContent(content) {
     const fileType = await fileTypeFromBuffer(content);
-    if (!fileType || !IMAGE_TYPES.includes(fileType.mime)) throw createError('UNSUPPORTED_MEDIA_TYPE', t('notImage'));
+    if (!fileType || !IMAGE_TYPES.includes(fileType.mime))
+      throw createError('UNSUPPORTED_MEDIA_TYPE', t('notImage'));
     try {
       // sharp omits metadata from its output unless it is asked to keep it.
-      const logo = await sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.logoPixelCount })
+      const logo = await sharp(content, {
+        autoOrient: true,
+        failOn: 'error',
+        limitInputPixels: LIMITS.logoPixelCount,
+      })
         .resize(LOGO_SIZE_PIXELS, LOGO_SIZE_PIXELS, { fit: 'contain', background: 'white' })
         .flatten({ background: 'white' })
         .webp()
         .toBuffer();
       return { content: logo, contentType: 'image/webp' };
     } catch {
-      throw createError('BAD_REQUEST', t('unreadable', { megapixels: LIMITS.logoPixelCount / 1_000_000 }));
+      throw createError(
+        'BAD_REQUEST',
+        t('unreadable', { megapixels: LIMITS.logoPixelCount / 1_000_000 }),
+      );
     }
   },
 };

@@ -5,11 +5,26 @@ import { validateInput } from '../../validation';
 import { assertOwnsFile } from '../files/ownership';
 import { invalidateForUsers } from '../live/events';
 
-const COMPANY_COLUMNS = ['id', 'name', 'logoKey', 'industry', 'sizeBand', 'state', 'city', 'address', 'website', 'isVerified'] as const;
+const COMPANY_COLUMNS = [
+  'id',
+  'name',
+  'logoKey',
+  'industry',
+  'sizeBand',
+  'state',
+  'city',
+  'address',
+  'website',
+  'isVerified',
+] as const;
 
 export const companiesRouter = createRouter({
   mine: employerProcedure.query(async ({ ctx }) => {
-    const company = await ctx.db.selectFrom('companies').select(COMPANY_COLUMNS).where('ownerUserId', '=', ctx.viewer.userId).executeTakeFirst();
+    const company = await ctx.db
+      .selectFrom('companies')
+      .select(COMPANY_COLUMNS)
+      .where('ownerUserId', '=', ctx.viewer.userId)
+      .executeTakeFirst();
     return company ?? null;
   }),
 

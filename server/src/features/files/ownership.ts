@@ -3,7 +3,9 @@ import { defineStrings } from '@portal/domain/strings';
 import type { Context } from '../../context';
 import { FieldValidationError } from '../../errors';
 
-const t = defineStrings('fileOwnership', { notFound: 'We could not find this file. Upload it again' });
+const t = defineStrings('fileOwnership', {
+  notFound: 'We could not find this file. Upload it again',
+});
 
 interface FileReference {
   kind: FileKind;
@@ -13,7 +15,11 @@ interface FileReference {
 }
 
 /** Throws unless `key` is absent or names a file of that kind which the user uploaded. */
-export async function assertOwnsFile(ctx: Context, ownerUserId: string, { kind, field, key }: FileReference): Promise<void> {
+export async function assertOwnsFile(
+  ctx: Context,
+  ownerUserId: string,
+  { kind, field, key }: FileReference,
+): Promise<void> {
   if (!key) return;
   await ctx.db
     .selectFrom('files')

@@ -21,13 +21,23 @@ export interface FilePolicy {
   canRead: 'public' | ((ctx: Context, viewer: Viewer, key: string) => Promise<boolean> | boolean);
 }
 
-export async function storeUpload(ctx: Context, policy: FilePolicy, upload: Upload): Promise<{ key: string; name: string }> {
+export async function storeUpload(
+  ctx: Context,
+  policy: FilePolicy,
+  upload: Upload,
+): Promise<{ key: string; name: string }> {
   const { content, contentType } = await policy.prepareContent(upload.content);
   const file = { key: randomBytes(10).toString('hex'), name: upload.name };
   // The row is written first, so that a partial write is found by the orphan cleanup.
   await ctx.db
     .insertInto('files')
-    .values({ ...file, contentType, kind: policy.kind, ownerUserId: upload.viewer.userId, createdAt: ctx.clock.now() })
+    .values({
+      ...file,
+      contentType,
+      kind: policy.kind,
+      ownerUserId: upload.viewer.userId,
+      createdAt: ctx.clock.now(),
+    })
     .execute();
   await ctx.fileStore.put(file.key, content, { contentType });
   return file;
@@ -36,7 +46,9 @@ export async function storeUpload(ctx: Context, policy: FilePolicy, upload: Uplo
 export function registerFileRoutes(app: FastifyInstance, ctx: Context, policy: FilePolicy): void {
   const { kind, canRead } = policy;
 
-  app.post(getUploadPath(kind), async (request) => storeUpload(ctx, policy, await receiveUpload(ctx, request, policy.uploaderRole)));
+  app.post(getUploadPath(kind), async (request) =>
+    storeUpload(ctx, policy, await receiveUpload(ctx, request, policy.uploaderRole)),
+  );
 
   app.get<{ Params: { key: string } }>(getFilePath(kind, ':key'), async (request, reply) => {
     const { key } = request.params;
@@ -54,7 +66,11 @@ export function registerFileRoutes(app: FastifyInstance, ctx: Context, policy: F
       const viewer = requireViewer(await findRequestViewer(ctx, request));
       const isAllowed = file.ownerUserId === viewer.userId || (await canRead(ctx, viewer, key));
       if (!isAllowed) throw createNotFoundError('file');
-      setDownloadHeaders(reply, file.name.replace(/\.\w+$/, ''), file.contentType.replace(/^.*\//, ''));
+      setDownloadHeaders(
+        reply,
+        file.name.replace(/\.\w+$/, ''),
+        file.contentType.replace(/^.*\//, ''),
+      );
     }
     return reply.type(file.contentType).send(await ctx.fileStore.getStream(key));
   });

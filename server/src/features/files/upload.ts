@@ -24,13 +24,19 @@ export interface Upload {
   content: Buffer;
 }
 
-async function readFilePart(request: FastifyRequest): Promise<{ part: MultipartFile; content: Buffer } | undefined> {
+async function readFilePart(
+  request: FastifyRequest,
+): Promise<{ part: MultipartFile; content: Buffer } | undefined> {
   const part = await request.file({ throwFileSizeLimit: false });
   return part && { part, content: await part.toBuffer() };
 }
 
 /** Reads the one file of a multipart request, after checking the role, the rate and the size. */
-export async function receiveUpload(ctx: Context, request: FastifyRequest, role: Role): Promise<Upload> {
+export async function receiveUpload(
+  ctx: Context,
+  request: FastifyRequest,
+  role: Role,
+): Promise<Upload> {
   const viewer = requireViewer(await findRequestViewer(ctx, request), role);
   if (Number(request.headers['content-length']) > LIMITS.fileBytes + MULTIPART_OVERHEAD_BYTES) {
     throw createError('PAYLOAD_TOO_LARGE', getFileTooLargeMessage());
@@ -41,5 +47,10 @@ export async function receiveUpload(ctx: Context, request: FastifyRequest, role:
   if (!file) throw createError('BAD_REQUEST', t('incomplete'));
   if (file.part.file.truncated) throw createError('PAYLOAD_TOO_LARGE', getFileTooLargeMessage());
   if (file.content.length === 0) throw createError('BAD_REQUEST', t('empty'));
-  return { viewer, content: file.content, name: cleanLine((file.part.filename || 'file').slice(-LIMITS.lineLength)) };
+  const { name = file.part.filename } = request.query as { name?: string | string[] };
+  return {
+    viewer,
+    content: file.content,
+    name: cleanLine(String(name).slice(-LIMITS.lineLength)) || 'file',
+  };
 }

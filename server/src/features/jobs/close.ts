@@ -6,7 +6,10 @@ import type { Task } from '../../task-queue';
 import { publishJobChanges } from './save';
 
 /** Closes the open jobs that match `condition`. Call it in a transaction. */
-export async function closeJobs(ctx: Context, condition: ExpressionOrFactory<DB, 'jobs', SqlBool>): Promise<void> {
+export async function closeJobs(
+  ctx: Context,
+  condition: ExpressionOrFactory<DB, 'jobs', SqlBool>,
+): Promise<void> {
   const closedJobs = await ctx.db
     .updateTable('jobs')
     .set({ status: 'closed', updatedAt: ctx.clock.now() })
@@ -21,5 +24,8 @@ export async function closeJobs(ctx: Context, condition: ExpressionOrFactory<DB,
 export const closeExpiredJobsTask: Task = {
   name: 'close-expired-jobs',
   cron: '1 0 * * *',
-  run: (ctx) => runInTransaction(ctx, (ctx) => closeJobs(ctx, (eb) => eb('deadline', '<', getLagosDate(ctx.clock.now())))),
+  run: (ctx) =>
+    runInTransaction(ctx, (ctx) =>
+      closeJobs(ctx, (eb) => eb('deadline', '<', getLagosDate(ctx.clock.now()))),
+    ),
 };

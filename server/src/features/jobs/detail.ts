@@ -7,7 +7,11 @@ import { invalidateForUsers } from '../live/events';
 import { applicantCountColumn, selectJobCards, viewCountColumn } from './queries';
 
 /** Counts one view a viewer a day. The hash differs by job and day, so it cannot track a person. */
-async function recordJobView(ctx: RequestContext, jobId: string, ownerUserId: string | null): Promise<void> {
+async function recordJobView(
+  ctx: RequestContext,
+  jobId: string,
+  ownerUserId: string | null,
+): Promise<void> {
   const day = getLagosDate(ctx.clock.now());
   const identity = (await ctx.getViewer())?.userId ?? `${ctx.ipAddress}:${ctx.userAgent}`;
   const viewerHash = createKeyedHash(ctx, 'jobView', `${jobId}:${day}:${identity}`).slice(0, 16);
@@ -26,9 +30,21 @@ export async function viewJob(ctx: RequestContext, id: string) {
   const viewer = await ctx.getViewer();
   const row = await selectJobCards(ctx)
     .select([
-      'jobs.address', 'jobs.lat', 'jobs.lng', 'jobs.experienceLevel', 'jobs.minQualification', 'jobs.isOpenToNysc',
-      'jobs.description', 'jobs.requirements', 'jobs.deadline', 'jobs.updatedAt', 'jobs.moderation',
-      'companies.industry', 'companies.sizeBand', 'companies.website', 'companies.ownerUserId',
+      'jobs.address',
+      'jobs.lat',
+      'jobs.lng',
+      'jobs.experienceLevel',
+      'jobs.minQualification',
+      'jobs.isOpenToNysc',
+      'jobs.description',
+      'jobs.requirements',
+      'jobs.deadline',
+      'jobs.updatedAt',
+      'jobs.moderation',
+      'companies.industry',
+      'companies.sizeBand',
+      'companies.website',
+      'companies.ownerUserId',
       applicantCountColumn,
     ])
     .$if(viewer?.role === 'employer', (query) => query.select(viewCountColumn))
@@ -60,6 +76,9 @@ export async function viewJob(ctx: RequestContext, id: string) {
     viewCount: isOwner ? viewCount : undefined,
     /** The viewer's latest application to this job. */
     application: applications[0] ?? null,
-    applyRefusal: getApplyRefusal(job.status, applications.map(({ stage }) => stage)),
+    applyRefusal: getApplyRefusal(
+      job.status,
+      applications.map(({ stage }) => stage),
+    ),
   };
 }

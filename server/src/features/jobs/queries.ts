@@ -46,14 +46,30 @@ export function selectJobCards(ctx: Context) {
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .select([
-      'jobs.id', 'jobs.title', 'jobs.jobType', 'jobs.workMode', 'jobs.discipline', 'jobs.state', 'jobs.city', 'jobs.otherStates', 'jobs.isNationwide',
-      'jobs.salaryMinNgn', 'jobs.salaryMaxNgn', 'jobs.hasCommission', 'jobs.publishedAt', 'jobs.companyId',
-      'companies.name as companyName', 'companies.logoKey', 'companies.isVerified',
+      'jobs.id',
+      'jobs.title',
+      'jobs.jobType',
+      'jobs.workMode',
+      'jobs.discipline',
+      'jobs.state',
+      'jobs.city',
+      'jobs.otherStates',
+      'jobs.isNationwide',
+      'jobs.salaryMinNgn',
+      'jobs.salaryMaxNgn',
+      'jobs.hasCommission',
+      'jobs.publishedAt',
+      'jobs.companyId',
+      'companies.name as companyName',
+      'companies.logoKey',
+      'companies.isVerified',
       buildEffectiveStatus(ctx).as('status'),
     ]);
 }
 
-export type JobCard = Awaited<ReturnType<ReturnType<typeof selectJobCards>['executeTakeFirstOrThrow']>>;
+export type JobCard = Awaited<
+  ReturnType<ReturnType<typeof selectJobCards>['executeTakeFirstOrThrow']>
+>;
 
 /** Returns a job of the viewer's company, locked until the current transaction ends. */
 export function lockOwnJob(ctx: Context & { companyId: string }, id: string): Promise<JobRow> {

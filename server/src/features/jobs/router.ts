@@ -1,5 +1,11 @@
-import { createChoiceSchema, idInputSchema, pageInputSchema, tokenSchema } from '@portal/domain/fields';
-import { JOB_FIELDS, JOB_STATUSES, jobSchema, type JobInput, type JobStatus } from '@portal/domain/jobs';
+import { idInputSchema, pageInputSchema, tokenSchema } from '@portal/domain/fields';
+import {
+  JOB_FIELDS,
+  jobSchema,
+  ownJobsFilterSchema,
+  type JobInput,
+  type JobStatus,
+} from '@portal/domain/jobs';
 import { defineStrings } from '@portal/domain/strings';
 import { runInTransaction, type Context } from '../../context';
 import { fetchPageById } from '../../db/paging';
@@ -9,7 +15,14 @@ import { validateInput } from '../../validation';
 import { closeJobs } from './close';
 import { viewJob } from './detail';
 import { feedProcedures } from './feed';
-import { applicantCountColumn, buildEffectiveStatus, lockOwnJob, selectJobCards, viewCountColumn, type JobRow } from './queries';
+import {
+  applicantCountColumn,
+  buildEffectiveStatus,
+  lockOwnJob,
+  selectJobCards,
+  viewCountColumn,
+  type JobRow,
+} from './queries';
 import { saveJob } from './save';
 
 const t = defineStrings('jobsRouter', {
@@ -20,22 +33,33 @@ const t = defineStrings('jobsRouter', {
 type CompanyContext = Context & { companyId: string };
 
 /** A repeated `requestId` updates the job that the first request created. */
-async function createJob(ctx: CompanyContext, fields: JobInput, requestId: string | undefined): Promise<JobRow> {
+async function createJob(
+  ctx: CompanyContext,
+  fields: JobInput,
+  requestId: string | undefined,
+): Promise<JobRow> {
   const job = await ctx.db
     .insertInto('jobs')
     .values({ companyId: ctx.companyId, requestId, updatedAt: ctx.clock.now() })
-    .onConflict((conflict) => conflict.columns(['companyId', 'requestId']).doUpdateSet({ updatedAt: ctx.clock.now() }))
+    .onConflict((conflict) =>
+      conflict.columns(['companyId', 'requestId']).doUpdateSet({ updatedAt: ctx.clock.now() }),
+    )
     .returningAll()
     .executeTakeFirstOrThrow();
   return saveJob(ctx, job, fields);
 }
 
 /** Opening a job that is already open succeeds, so that a retried request is harmless. */
-async function openJob(ctx: CompanyContext, id: string, expectedStatus: JobStatus): Promise<JobRow> {
+async function openJob(
+  ctx: CompanyContext,
+  id: string,
+  expectedStatus: JobStatus,
+): Promise<JobRow> {
   await ctx.rateLimiter.consume('publishedJobs', ctx.companyId);
   return runInTransaction(ctx, async (ctx) => {
     const job = await lockOwnJob(ctx, id);
-    if (job.status !== 'open' && job.status !== expectedStatus) throw createError('CONFLICT', t(job.status));
+    if (job.status !== 'open' && job.status !== expectedStatus)
+      throw createError('CONFLICT', t(job.status));
     return saveJob(ctx, job, { status: 'open', publishedAt: job.publishedAt ?? ctx.clock.now() });
   });
 }
@@ -50,10 +74,16 @@ export const jobsRouter = createRouter({
   }),
 
   mine: companyProcedure
-    .input(validateInput(pageInputSchema.shape({ status: createChoiceSchema(JOB_STATUSES) })))
+    .input(validateInput(ownJobsFilterSchema.concat(pageInputSchema)))
     .query(({ ctx, input }) => {
       let query = selectJobCards(ctx)
-        .select(['jobs.deadline', 'jobs.updatedAt', 'jobs.moderation', applicantCountColumn, viewCountColumn])
+        .select([
+          'jobs.deadline',
+          'jobs.updatedAt',
+          'jobs.moderation',
+          applicantCountColumn,
+          viewCountColumn,
+        ])
         .where('jobs.companyId', '=', ctx.companyId);
       if (input.status) query = query.where(buildEffectiveStatus(ctx), '=', input.status);
       return fetchPageById(query, 'jobs.id', input.cursor);
@@ -61,24 +91,34 @@ export const jobsRouter = createRouter({
 
   create: companyProcedure
     .input(validateInput(jobSchema.shape({ requestId: tokenSchema })))
-    .mutation(({ ctx, input: { requestId, ...fields } }) => runInTransaction(ctx, (ctx) => createJob(ctx, fields, requestId))),
+    .mutation(({ ctx, input: { requestId, ...fields } }) =>
+      runInTransaction(ctx, (ctx) => createJob(ctx, fields, requestId)),
+    ),
 
   /** Omitted fields keep their values. */
   update: companyProcedure
     .input(validateInput(jobSchema.concat(idInputSchema)))
-    .mutation(({ ctx, input: { id, ...fields } }) => runInTransaction(ctx, async (ctx) => saveJob(ctx, await lockOwnJob(ctx, id), fields))),
+    .mutation(({ ctx, input: { id, ...fields } }) =>
+      runInTransaction(ctx, async (ctx) => saveJob(ctx, await lockOwnJob(ctx, id), fields)),
+    ),
 
-  duplicate: companyProcedure.input(validateInput(idInputSchema.shape({ requestId: tokenSchema }))).mutation(({ ctx, input }) =>
-    runInTransaction(ctx, async (ctx) => {
-      const original = await lockOwnJob(ctx, input.id);
-      const fields = Object.fromEntries(JOB_FIELDS.map((field) => [field, original[field]]));
-      return createJob(ctx, fields, input.requestId);
-    }),
-  ),
+  duplicate: companyProcedure
+    .input(validateInput(idInputSchema.shape({ requestId: tokenSchema })))
+    .mutation(({ ctx, input }) =>
+      runInTransaction(ctx, async (ctx) => {
+        const original = await lockOwnJob(ctx, input.id);
+        const fields = Object.fromEntries(JOB_FIELDS.map((field) => [field, original[field]]));
+        return createJob(ctx, fields, input.requestId);
+      }),
+    ),
 
-  publish: companyProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input }) => openJob(ctx, input.id, 'draft')),
+  publish: companyProcedure
+    .input(validateInput(idInputSchema))
+    .mutation(({ ctx, input }) => openJob(ctx, input.id, 'draft')),
 
-  reopen: companyProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input }) => openJob(ctx, input.id, 'closed')),
+  reopen: companyProcedure
+    .input(validateInput(idInputSchema))
+    .mutation(({ ctx, input }) => openJob(ctx, input.id, 'closed')),
 
   close: companyProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input }) =>
     runInTransaction(ctx, async (ctx) => {

@@ -14,12 +14,21 @@ export async function publishJobChanges(ctx: Context, jobIds: string[]): Promise
     .select(['companies.ownerUserId', 'jobs.status'])
     .where((eb) => eb('jobs.id', '=', eb.fn.any(eb.val(jobIds))))
     .execute();
-  await invalidateForUsers(ctx, jobs.map((job) => job.ownerUserId), ['jobs.mine', 'jobs.get']);
-  if (jobs.some((job) => job.status !== 'draft')) await invalidateForEveryone(ctx, ['jobs.feedChanges']);
+  await invalidateForUsers(
+    ctx,
+    jobs.map((job) => job.ownerUserId),
+    ['jobs.mine', 'jobs.get'],
+  );
+  if (jobs.some((job) => job.status !== 'draft'))
+    await invalidateForEveryone(ctx, ['jobs.feedChanges']);
 }
 
 /** Applies `changes` to a locked job. A job that is open afterwards must pass the publishing rules. */
-export async function saveJob(ctx: Context, current: JobRow, changes: Updateable<Jobs>): Promise<JobRow> {
+export async function saveJob(
+  ctx: Context,
+  current: JobRow,
+  changes: Updateable<Jobs>,
+): Promise<JobRow> {
   const now = ctx.clock.now();
   const job = await ctx.db
     .updateTable('jobs')

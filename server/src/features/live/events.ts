@@ -17,10 +17,18 @@ async function publishEvent(ctx: Context, event: LiveEvent): Promise<void> {
 }
 
 /** Tells the clients of `userIds` to refetch `topics`. Null ids (deleted users) are skipped. */
-export async function invalidateForUsers(ctx: Context, userIds: (string | null)[], topics: string[]): Promise<void> {
+export async function invalidateForUsers(
+  ctx: Context,
+  userIds: (string | null)[],
+  topics: string[],
+): Promise<void> {
   const uniqueIds = [...new Set(userIds)].filter((id) => id !== null);
   for (let offset = 0; offset < uniqueIds.length; offset += USER_IDS_PER_EVENT) {
-    await publishEvent(ctx, { type: 'invalidate', userIds: uniqueIds.slice(offset, offset + USER_IDS_PER_EVENT), topics });
+    await publishEvent(ctx, {
+      type: 'invalidate',
+      userIds: uniqueIds.slice(offset, offset + USER_IDS_PER_EVENT),
+      topics,
+    });
   }
 }
 

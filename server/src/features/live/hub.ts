@@ -32,7 +32,8 @@ export class LiveHub {
       this.sendMessage(this.findClients(event.userIds), { topics: event.topics, maxDelayMs: 0 });
     } else {
       for (const { socket, viewer } of this.findClients([event.userId])) {
-        if (!event.sessionId || viewer?.sessionId === event.sessionId) socket.close(SESSION_ENDED_CLOSE_CODE);
+        if (!event.sessionId || viewer?.sessionId === event.sessionId)
+          socket.close(SESSION_ENDED_CLOSE_CODE);
       }
     }
   }

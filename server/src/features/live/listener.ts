@@ -17,8 +17,15 @@ export async function startLiveListener(ctx: Context, hub: LiveHub): Promise<Liv
   let isListening = false;
 
   async function connectListener(): Promise<void> {
-    client = new pg.Client({ connectionString: ctx.settings.databaseUrl, connectionTimeoutMillis: 10_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 });
-    client.on('notification', ({ payload = '' }) => hub.dispatchEvent(JSON.parse(payload) as LiveEvent));
+    client = new pg.Client({
+      connectionString: ctx.settings.databaseUrl,
+      connectionTimeoutMillis: 10_000,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+    });
+    client.on('notification', ({ payload = '' }) =>
+      hub.dispatchEvent(JSON.parse(payload) as LiveEvent),
+    );
     client.on('error', (error) => ctx.logger.warn({ err: error }, 'live listener disconnected'));
     client.once('end', scheduleReconnect);
     try {

@@ -32,9 +32,19 @@ export const mailNoticeTask: Task = {
       // A stable Message-ID lets a mailbox discard a copy that is resent after a crash.
       messageId: `<notice.${notice.id}.${notice.createdAt.getTime()}@${new URL(publicUrl).hostname}>`,
       attachments: notice.calendarEvent
-        ? [{ filename: 'interview.ics', contentType: 'text/calendar; charset=utf-8', content: notice.calendarEvent }]
+        ? [
+            {
+              filename: 'interview.ics',
+              contentType: 'text/calendar; charset=utf-8',
+              content: notice.calendarEvent,
+            },
+          ]
         : [],
     });
-    await ctx.db.updateTable('notices').set({ mailedAt: ctx.clock.now() }).where('id', '=', noticeId).execute();
+    await ctx.db
+      .updateTable('notices')
+      .set({ mailedAt: ctx.clock.now() })
+      .where('id', '=', noticeId)
+      .execute();
   },
 };

@@ -21,15 +21,29 @@ export interface NewNotice {
 }
 
 /** Creates in-app notices, their live events and their mail. Call it in the write's transaction. */
-export async function notify(ctx: Context, notices: NewNotice[], { inAppOnly = false } = {}): Promise<void> {
+export async function notify(
+  ctx: Context,
+  notices: NewNotice[],
+  { inAppOnly = false } = {},
+): Promise<void> {
   const createdAt = ctx.clock.now();
-  const rows = notices.flatMap(({ userId, ...notice }) => (userId ? { ...notice, userId, createdAt } : []));
+  const rows = notices.flatMap(({ userId, ...notice }) =>
+    userId ? { ...notice, userId, createdAt } : [],
+  );
   const noticeIds: string[] = [];
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
-    const inserted = await ctx.db.insertInto('notices').values(rows.slice(offset, offset + ROWS_PER_INSERT)).returning('id').execute();
+    const inserted = await ctx.db
+      .insertInto('notices')
+      .values(rows.slice(offset, offset + ROWS_PER_INSERT))
+      .returning('id')
+      .execute();
     noticeIds.push(...inserted.map(({ id }) => id));
   }
-  await invalidateForUsers(ctx, rows.map(({ userId }) => userId), ['notices']);
+  await invalidateForUsers(
+    ctx,
+    rows.map(({ userId }) => userId),
+    ['notices'],
+  );
   if (inAppOnly) return;
   await ctx.tasks.enqueue(ctx.db, mailNoticeTask, noticeIds);
 }

@@ -25,14 +25,16 @@ export const noticesRouter = createRouter({
     return count;
   }),
 
-  markRead: userProcedure.input(validateInput(object({ upToId: idSchema }))).mutation(async ({ ctx, input }) => {
-    await ctx.db
-      .updateTable('notices')
-      .set({ readAt: ctx.clock.now() })
-      .where('userId', '=', ctx.viewer.userId)
-      .where('id', '<=', input.upToId)
-      .where('readAt', 'is', null)
-      .execute();
-    await invalidateForUsers(ctx, [ctx.viewer.userId], ['notices.unreadCount']);
-  }),
+  markRead: userProcedure
+    .input(validateInput(object({ upToId: idSchema })))
+    .mutation(async ({ ctx, input }) => {
+      await ctx.db
+        .updateTable('notices')
+        .set({ readAt: ctx.clock.now() })
+        .where('userId', '=', ctx.viewer.userId)
+        .where('id', '<=', input.upToId)
+        .where('readAt', 'is', null)
+        .execute();
+      await invalidateForUsers(ctx, [ctx.viewer.userId], ['notices.unreadCount']);
+    }),
 });

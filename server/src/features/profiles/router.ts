@@ -9,10 +9,19 @@ import { createRouter, seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { publishSeekerChange } from './changes';
 
-const t = defineStrings('profilesRouter', { notPhone: 'Enter a mobile number such as 0803 123 4567' });
+const t = defineStrings('profilesRouter', {
+  notPhone: 'Enter a mobile number such as 0803 123 4567',
+});
 
-async function getProfile(ctx: Context, userId: string): Promise<Selectable<SeekerProfiles> & { completeness: number }> {
-  const profile = await ctx.db.selectFrom('seekerProfiles').selectAll().where('userId', '=', userId).executeTakeFirstOrThrow();
+async function getProfile(
+  ctx: Context,
+  userId: string,
+): Promise<Selectable<SeekerProfiles> & { completeness: number }> {
+  const profile = await ctx.db
+    .selectFrom('seekerProfiles')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
   return { ...profile, completeness: getProfileCompleteness(profile) };
 }
 
@@ -31,7 +40,11 @@ export const profilesRouter = createRouter({
     runInTransaction(ctx, async (ctx) => {
       const { userId } = ctx.viewer;
       const phone = input.phone === undefined ? undefined : parsePhoneField(input.phone);
-      await ctx.db.updateTable('seekerProfiles').set({ ...input, phone }).where('userId', '=', userId).execute();
+      await ctx.db
+        .updateTable('seekerProfiles')
+        .set({ ...input, phone })
+        .where('userId', '=', userId)
+        .execute();
       await publishSeekerChange(ctx, userId, ['auth.me']);
       return getProfile(ctx, userId);
     }),

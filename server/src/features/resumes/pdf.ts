@@ -3,7 +3,9 @@ import { fileTypeFromBuffer } from 'file-type';
 import { createError } from '../../errors';
 import type { FilePolicy } from '../files/routes';
 
-const t = defineStrings('resumePdf', { notPdf: 'This file is not a PDF. Save it as a PDF and try again' });
+const t = defineStrings('resumePdf', {
+  notPdf: 'This file is not a PDF. Save it as a PDF and try again',
+});
 
 export const resumePdfPolicy: FilePolicy = {
   kind: 'resume',
@@ -11,7 +13,8 @@ export const resumePdfPolicy: FilePolicy = {
 
   async prepareContent(content) {
     const fileType = await fileTypeFromBuffer(content);
-    if (fileType?.mime !== 'application/pdf') throw createError('UNSUPPORTED_MEDIA_TYPE', t('notPdf'));
+    if (fileType?.mime !== 'application/pdf')
+      throw createError('UNSUPPORTED_MEDIA_TYPE', t('notPdf'));
     return { content, contentType: fileType.mime };
   },
 

@@ -1,4 +1,10 @@
-import { createIntegerSchema, idInputSchema, idSchema, pageInputSchema, tokenSchema } from '@portal/domain/fields';
+import {
+  createIntegerSchema,
+  idInputSchema,
+  idSchema,
+  pageInputSchema,
+  tokenSchema,
+} from '@portal/domain/fields';
 import { EMPTY_RESUME, getResumeGaps, resumeSchema } from '@portal/domain/resumes';
 import { defineStrings } from '@portal/domain/strings';
 import { runInTransaction } from '../../context';
@@ -9,7 +15,10 @@ import { validateInput } from '../../validation';
 import { publishSeekerChange } from '../profiles/changes';
 import { addTitleSuffix, createResume, getOwnResume, lockResumes, updateResume } from './save';
 
-const t = defineStrings('resumesRouter', { copySuffix: '(copy)', conflictSuffix: '(other version)' });
+const t = defineStrings('resumesRouter', {
+  copySuffix: '(copy)',
+  conflictSuffix: '(other version)',
+});
 
 const updateSchema = resumeSchema.shape({
   id: idSchema,
@@ -35,11 +44,16 @@ export const resumesRouter = createRouter({
       isDefault: resume.id === resume.defaultResumeId,
       gaps: getResumeGaps(resume).map((gap) => gap.message),
     }));
-    const { totalCount } = await query.clearSelect().select(rowCount.as('totalCount')).executeTakeFirstOrThrow();
+    const { totalCount } = await query
+      .clearSelect()
+      .select(rowCount.as('totalCount'))
+      .executeTakeFirstOrThrow();
     return { ...page, items, totalCount };
   }),
 
-  get: seekerProcedure.input(validateInput(idInputSchema)).query(({ ctx, input }) => getOwnResume(ctx, input.id)),
+  get: seekerProcedure
+    .input(validateInput(idInputSchema))
+    .query(({ ctx, input }) => getOwnResume(ctx, input.id)),
 
   create: seekerProcedure
     .input(validateInput(resumeSchema.shape({ requestId: tokenSchema })))
@@ -51,30 +65,43 @@ export const resumesRouter = createRouter({
    * Omitted fields keep their values. If another editor has saved since `baseVersion`, the edit is
    * stored as a new resume, and the result has that resume's id.
    */
-  update: seekerProcedure.input(validateInput(updateSchema)).mutation(({ ctx, input: { id, baseVersion, editorId, ...fields } }) =>
-    runInTransaction(ctx, async (ctx) => {
-      await lockResumes(ctx);
-      const current = await getOwnResume(ctx, id);
-      const edited = { ...current, ...fields };
-      const hasConflict = baseVersion && baseVersion !== current.version && editorId !== current.editorId;
-      return hasConflict
-        ? createResume(ctx, addTitleSuffix(edited, t('conflictSuffix')), editorId && `${editorId}:${id}:${baseVersion}`)
-        : updateResume(ctx, edited, editorId ?? null);
-    }),
-  ),
+  update: seekerProcedure
+    .input(validateInput(updateSchema))
+    .mutation(({ ctx, input: { id, baseVersion, editorId, ...fields } }) =>
+      runInTransaction(ctx, async (ctx) => {
+        await lockResumes(ctx);
+        const current = await getOwnResume(ctx, id);
+        const edited = { ...current, ...fields };
+        const hasConflict =
+          baseVersion && baseVersion !== current.version && editorId !== current.editorId;
+        return hasConflict
+          ? createResume(
+              ctx,
+              addTitleSuffix(edited, t('conflictSuffix')),
+              editorId && `${editorId}:${id}:${baseVersion}`,
+            )
+          : updateResume(ctx, edited, editorId ?? null);
+      }),
+    ),
 
-  duplicate: seekerProcedure.input(validateInput(idInputSchema.shape({ requestId: tokenSchema }))).mutation(({ ctx, input }) =>
-    runInTransaction(ctx, async (ctx) => {
-      const original = await getOwnResume(ctx, input.id);
-      return createResume(ctx, addTitleSuffix(original, t('copySuffix')), input.requestId);
-    }),
-  ),
+  duplicate: seekerProcedure
+    .input(validateInput(idInputSchema.shape({ requestId: tokenSchema })))
+    .mutation(({ ctx, input }) =>
+      runInTransaction(ctx, async (ctx) => {
+        const original = await getOwnResume(ctx, input.id);
+        return createResume(ctx, addTitleSuffix(original, t('copySuffix')), input.requestId);
+      }),
+    ),
 
   setDefault: seekerProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input }) =>
     runInTransaction(ctx, async (ctx) => {
       await lockResumes(ctx);
       const { id, seekerId } = await getOwnResume(ctx, input.id);
-      await ctx.db.updateTable('seekerProfiles').set({ defaultResumeId: id }).where('userId', '=', seekerId).execute();
+      await ctx.db
+        .updateTable('seekerProfiles')
+        .set({ defaultResumeId: id })
+        .where('userId', '=', seekerId)
+        .execute();
       await publishSeekerChange(ctx, seekerId, ['resumes.list']);
     }),
   ),

@@ -14,7 +14,12 @@ type Resume = Selectable<Resumes> & { pdfName: string | null };
 
 /** Serialises one seeker's resume writes until the current transaction ends. */
 export async function lockResumes(ctx: SeekerContext): Promise<void> {
-  await ctx.db.selectFrom('seekerProfiles').select('userId').where('userId', '=', ctx.viewer.userId).forNoKeyUpdate().execute();
+  await ctx.db
+    .selectFrom('seekerProfiles')
+    .select('userId')
+    .where('userId', '=', ctx.viewer.userId)
+    .forNoKeyUpdate()
+    .execute();
 }
 
 export function getOwnResume(ctx: SeekerContext, id: string): Promise<Resume> {
@@ -41,7 +46,11 @@ async function buildRow(ctx: SeekerContext, content: ResumeContent): Promise<Ins
 }
 
 /** Call in a transaction. A repeated `requestId` updates the resume that the first request created. */
-export async function createResume(ctx: SeekerContext, content: ResumeContent, requestId?: string): Promise<Resume> {
+export async function createResume(
+  ctx: SeekerContext,
+  content: ResumeContent,
+  requestId?: string,
+): Promise<Resume> {
   await lockResumes(ctx);
   const row = await buildRow(ctx, content);
   const { id } = await ctx.db
@@ -51,7 +60,11 @@ export async function createResume(ctx: SeekerContext, content: ResumeContent, r
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  const otherResumes = ctx.db.selectFrom('resumes').select('id').where('seekerId', '=', ctx.viewer.userId).where('id', '<>', id);
+  const otherResumes = ctx.db
+    .selectFrom('resumes')
+    .select('id')
+    .where('seekerId', '=', ctx.viewer.userId)
+    .where('id', '<>', id);
   await ctx.db
     .updateTable('seekerProfiles')
     .set({ defaultResumeId: id })
@@ -63,7 +76,11 @@ export async function createResume(ctx: SeekerContext, content: ResumeContent, r
 }
 
 /** Call in a transaction, after `lockResumes`. */
-export async function updateResume(ctx: SeekerContext, resume: Resume, editorId: string | null): Promise<Resume> {
+export async function updateResume(
+  ctx: SeekerContext,
+  resume: Resume,
+  editorId: string | null,
+): Promise<Resume> {
   await ctx.db
     .updateTable('resumes')
     .set({ ...(await buildRow(ctx, resume)), version: resume.version + 1, editorId })

@@ -1,0 +1,1 @@
+export { EmployerDashboardScreen as default } from '@/features/jobs/dashboard-screen';

@@ -1,0 +1,1 @@
+export { SeekerDashboardScreen as default } from '@/features/profiles/dashboard-screen';

@@ -1,0 +1,1 @@
+export { CompanyEditorScreen as default } from '@/features/companies/editor-screen';

@@ -1,0 +1,1 @@
+export { ResumeEditorScreen as default } from '@/features/resumes/editor-screen';

@@ -1,0 +1,41 @@
+import type { Role } from '@portal/domain/auth';
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+import { QueryView } from '@/ui/query-view';
+import { getSignInHref } from './pending-sign-in';
+import { getHomeHref, useAccountQuery, type Account } from './session';
+
+export interface GuardedScreenProps {
+  account: Account;
+}
+
+type Audience = Role | 'user' | 'operator';
+
+function isInAudience(account: Account, audience: Audience): boolean {
+  return (
+    audience === 'user' ||
+    (audience === 'operator' ? account.isOperator : account.role === audience)
+  );
+}
+
+/** Shows `Screen` to `audience` only. A guest signs in and returns; another role goes home. */
+export function guardScreen(
+  audience: Audience,
+  Screen: ComponentType<GuardedScreenProps>,
+): ComponentType {
+  return function GuardedScreen(): ReactNode {
+    const query = useAccountQuery();
+    const currentHref = useUnstableGlobalHref();
+    const needsProfile = audience === 'seeker' || audience === 'employer';
+    return (
+      <QueryView query={query}>
+        {(account) => {
+          if (!account || (needsProfile && account.name === ''))
+            return <Redirect href={getSignInHref(currentHref)} />;
+          if (!isInAudience(account, audience)) return <Redirect href={getHomeHref(account)} />;
+          return <Screen key={account.id} account={account} />;
+        }}
+      </QueryView>
+    );
+  };
+}

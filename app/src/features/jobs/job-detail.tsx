@@ -1,0 +1,168 @@
+import { INDUSTRIES, SIZE_BANDS } from '@portal/domain/companies';
+import { formatDate, MINUTE_MS } from '@portal/domain/dates';
+import { DISCIPLINES } from '@portal/domain/disciplines';
+import {
+  EXPERIENCE_LEVELS,
+  formatJobLocation,
+  QUALIFICATIONS,
+  WORK_MODES,
+} from '@portal/domain/jobs';
+import { formatSalary, hasSalary } from '@portal/domain/salary';
+import { STATES } from '@portal/domain/states';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { trpc, type Outputs } from '@/api/client';
+import { ApplyButton } from '@/features/applications/apply-button';
+import { useAccount } from '@/features/auth/session';
+import { CompanyName } from '@/features/companies/company-name';
+import { JobLocationCard } from '@/features/places/job-location-card';
+import { createStringsHook } from '@/i18n';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { FactList } from '@/ui/fact-list';
+import { Card, Divider, Row, Stack } from '@/ui/layout';
+import { LinkCard } from '@/ui/link-card';
+import { QueryView } from '@/ui/query-view';
+import { RichText } from '@/ui/rich-text';
+import { ScreenBody, ScreenFooter } from '@/ui/screen';
+import { Heading, joinDetails, MutedText, Text } from '@/ui/text';
+import { JobBadges } from './job-card';
+
+const useStrings = createStringsHook('jobDetail', {
+  discipline: 'Discipline',
+  level: 'Experience',
+  workMode: 'Work mode',
+  qualification: 'Minimum qualification',
+  posted: 'Posted',
+  deadline: 'Deadline',
+  otherStates: 'Also open in',
+  nysc: 'Open to NYSC corps members',
+  description: 'About the job',
+  requirements: 'Requirements',
+  safety:
+    'Never pay to get a job. A genuine employer will not ask for money, airtime, your BVN or your PIN.',
+  edit: 'Edit',
+  applicants_one: '1 applicant',
+  applicants_other: '{{count}} applicants',
+});
+
+export type Job = Outputs['jobs']['get'];
+
+export function useJobQuery(id: string): UseQueryResult<Job, unknown> {
+  // Only its owner and its applicants get live events for a job, so it goes stale sooner.
+  return useQuery(trpc.jobs.get.queryOptions({ id }, { staleTime: MINUTE_MS / 4 }));
+}
+
+function JobOverview({ job }: { job: Job }): ReactNode {
+  const t = useStrings();
+  return (
+    <Card gap={12}>
+      <Row gap={12}>
+        <Avatar name={job.companyName} logoKey={job.logoKey} />
+        <Stack fill>
+          <CompanyName name={job.companyName} isVerified={job.isVerified} />
+          <MutedText>{formatJobLocation(job)}</MutedText>
+        </Stack>
+      </Row>
+      <Stack gap={4}>
+        <Heading selectable>{job.title}</Heading>
+        <Text
+          weight={hasSalary(job) ? 'bold' : 'regular'}
+          color={hasSalary(job) ? 'primary' : 'textMuted'}
+        >
+          {formatSalary(job)}
+        </Text>
+      </Stack>
+      <Row wrap gap={4}>
+        <JobBadges job={job} />
+        {job.isOpenToNysc && <Badge label={t('nysc')} />}
+      </Row>
+      <Divider />
+      <FactList
+        facts={[
+          [t('discipline'), job.discipline && DISCIPLINES.getLabel(job.discipline)],
+          [t('level'), EXPERIENCE_LEVELS.getLabel(job.experienceLevel)],
+          [t('workMode'), WORK_MODES.getLabel(job.workMode)],
+          [
+            t('qualification'),
+            job.minQualification && QUALIFICATIONS.getLabel(job.minQualification),
+          ],
+          [t('posted'), job.publishedAt && formatDate(job.publishedAt)],
+          [t('deadline'), job.deadline && formatDate(job.deadline)],
+          [
+            t('otherStates'),
+            job.isNationwide ? null : job.otherStates.map(STATES.getLabel).join(', '),
+          ],
+        ]}
+      />
+    </Card>
+  );
+}
+
+function JobActions({ job }: { job: Job }): ReactNode {
+  const t = useStrings();
+  const isEmployer = useAccount()?.role === 'employer';
+  if (isEmployer && !job.isOwner) return null;
+  return (
+    <ScreenFooter>
+      {job.isOwner ? (
+        <Row wrap>
+          <Button
+            label={t('edit')}
+            variant="secondary"
+            fill
+            href={`/employer/jobs/${job.id}/edit`}
+          />
+          <Button
+            label={t('applicants', { count: job.applicantCount })}
+            fill
+            href={`/employer/jobs/${job.id}/applicants`}
+          />
+        </Row>
+      ) : (
+        <ApplyButton job={job} />
+      )}
+    </ScreenFooter>
+  );
+}
+
+export function JobDetail({ jobId }: { jobId: string }): ReactNode {
+  const t = useStrings();
+  return (
+    <QueryView query={useJobQuery(jobId)}>
+      {(job) => (
+        <>
+          <ScreenBody>
+            <JobOverview job={job} />
+            <Card title={t('description')} gap={8}>
+              <RichText text={job.description} />
+            </Card>
+            {job.requirements !== '' && (
+              <Card title={t('requirements')} gap={8}>
+                <RichText text={job.requirements} />
+              </Card>
+            )}
+            <JobLocationCard job={job} />
+            <LinkCard
+              href={`/companies/${job.companyId}`}
+              avatar={<Avatar name={job.companyName} logoKey={job.logoKey} />}
+            >
+              <Text weight="bold">{job.companyName}</Text>
+              <MutedText>
+                {joinDetails([
+                  INDUSTRIES.getLabel(job.industry),
+                  SIZE_BANDS.getLabel(job.sizeBand),
+                ])}
+              </MutedText>
+            </LinkCard>
+            <Banner icon={ShieldCheck} message={t('safety')} />
+          </ScreenBody>
+          <JobActions job={job} />
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,24 @@
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CountBadge } from '@/ui/badge';
+import { Stack } from '@/ui/layout';
+import { MenuRow } from '@/ui/menu-row';
+import type { Destination } from './destinations';
+
+export function DestinationList({ destinations }: { destinations: Destination[] }): ReactNode {
+  const pathname = usePathname();
+  return (
+    <Stack>
+      {destinations.map(({ unreadCount, ...destination }) => (
+        <MenuRow
+          key={destination.href}
+          {...destination}
+          isSelected={pathname === destination.href}
+          aria-current={pathname === destination.href ? 'page' : undefined}
+        >
+          <CountBadge count={unreadCount} />
+        </MenuRow>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import { reloadAppAsync } from 'expo';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { createStringsHook } from '@/i18n';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Stack } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { useColors } from '@/ui/theme';
+
+const useStrings = createStringsHook('errorScreens', {
+  notFound: 'Page not found',
+  notFoundTitle: 'There is nothing here',
+  notFoundMessage: 'The link may be old or mistyped.',
+  browseJobs: 'Browse jobs',
+  crashTitle: 'This screen did not open',
+  crashMessage: 'Check your connection, then reload. Your drafts are safe.',
+  reload: 'Reload',
+});
+
+export function NotFoundScreen(): ReactNode {
+  const t = useStrings();
+  return (
+    <Screen title={t('notFound')} parentHref="/start">
+      <EmptyState icon={CircleAlert} title={t('notFoundTitle')} message={t('notFoundMessage')}>
+        <Button label={t('browseJobs')} href="/jobs" />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function CrashScreen(): ReactNode {
+  const t = useStrings();
+  return (
+    <Stack fill justify="center" style={{ backgroundColor: useColors().background }}>
+      <EmptyState icon={CircleAlert} title={t('crashTitle')} message={t('crashMessage')}>
+        <Button label={t('reload')} onPress={() => void reloadAppAsync()} />
+      </EmptyState>
+    </Stack>
+  );
+}

@@ -1,0 +1,56 @@
+import '@/i18n';
+import { useIsRestoring } from '@tanstack/react-query';
+import { Stack as NavigationStack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { watchConnectivity } from '@/api/connectivity';
+import { startLiveConnection } from '@/api/live-connection';
+import { QueryProvider } from '@/api/query-provider';
+import { useAccountQuery, watchAccountChanges } from '@/features/auth/session';
+import { useResumeSync } from '@/features/resumes/draft-sync';
+import { Row, Stack } from '@/ui/layout';
+import { useColors, useIsDesktop } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { Sidebar } from './sidebar';
+
+function AppShell(): ReactNode {
+  const colors = useColors();
+  const isDesktop = useIsDesktop();
+  const isRestoring = useIsRestoring();
+  const { data: account } = useAccountQuery();
+  const accountId = account?.id;
+  const isAccountKnown = !isRestoring && account !== undefined;
+
+  useEffect(() => watchConnectivity(), []);
+  useEffect(() => watchAccountChanges(), []);
+  // A socket is authenticated when it opens, so each account needs a new one.
+  useEffect(
+    () => (isAccountKnown ? startLiveConnection() : undefined),
+    [isAccountKnown, accountId],
+  );
+  useResumeSync(accountId);
+
+  return (
+    <Row fill gap={0} align="stretch" style={{ backgroundColor: colors.background }}>
+      {isDesktop && <Sidebar />}
+      <Stack fill>
+        <NavigationStack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        />
+      </Stack>
+    </Row>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  return (
+    <QueryProvider>
+      <StatusBar style="auto" />
+      <AppShell />
+      <ToastHost />
+    </QueryProvider>
+  );
+}

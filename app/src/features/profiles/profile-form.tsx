@@ -1,0 +1,126 @@
+import { DISCIPLINES } from '@portal/domain/disciplines';
+import { profileSchema, type ProfileInput } from '@portal/domain/profiles';
+import { useEffect, type ReactNode } from 'react';
+import { api, type Outputs } from '@/api/client';
+import { PlaceFields } from '@/features/places/place-fields';
+import { createStringsHook } from '@/i18n';
+import { ChoiceField } from '@/ui/form/choice-field';
+import { FieldRow } from '@/ui/form/field';
+import { SelectField } from '@/ui/form/select-field';
+import { SubmitButton } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { createSubmitHandler } from '@/ui/form/use-schema-form';
+import { Card } from '@/ui/layout';
+import { ScreenBody, ScreenFooter } from '@/ui/screen';
+import { RestoredDraftBanner } from '@/features/drafts/restored-draft-banner';
+import { useDraftForm } from '@/features/drafts/use-draft-form';
+
+const useStrings = createStringsHook('profileForm', {
+  about: 'About you',
+  fullName: 'Full name',
+  headline: 'Headline',
+  headlineHint: 'For example: Accountant with 4 years in retail',
+  phone: 'Phone number',
+  phoneHint: 'Employers see it only when you apply or share it.',
+  work: 'Your work',
+  disciplines: 'Disciplines',
+  yearsExperience: 'Years of experience',
+  openToWork: 'Open to work',
+  openToWorkHint: 'If yes, employers can find your default resume, without your contact details.',
+  yes: 'Yes, let employers find me',
+  no: 'Not now',
+  submit: 'Save profile',
+});
+
+export type Profile = Outputs['profiles']['mine'];
+
+interface ProfileFormProps {
+  profile?: Partial<ProfileInput>;
+  focusedField?: keyof ProfileInput;
+  onSaved: (profile: Profile) => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+export function ProfileForm({
+  profile = {},
+  focusedField,
+  onSaved,
+  children,
+}: ProfileFormProps): ReactNode {
+  const t = useStrings();
+  const { form, isRestored, discardDraft } = useDraftForm('profile', profileSchema, profile);
+  const { control, setFocus } = form;
+  const submitForm = createSubmitHandler(form, async (values) => {
+    onSaved(await api.profiles.save.mutate(values));
+    discardDraft();
+  });
+
+  useEffect(() => {
+    if (focusedField) setFocus(focusedField);
+  }, [focusedField, setFocus]);
+
+  return (
+    <>
+      <ScreenBody>
+        {isRestored && <RestoredDraftBanner onDiscard={discardDraft} />}
+        {children}
+        <Card title={t('about')}>
+          <TextField
+            control={control}
+            name="fullName"
+            label={t('fullName')}
+            autoComplete="name"
+            autoCapitalize="words"
+          />
+          <TextField
+            control={control}
+            name="headline"
+            label={t('headline')}
+            hint={t('headlineHint')}
+          />
+          <PlaceFields form={form} />
+          <TextField
+            control={control}
+            name="phone"
+            label={t('phone')}
+            hint={t('phoneHint')}
+            isOptional
+            inputMode="tel"
+            autoComplete="tel"
+          />
+        </Card>
+        <Card title={t('work')}>
+          <FieldRow>
+            <SelectField
+              control={control}
+              name="disciplines"
+              label={t('disciplines')}
+              options={DISCIPLINES.getOptions()}
+              isMultiple
+            />
+            <TextField
+              control={control}
+              name="yearsExperience"
+              label={t('yearsExperience')}
+              inputMode="numeric"
+            />
+          </FieldRow>
+          <ChoiceField
+            control={control}
+            name="openToWork"
+            label={t('openToWork')}
+            hint={t('openToWorkHint')}
+            options={[
+              { value: true, label: t('yes') },
+              { value: false, label: t('no') },
+            ]}
+          />
+        </Card>
+      </ScreenBody>
+      <ScreenFooter>
+        <SubmitButton form={form} label={t('submit')} onPress={submitForm} />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,127 @@
+import { lineSchema } from '@portal/domain/fields';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { object } from 'yup';
+import { api, trpc, type Outputs } from '@/api/client';
+import { invalidateTopics } from '@/api/invalidation';
+import { useAccount } from '@/features/auth/session';
+import { createStringsHook } from '@/i18n';
+import { ActionMenu } from '@/ui/action-menu';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { SubmitButton } from '@/ui/form/submit';
+import { TextField } from '@/ui/form/text-field';
+import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
+import { Sheet } from '@/ui/sheet';
+import { getResumeDraft } from './draft-sync';
+
+const useStrings = createStringsHook('resumeMenu', {
+  actions: 'Actions for {{title}}',
+  edit: 'Edit',
+  rename: 'Rename',
+  duplicate: 'Duplicate',
+  setDefault: 'Set as default',
+  delete: 'Delete',
+  title: 'Resume title',
+  save: 'Save',
+  deleteTitle: 'Delete this resume?',
+  deleteMessage: 'This cannot be undone. Applications that you sent with it stay as they are.',
+  deleteDefaultMessage:
+    'This is your default resume. Employers will not find you in candidate search until you set another. This cannot be undone.',
+});
+
+export type ResumeSummary = Outputs['resumes']['list']['items'][number];
+
+const renameSchema = object({ title: lineSchema.required() });
+
+function RenameSheet({
+  resume,
+  onClose,
+}: {
+  resume: ResumeSummary;
+  onClose: () => void;
+}): ReactNode {
+  const t = useStrings();
+  const form = useSchemaForm(renameSchema, { title: resume.title });
+  const submitForm = createSubmitHandler(form, ({ title }) =>
+    api.resumes.update.mutate({ id: resume.id, title }).then(onClose),
+  );
+  return (
+    <Sheet
+      title={t('rename')}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('save')} onPress={submitForm} />}
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label={t('title')}
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
+    </Sheet>
+  );
+}
+
+export function ResumeMenu({ resume }: { resume: ResumeSummary }): ReactNode {
+  const t = useStrings();
+  const account = useAccount();
+  const { id, title } = resume;
+  const [sheet, setSheet] = useState<'rename' | 'delete'>();
+  const duplicate = useMutation(trpc.resumes.duplicate.mutationOptions());
+  const setDefault = useMutation(
+    trpc.resumes.setDefault.mutationOptions({ onSuccess: () => invalidateTopics(['profiles']) }),
+  );
+
+  async function deleteResume(): Promise<void> {
+    await api.resumes.delete.mutate({ id });
+    if (account) getResumeDraft(account.id, id).remove();
+    invalidateTopics(['profiles']);
+  }
+
+  return (
+    <>
+      <ActionMenu
+        label={t('actions', { title })}
+        title={title}
+        actions={[
+          {
+            label: t('edit'),
+            icon: Pencil,
+            isAvailableOffline: true,
+            onPress: () => router.push(`/resumes/${id}`),
+          },
+          { label: t('rename'), icon: TextCursorInput, onPress: () => setSheet('rename') },
+          { label: t('duplicate'), icon: Copy, onPress: () => duplicate.mutate({ id }) },
+          !resume.isDefault && {
+            label: t('setDefault'),
+            icon: Star,
+            onPress: () => setDefault.mutate({ id }),
+          },
+          {
+            label: t('delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => setSheet('delete'),
+          },
+        ]}
+      />
+      {sheet === 'rename' && <RenameSheet resume={resume} onClose={() => setSheet(undefined)} />}
+      {sheet === 'delete' && (
+        <ConfirmSheet
+          title={t('deleteTitle')}
+          message={t(resume.isDefault ? 'deleteDefaultMessage' : 'deleteMessage')}
+          confirmLabel={t('delete')}
+          isDestructive
+          onConfirm={deleteResume}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { trpc } from '@/api/client';
+import { getItems, PAGING } from '@/api/paging';
+import { createStringsHook } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Field } from '@/ui/form/field';
+import { Row, Stack } from '@/ui/layout';
+import { MenuRow } from '@/ui/menu-row';
+import type { PagedQuery } from '@/ui/paged-list';
+import { QueryPlaceholder } from '@/ui/query-view';
+import { MutedText } from '@/ui/text';
+import { CreateResumeButton } from './create-resume-button';
+import type { ResumeSummary } from './resume-menu';
+
+const useStrings = createStringsHook('resumePicker', {
+  label: 'Resume',
+  untitled: 'Untitled resume',
+  edit: 'Edit {{title}}',
+  empty: 'You need a resume to apply. We will bring you back here when it is ready.',
+  showMore: 'Show more resumes',
+});
+
+interface ResumeChoice {
+  query: PagedQuery<ResumeSummary>;
+  /** The user's choice, or else the default resume, or else the newest complete one. */
+  resumeId: string | undefined;
+  selectResume: (resumeId: string) => void;
+}
+
+export function useResumeChoice(): ResumeChoice {
+  const query = useInfiniteQuery(trpc.resumes.list.infiniteQueryOptions({}, PAGING));
+  const [selectedId, selectResume] = useState<string>();
+  const completeResumes = getItems(query.data).filter((resume) => resume.isComplete);
+  const resume =
+    completeResumes.find(({ id }) => id === selectedId) ??
+    completeResumes.find(({ isDefault }) => isDefault) ??
+    completeResumes[0];
+  return { query, resumeId: resume?.id, selectResume };
+}
+
+export function ResumePicker({
+  choice: { query, resumeId, selectResume },
+}: {
+  choice: ResumeChoice;
+}): ReactNode {
+  const t = useStrings();
+  if (!query.data) return <QueryPlaceholder query={query} />;
+  const resumes = getItems(query.data);
+  return (
+    <Field label={t('label')}>
+      {resumes.length === 0 && <MutedText>{t('empty')}</MutedText>}
+      {resumes.map(({ id, title, isComplete, gaps }) => (
+        <Row key={id} gap={0}>
+          <Stack fill>
+            <MenuRow
+              role="radio"
+              aria-checked={id === resumeId}
+              isSelected={id === resumeId}
+              icon={id === resumeId ? CircleCheck : Circle}
+              label={title || t('untitled')}
+              description={gaps.join('\n')}
+              disabled={!isComplete}
+              onPress={() => selectResume(id)}
+            />
+          </Stack>
+          <IconButton
+            label={t('edit', { title })}
+            icon={Pencil}
+            color="primary"
+            href={`/resumes/${id}`}
+          />
+        </Row>
+      ))}
+      {query.hasNextPage && (
+        <Button
+          label={t('showMore')}
+          variant="quiet"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+      <CreateResumeButton variant={resumeId ? 'quiet' : 'secondary'} />
+    </Field>
+  );
+}

@@ -1,0 +1,2 @@
+/** Phones have no page title. */
+export const usePageTitle: (title: string) => void = () => undefined;

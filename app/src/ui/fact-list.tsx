@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Row, Stack } from './layout';
+import { MutedText, Text } from './text';
+
+/** A grid of labelled values. A fact with no value is left out. */
+export function FactList({
+  facts,
+}: {
+  facts: [label: string, value: string | null | undefined][];
+}): ReactNode {
+  return (
+    <Row wrap gap={0} align="flex-start" style={{ rowGap: 12 }}>
+      {facts
+        .filter(([, value]) => value)
+        .map(([label, value]) => (
+          <Stack key={label} style={{ width: '50%', paddingRight: 8 }}>
+            <MutedText size="caption">{label}</MutedText>
+            <Text size="small" weight="medium" selectable>
+              {value}
+            </Text>
+          </Stack>
+        ))}
+    </Row>
+  );
+}

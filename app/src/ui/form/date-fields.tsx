@@ -1,0 +1,101 @@
+import { formatMonth, getLagosDate, MONTHS } from '@portal/domain/dates';
+import type { Option } from '@portal/domain/strings';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { DateInput } from '@/platform/date-input';
+import { IconButton } from '../button';
+import { Row, Stack } from '../layout';
+import { OptionSheet } from '../option-sheet';
+import { useUiStrings } from '../strings';
+import { Field, type FieldProps } from './field';
+import { PickerButton } from './picker-button';
+
+const YEAR_OPTION_COUNT = 65;
+
+/** Returns years in descending order, starting `futureYearCount` after this one. */
+export function getYearOptions(futureYearCount = 0): Option<number>[] {
+  const latestYear = new Date().getFullYear() + futureYearCount;
+  return Array.from({ length: YEAR_OPTION_COUNT }, (_, index) => ({
+    value: latestYear - index,
+    label: String(latestYear - index),
+  }));
+}
+
+/** Picks today or a later date. */
+export function FutureDateField<Values extends FieldValues>({
+  control,
+  name,
+  ...labels
+}: FieldProps<Values>): ReactNode {
+  const t = useUiStrings();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field {...labels} error={fieldState.error?.message}>
+      <Row>
+        <Stack fill>
+          <DateInput
+            label={labels.label}
+            placeholder={t('choose')}
+            value={value ?? null}
+            minimum={getLagosDate(new Date())}
+            onChange={onChange}
+          />
+        </Stack>
+        {labels.isOptional && Boolean(value) && (
+          <IconButton
+            label={t('remove', { label: labels.label })}
+            icon={X}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </Row>
+    </Field>
+  );
+}
+
+/** Picks a year, then a month. The value has the form "2027-03". */
+export function MonthField<Values extends FieldValues>({
+  control,
+  name,
+  placeholder,
+  ...labels
+}: FieldProps<Values> & { placeholder?: string }): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [picker, setPicker] = useState<{ year?: number }>();
+
+  function selectOption([option]: (string | number)[]): void {
+    if (option === undefined) onChange(null);
+    else if (picker?.year) onChange(`${picker.year}-${String(option).padStart(2, '0')}`);
+    else setPicker({ year: Number(option) });
+  }
+
+  return (
+    <Field {...labels} error={fieldState.error?.message}>
+      <PickerButton
+        ref={ref}
+        label={labels.label}
+        value={value && formatMonth(value)}
+        placeholder={placeholder}
+        hasError={fieldState.invalid}
+        onPress={() => setPicker({})}
+      />
+      {picker && (
+        <OptionSheet<string | number>
+          title={picker.year ? `${labels.label}: ${picker.year}` : labels.label}
+          options={picker.year ? MONTHS.getOptions() : getYearOptions()}
+          values={value ? [Number(String(value).slice(0, 4))] : []}
+          isClearable={labels.isOptional}
+          onChange={selectOption}
+          onClose={() => setPicker(undefined)}
+        />
+      )}
+    </Field>
+  );
+}

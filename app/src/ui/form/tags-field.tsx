@@ -1,0 +1,82 @@
+import { cleanLine, deduplicateLines } from '@portal/domain/text';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Button } from '../button';
+import { Chip } from '../chip';
+import { Row, Stack } from '../layout';
+import { useUiStrings } from '../strings';
+import { Field, type FieldProps } from './field';
+import { TextInput } from './text-input';
+
+interface TagsFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  placeholder: string;
+  /** Splits typed or pasted text into several tags. */
+  separator?: RegExp;
+}
+
+/** Edits a list of short texts, such as skills. */
+export function TagsField<Values extends FieldValues>({
+  control,
+  name,
+  placeholder,
+  separator = /[,;•\n]/,
+  ...labels
+}: TagsFieldProps<Values>): ReactNode {
+  const t = useUiStrings();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [text, setText] = useState('');
+  const tags = (value ?? []) as string[];
+  // An invalid item makes `error` an array with one entry for each item.
+  const error = [fieldState.error].flat().find(Boolean)?.message;
+
+  function addTags(): void {
+    if (text.trim() === '') return;
+    onChange(deduplicateLines([...tags, ...text.split(separator).map(cleanLine)]));
+    setText('');
+  }
+
+  return (
+    <Field {...labels} error={error}>
+      <Row align="stretch">
+        <Stack fill>
+          <TextInput
+            ref={ref}
+            label={labels.label}
+            placeholder={placeholder}
+            value={text}
+            hasError={fieldState.invalid}
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onChangeText={setText}
+            onSubmitEditing={addTags}
+            onBlur={addTags}
+          />
+        </Stack>
+        <Button
+          label={t('add')}
+          aria-label={t('addTo', { label: labels.label })}
+          variant="secondary"
+          onPress={addTags}
+        />
+      </Row>
+      {tags.length > 0 && (
+        <Row wrap style={{ rowGap: 0 }}>
+          {tags.map((tag) => (
+            <Chip
+              key={tag}
+              label={tag}
+              aria-label={t('remove', { label: tag })}
+              isSelected
+              trailingIcon={X}
+              onPress={() => onChange(tags.filter((other) => other !== tag))}
+            />
+          ))}
+        </Row>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,146 @@
+import { router, useIsFocused, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useIsOnline } from '@/api/connectivity';
+import { usePageTitle } from '@/platform/page-title';
+import { BrandMark } from './brand-mark';
+import { IconButton } from './button';
+import { Icon } from './icon';
+import { Row, Stack, useCardStyle } from './layout';
+import { useUiStrings } from './strings';
+import { Heading, Text } from './text';
+import { useColors, useIsDesktop } from './theme';
+
+const MAX_WIDTHS = { compact: 520, narrow: 760, wide: 1280 };
+
+export interface ScreenProps {
+  title: string;
+  /** The browser tab's title, if it should differ from `title`. */
+  pageTitle?: string;
+  /** Where Back leads when there is no history. A top-level screen has none. */
+  parentHref?: Href;
+  actions?: ReactNode;
+  width?: keyof typeof MAX_WIDTHS;
+  children: ReactNode;
+}
+
+export function goBack(parentHref: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parentHref);
+}
+
+export function OfflineBanner(): ReactNode {
+  const t = useUiStrings();
+  const colors = useColors();
+  if (useIsOnline()) return null;
+  return (
+    <Row
+      role="alert"
+      justify="center"
+      wrap
+      padding={8}
+      style={{ backgroundColor: colors.warningSoft, rowGap: 0 }}
+    >
+      <Icon source={WifiOff} size={16} color="warning" />
+      <Text size="small" weight="bold" color="warning">
+        {t('offline')}
+      </Text>
+      <Text size="caption" color="warning">
+        {t('offlineHint')}
+      </Text>
+    </Row>
+  );
+}
+
+export function Screen({
+  title,
+  pageTitle = title,
+  parentHref,
+  actions,
+  width = 'narrow',
+  children,
+}: ScreenProps): ReactNode {
+  const t = useUiStrings();
+  const colors = useColors();
+  const isDesktop = useIsDesktop();
+  const isFocused = useIsFocused();
+  usePageTitle(pageTitle);
+  return (
+    <KeyboardAvoidingView
+      role={isFocused ? 'main' : undefined}
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      {/* The tab bar covers the bottom inset of a top-level screen. */}
+      <SafeAreaView
+        edges={parentHref || isDesktop ? undefined : ['top', 'left', 'right']}
+        style={styles.fill}
+      >
+        <OfflineBanner />
+        <View style={[styles.column, { maxWidth: MAX_WIDTHS[width] }]}>
+          <Row
+            style={[
+              styles.header,
+              isDesktop && styles.desktopHeader,
+              { paddingLeft: parentHref ? 4 : 16 },
+            ]}
+          >
+            {parentHref ? (
+              <IconButton label={t('back')} icon={ArrowLeft} onPress={() => goBack(parentHref)} />
+            ) : (
+              !isDesktop && <BrandMark />
+            )}
+            <Heading
+              level={1}
+              size={isDesktop && !parentHref ? 'display' : 'heading'}
+              numberOfLines={1}
+              fill
+            >
+              {title}
+            </Heading>
+            <Row gap={isDesktop ? 8 : 0}>{actions}</Row>
+          </Row>
+          {children}
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The scrolling body of a screen or of a detail pane. */
+export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Holds the main action, fixed under the body and above the keyboard. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Stack
+      gap={8}
+      style={[useCardStyle(), useIsDesktop() ? styles.desktopFooter : styles.phoneFooter]}
+    >
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  header: { minHeight: 56, paddingRight: 8 },
+  desktopHeader: { minHeight: 76, paddingRight: 16 },
+  body: { padding: 16, paddingTop: 8, gap: 12 },
+  phoneFooter: { paddingVertical: 12, borderRadius: 0, borderWidth: 0, borderTopWidth: 1 },
+  desktopFooter: { paddingVertical: 12, margin: 16, marginTop: 8 },
+});

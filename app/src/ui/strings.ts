@@ -1,0 +1,27 @@
+import { createStringsHook } from '@/i18n';
+
+export const useUiStrings = createStringsHook('ui', {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  done: 'Done',
+  retry: 'Retry',
+  search: 'Search',
+  choose: 'Choose',
+  add: 'Add',
+  addTo: 'Add to {{label}}',
+  remove: 'Remove {{label}}',
+  optional: 'Optional',
+  loading: 'Loading',
+  showMore: 'Show more',
+  noMatches: 'Nothing matches. Check the spelling.',
+  offline: "You're offline",
+  offlineHint: 'Showing what is saved on this device',
+  notSavedTitle: 'Not saved on this device',
+  notSavedMessage: 'This will load as soon as you are back online.',
+  errorTitle: 'This did not load',
+  notFoundTitle: 'Not available',
+  uploading: 'Uploading {{name}}',
+  characterCount: '{{length}} of {{maximum}}',
+});

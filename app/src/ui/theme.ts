@@ -1,0 +1,24 @@
+import {
+  COLORS,
+  DESKTOP_MIN_WIDTH,
+  type ColorName,
+  type Colors,
+} from '@portal/domain/design-tokens';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+export const TONES = {
+  neutral: { foreground: 'textMuted', background: 'surfaceMuted' },
+  success: { foreground: 'primary', background: 'primarySoft' },
+  warning: { foreground: 'warning', background: 'warningSoft' },
+  danger: { foreground: 'danger', background: 'dangerSoft' },
+} satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+
+export type Tone = keyof typeof TONES;
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+}
+
+export function useIsDesktop(): boolean {
+  return useWindowDimensions().width >= DESKTOP_MIN_WIDTH;
+}

@@ -1,0 +1,41 @@
+import { cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { renderRouter } from 'expo-router/testing-library';
+import { queryClient } from '@/api/query-client';
+import { saveSessionToken } from '@/platform/server';
+import { storage } from '@/platform/storage';
+import { setAirplaneMode } from './network';
+
+export const server = globalThis.testServer;
+
+/** Ends the app as the system does: memory is lost and storage stays. */
+function killApp() {
+  cleanup();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+}
+
+export function relaunchApp(path) {
+  killApp();
+  renderRouter('./src/app', { initialUrl: path });
+  jest.useRealTimers();
+}
+
+/** Starts a new install of the phone app at `path`, signed in as `user` if given. */
+export async function launchApp(path, user?) {
+  killApp();
+  setAirplaneMode(false);
+  await saveSessionToken(user?.token ?? null);
+  for (const key of storage.listKeys()) storage.removeItem(key);
+  relaunchApp(path);
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+afterEach(killApp);

@@ -1,0 +1,14 @@
+import { configure } from '@testing-library/react-native';
+import { installNetwork } from './network';
+
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./network').netInfo);
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+
+installNetwork();
+configure({ asyncUtilTimeout: 15_000 });
+
+// Responses from the real server arrive between a test's steps, outside `act`.
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act')) logError(message, ...details);
+};

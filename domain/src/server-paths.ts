@@ -1,0 +1,7 @@
+const SERVER_PATH =
+  /^\/(?:$|(?:api|vacancies|\.well-known)(?:\/|$)|healthz$|metrics$|robots\.txt$|sitemap[\w-]*\.xml$)/;
+
+/** Returns whether the server answers `pathname` itself. The app's screens have every other path. */
+export function isServerPath(pathname: string): boolean {
+  return SERVER_PATH.test(pathname);
+}

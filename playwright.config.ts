@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+import { loadEnvironmentFile } from '@portal/server/entry-point';
+import { findChromium } from './test/chromium';
+
+loadEnvironmentFile();
+
+export default defineConfig({
+  testDir: 'e2e',
+  reporter: 'list',
+  workers: 2,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: { actionTimeout: 15_000, launchOptions: { executablePath: findChromium() } },
+});

@@ -1,0 +1,4 @@
+export const SEEKERS = ['seeker', 'otherSeeker'];
+export const EMPLOYERS = ['employer', 'otherEmployer'];
+export const USERS = [...SEEKERS, ...EMPLOYERS, 'roleless', 'operator'];
+export const EVERYONE = [...USERS, 'guest'];
