@@ -1,6 +1,7 @@
 import type { Services } from '@portal/server/context';
 import { systemClock } from '@portal/server/services/clock';
 import { createDirectoryFileStore } from '@portal/server/services/file-store';
+import { createGazetteerGeocoder } from '@portal/server/services/geocoder';
 import { createLogger } from '@portal/server/services/logger';
 import { getSettings, parseEnvironment, type Settings } from '@portal/server/settings';
 import { DEMO_EMAILS } from './demo/accounts';
@@ -25,6 +26,7 @@ export function createLocalServices(filesDirectory: string): Omit<Services, 'mai
   return {
     clock: systemClock,
     fileStore: createDirectoryFileStore(filesDirectory),
+    geocoder: createGazetteerGeocoder(),
     logger: createLogger('warn'),
   };
 }

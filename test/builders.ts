@@ -127,8 +127,8 @@ export function createResume(
 export async function applyToJob(
   seeker: Client,
   jobId: string,
-  input: Partial<Inputs['applications']['apply']> = {},
-): Promise<Outputs['applications']['apply']> {
+  input: Partial<Inputs['applications.apply']> = {},
+): Promise<Outputs['applications.apply']> {
   const resumeId = input.resumeId ?? (await createResume(seeker)).id;
   return seeker.api['applications.apply'].mutate({ ...input, jobId, resumeId });
 }

@@ -10,6 +10,6 @@ export function createStringsHook<Strings extends Record<string, string>>(
   const qualifiedNamespace = `app/${namespace}`;
   defineStrings(qualifiedNamespace, strings);
   return function useStrings() {
-    return useTranslation(qualifiedNamespace, { i18n, useSuspense: false }).t as Translate<Strings>;
+    return useTranslation(qualifiedNamespace, { i18n, useSuspense: false }).t;
   };
 }

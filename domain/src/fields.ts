@@ -39,7 +39,7 @@ setLocale({
     required: () => t('required'),
     defined: () => t('required'),
     notNull: () => t('required'),
-    notType: ({ type }) => t('wrongType', { type }),
+    notType: ({ type }: { type: string }) => t('wrongType', { type }),
     oneOf: () => t('notInList'),
   },
   string: { max: ({ max }) => t('tooLong', { maximum: formatInteger(max) }) },

@@ -66,6 +66,7 @@ export const jobSchema = object({
   address: lineSchema,
   lat: number().min(-90).max(90).nullable(),
   lng: number().min(-180).max(180).nullable(),
+  isPinApproximate: flagSchema,
   otherStates: createMultiChoiceSchema(STATES),
   isNationwide: flagSchema,
   salaryMinNgn: nairaSchema,

@@ -26,6 +26,13 @@ export const RATE_LIMITS = {
   applications: { count: 100, period: 'hour' },
   publishedJobs: { count: 200, period: 'hour' },
   uploads: { count: 60, period: 'hour' },
+  exports: { count: 600, period: 'hour' },
+  reports: { count: 20, period: 'hour' },
+  messages: { count: 60, period: 'minute' },
+  outreachThreads: { count: 20, period: 'day' },
+  verifiedOutreachThreads: { count: 200, period: 'day' },
+  openedResumes: { count: 50, period: 'day' },
+  verifiedOpenedResumes: { count: 500, period: 'day' },
 } as const;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

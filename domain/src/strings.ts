@@ -25,7 +25,7 @@ export function defineStrings<Strings extends Record<string, string>>(
   strings: Strings,
 ): Translate<Strings> {
   i18n.addResourceBundle('en', namespace, strings);
-  return (key, values) => i18n.t(key as string, { ...values, ns: namespace });
+  return (key, values) => i18n.t(key, { ...values, ns: namespace });
 }
 
 export interface Option<Value> {

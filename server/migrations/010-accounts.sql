@@ -4,6 +4,8 @@ create table users (
   id bigint generated always as identity primary key,
   email text not null unique check (email = lower(email)),
   role user_role,
+  -- Set while an operator has suspended the account.
+  suspension_reason text,
   created_at timestamptz not null
 );
 

@@ -52,6 +52,8 @@ create table jobs (
   address text not null default '',
   lat double precision,
   lng double precision,
+  -- True when the pin is a locality's centre and not a point that the employer chose.
+  is_pin_approximate boolean not null default false,
   other_states state_code[] not null default '{}',
   is_nationwide boolean not null default false,
   salary_min_ngn integer check (salary_min_ngn > 0),
@@ -64,6 +66,7 @@ create table jobs (
   status job_status not null default 'draft',
   -- Any value hides the job from everyone except its owner and the operators.
   moderation job_moderation,
+  moderation_reason text,
   -- Milliseconds, so that a paging cursor holds the exact value.
   published_at timestamptz(3),
   updated_at timestamptz not null,

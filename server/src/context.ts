@@ -3,6 +3,7 @@ import type { Database } from './db/connection';
 import type { RateLimiter } from './rate-limiter';
 import type { Clock } from './services/clock';
 import type { FileStore } from './services/file-store';
+import type { Geocoder } from './services/geocoder';
 import type { Mailer } from './services/mailer';
 import type { Settings } from './settings';
 import type { TaskQueue } from './task-queue';
@@ -11,6 +12,7 @@ import type { TaskQueue } from './task-queue';
 export interface Services {
   clock: Clock;
   fileStore: FileStore;
+  geocoder: Geocoder;
   logger: FastifyBaseLogger;
   mailer: Mailer;
 }

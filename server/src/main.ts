@@ -3,6 +3,7 @@ import { WEB_APP_DIRECTORY } from './paths';
 import { createServer } from './server';
 import { systemClock } from './services/clock';
 import { createDirectoryFileStore } from './services/file-store';
+import { createGazetteerGeocoder } from './services/geocoder';
 import { createLogger } from './services/logger';
 import { createSmtpMailer } from './services/mailer';
 import { getSettings, parseEnvironment } from './settings';
@@ -13,6 +14,7 @@ await runEntryPoint(async () => {
   const server = await createServer(getSettings(environment), {
     clock: systemClock,
     fileStore: createDirectoryFileStore(environment.FILES_DIR),
+    geocoder: createGazetteerGeocoder(),
     logger: createLogger(environment.LOG_LEVEL),
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
   });

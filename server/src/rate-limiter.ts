@@ -16,6 +16,13 @@ const t = defineStrings('rateLimits', {
   applications: 'applications',
   publishedJobs: 'published jobs',
   uploads: 'uploads',
+  exports: 'downloads',
+  reports: 'reports',
+  messages: 'messages',
+  outreachThreads: 'new conversations',
+  verifiedOutreachThreads: 'new conversations',
+  openedResumes: 'opened resumes',
+  verifiedOpenedResumes: 'opened resumes',
 });
 
 const PERIOD_SECONDS = { minute: 60, hour: 3_600, day: 86_400 };

@@ -7,6 +7,15 @@ import { jobsRouter } from './features/jobs/router';
 import { noticesRouter } from './features/notices/router';
 import { profilesRouter } from './features/profiles/router';
 import { resumesRouter } from './features/resumes/router';
+import { placesRouter } from './features/places/router';
+import { searchRouter } from './features/search/router';
+import { alertsRouter } from './features/alerts/router';
+import { candidatesRouter } from './features/candidates/router';
+import { savedSearchesRouter } from './features/saved-searches/router';
+import { messagesRouter } from './features/messages/router';
+import { privacyRouter } from './features/privacy/router';
+import { prepRouter } from './features/prep/router';
+import { deskRouter } from './features/desk/router';
 import { createRouter } from './trpc';
 
 export const appRouter = createRouter({
@@ -19,6 +28,15 @@ export const appRouter = createRouter({
   notices: noticesRouter,
   profiles: profilesRouter,
   resumes: resumesRouter,
+  desk: deskRouter,
+  prep: prepRouter,
+  privacy: privacyRouter,
+  messages: messagesRouter,
+  savedSearches: savedSearchesRouter,
+  candidates: candidatesRouter,
+  alerts: alertsRouter,
+  search: searchRouter,
+  places: placesRouter,
 });
 
 export type AppRouter = typeof appRouter;

@@ -5,11 +5,17 @@ import { registerFileRoutes } from './features/files/routes';
 import { registerLiveRoute } from './features/live/route';
 import { resumePdfPolicy } from './features/resumes/pdf';
 import { registerHealthRoute } from './http/health';
+import { registerPageRoutes } from './pages/routes';
+import { registerCvRoutes } from './features/cv/routes';
+import { registerDeskRoutes } from './features/desk/routes';
 
 /** Registers the HTTP routes that are not tRPC procedures. */
 export async function registerRoutes(app: FastifyInstance, ctx: Context): Promise<void> {
   registerHealthRoute(app, ctx);
   registerFileRoutes(app, ctx, logoPolicy);
   registerFileRoutes(app, ctx, resumePdfPolicy);
+  registerDeskRoutes(app, ctx);
+  registerCvRoutes(app, ctx);
+  registerPageRoutes(app, ctx);
   await registerLiveRoute(app, ctx);
 }

@@ -13,6 +13,11 @@ export interface Settings {
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   mapTileUrl: string;
+  /** The Apple team id and bundle id, joined by a dot. */
+  iosAppId?: string;
+  androidAppId?: string;
+  /** SHA-256 fingerprints of the certificates that sign the Android app. */
+  androidCertificateFingerprints: string[];
 }
 
 const requiredSchema = string().trim().required('${path} is not set');
@@ -52,6 +57,9 @@ const environmentSchema = object({
   MAP_TILE_URL: createUrlSchema(/^https?:\/\/.*\{z\}/, DEFAULT_MAP_TILE_URL).default(
     DEFAULT_MAP_TILE_URL,
   ),
+  IOS_APP_ID: string().trim(),
+  ANDROID_APP_ID: string().trim(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: listSchema,
   LOG_LEVEL: string().oneOf(['error', 'warn', 'info']).default('info'),
 });
 
@@ -83,5 +91,10 @@ export function getSettings(environment: Environment): Settings {
     operatorEmails: environment.OPERATOR_EMAILS,
     trustedProxies: environment.TRUSTED_PROXIES,
     mapTileUrl: environment.MAP_TILE_URL,
+    iosAppId: environment.IOS_APP_ID,
+    androidAppId: environment.ANDROID_APP_ID,
+    androidCertificateFingerprints: environment.ANDROID_CERTIFICATE_FINGERPRINTS.map(
+      (fingerprint) => fingerprint.toUpperCase(),
+    ),
   };
 }

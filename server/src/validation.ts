@@ -13,7 +13,7 @@ export function validateInput<Schema extends AnyObjectSchema>(
         abortEarly: false,
         stripUnknown: true,
         disableStackTrace: true,
-      }) as unknown;
+      });
     } catch (error) {
       // yup throws a TypeError for keys that shadow Object.prototype, such as "constructor".
       if (!ValidationError.isError(error))

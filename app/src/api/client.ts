@@ -38,7 +38,7 @@ export const api = createTRPCClient<AppRouter>({
       maxItems: LIMITS.batchCallCount,
       maxURLLength: 7_000,
       headers: getAuthorizationHeaders,
-      fetch: (url, init) => fetchFromServer(url as string, init as RequestInit),
+      fetch: (url, init) => fetchFromServer(url as string, init),
     }),
   ],
 });

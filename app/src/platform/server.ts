@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 const TOKEN_KEY = 'session-token';
 
-const configuredUrl = process.env.EXPO_PUBLIC_SERVER_URL as string | undefined;
+const configuredUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 if (!configuredUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the app was built');
 
 export const SERVER_URL = configuredUrl.replace(/\/$/, '');

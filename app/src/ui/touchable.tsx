@@ -44,8 +44,9 @@ function FeedbackPressable({
 export function Touchable({ href, style, onPress, onSelect, ...props }: TouchableProps): ReactNode {
   function handleLinkPress(event: GestureResponderEvent | MouseEvent): void {
     onPress?.(event as GestureResponderEvent);
+    if (!onSelect) return;
     const { ctrlKey, metaKey } = event as MouseEvent;
-    if (!onSelect || ctrlKey || metaKey) return;
+    if (ctrlKey || metaKey) return;
     event.preventDefault();
     onSelect();
   }

@@ -4,6 +4,9 @@ import { installNetwork } from './network';
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./network').netInfo);
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-maps', () => jest.requireActual('./maps'));
+
 installNetwork();
 configure({ asyncUtilTimeout: 15_000 });
 

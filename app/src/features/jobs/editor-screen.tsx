@@ -25,6 +25,7 @@ const useStrings = createStringsHook('jobEditor', {
   publish: 'Publish',
   saved: 'Job saved',
   published: 'Your job is live',
+  held: 'Saved, but seekers cannot see this job. Your dashboard says why.',
 });
 
 interface JobEditorProps {
@@ -49,11 +50,12 @@ function JobEditor({ jobId, status, defaultValues }: JobEditorProps): ReactNode 
     const errors = shouldPublish || status === 'open' ? getPublishErrors(values, new Date()) : {};
     if (Object.keys(errors).length > 0) return showFieldErrors(form, errors);
 
-    const { id } = jobId
+    const savedJob = jobId
       ? await api.jobs.update.mutate({ ...values, id: jobId })
       : await api.jobs.create.mutate({ ...values, requestId });
-    if (shouldPublish) await api.jobs.publish.mutate({ id });
-    showToast(t(shouldPublish ? 'published' : 'saved'));
+    const job = shouldPublish ? await api.jobs.publish.mutate({ id: savedJob.id }) : savedJob;
+    if (job.moderation) showToast(t('held'), 'notice');
+    else showToast(t(shouldPublish ? 'published' : 'saved'));
     router.dismissTo('/employer');
     discardDraft();
   }

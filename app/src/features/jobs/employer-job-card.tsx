@@ -11,6 +11,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { trpc, type Outputs } from '@/api/client';
 import { CloseJobSheet } from '@/features/applications/close-job-sheet';
+import { ModerationBanner } from '@/features/trust/moderation-banner';
 import { createStringsHook } from '@/i18n';
 import { ActionMenu } from '@/ui/action-menu';
 import { Badge } from '@/ui/badge';
@@ -23,6 +24,7 @@ import { showToast } from '@/ui/toast';
 
 const useStrings = createStringsHook('employerJobCard', {
   untitled: 'Untitled job',
+  hidden: 'Hidden',
   posted: 'Posted {{date}}',
   deadline: 'Deadline {{date}}',
   applicants_one: '1 applicant',
@@ -102,7 +104,11 @@ export function EmployerJobCard({ job }: { job: EmployerJob }): ReactNode {
   const figures = (
     <Row wrap gap={12}>
       <Row style={isDesktop && { minWidth: 80 }}>
-        <Badge label={JOB_STATUSES.getLabel(job.status)} tone={STATUS_TONES[job.status]} />
+        {job.moderation ? (
+          <Badge label={t('hidden')} tone="danger" />
+        ) : (
+          <Badge label={JOB_STATUSES.getLabel(job.status)} tone={STATUS_TONES[job.status]} />
+        )}
       </Row>
       <Row gap={4} style={columnStyle}>
         <Icon source={Users} size={16} />
@@ -120,7 +126,12 @@ export function EmployerJobCard({ job }: { job: EmployerJob }): ReactNode {
     <LinkCard
       href={`/employer/jobs/${job.id}/${job.status === 'draft' ? 'edit' : 'applicants'}`}
       action={<JobMenu job={job} title={title} />}
-      footer={!isDesktop && figures}
+      footer={
+        <>
+          {!isDesktop && figures}
+          <ModerationBanner job={job} />
+        </>
+      }
     >
       <Row gap={16}>
         <Stack fill>

@@ -6,6 +6,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
+import { ForYouChip } from '@/features/alerts/for-you-chip';
 import { TabScreen } from '@/features/navigation/tab-screen';
 import { useUrlState } from '@/features/navigation/use-url-state';
 import { createStringsHook } from '@/i18n';
@@ -49,6 +50,7 @@ export function FeedScreen(): ReactNode {
   return (
     <TabScreen title={t('title')} width="wide">
       <ChipBar>
+        <ForYouChip />
         <FilterChip
           label={t('state')}
           options={STATES.getOptions()}

@@ -4,6 +4,7 @@ import { formatSalary, hasSalary } from '@portal/domain/salary';
 import { memo, type ReactNode } from 'react';
 import type { Outputs } from '@/api/client';
 import { CompanyName } from '@/features/companies/company-name';
+import { FavouriteButton } from '@/features/favourites/favourite-button';
 import { createStringsHook } from '@/i18n';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -52,6 +53,7 @@ export const JobCard = memo(function JobCard({
       isSelected={isSelected}
       style={isClosed && { backgroundColor: colors.surfaceMuted }}
       avatar={<Avatar name={job.companyName} logoKey={job.logoKey} />}
+      action={<FavouriteButton jobId={job.id} title={job.title} />}
       footer={
         <>
           {hasSalary(job) ? (

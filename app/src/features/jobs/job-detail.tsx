@@ -17,6 +17,10 @@ import { ApplyButton } from '@/features/applications/apply-button';
 import { useAccount } from '@/features/auth/session';
 import { CompanyName } from '@/features/companies/company-name';
 import { JobLocationCard } from '@/features/places/job-location-card';
+import { FavouriteButton } from '@/features/favourites/favourite-button';
+import { ShareButton } from '@/features/sharing/share-button';
+import { ModerationBanner } from '@/features/trust/moderation-banner';
+import { ReportButton } from '@/features/trust/report-button';
 import { createStringsHook } from '@/i18n';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -66,6 +70,7 @@ function JobOverview({ job }: { job: Job }): ReactNode {
           <CompanyName name={job.companyName} isVerified={job.isVerified} />
           <MutedText>{formatJobLocation(job)}</MutedText>
         </Stack>
+        {job.status === 'open' && job.moderation === null && <ShareButton job={job} />}
       </Row>
       <Stack gap={4}>
         <Heading selectable>{job.title}</Heading>
@@ -123,7 +128,12 @@ function JobActions({ job }: { job: Job }): ReactNode {
           />
         </Row>
       ) : (
-        <ApplyButton job={job} />
+        <Row gap={4}>
+          <Stack fill>
+            <ApplyButton job={job} />
+          </Stack>
+          <FavouriteButton jobId={job.id} title={job.title} />
+        </Row>
       )}
     </ScreenFooter>
   );
@@ -136,6 +146,7 @@ export function JobDetail({ jobId }: { jobId: string }): ReactNode {
       {(job) => (
         <>
           <ScreenBody>
+            <ModerationBanner job={job} />
             <JobOverview job={job} />
             <Card title={t('description')} gap={8}>
               <RichText text={job.description} />
@@ -159,6 +170,7 @@ export function JobDetail({ jobId }: { jobId: string }): ReactNode {
               </MutedText>
             </LinkCard>
             <Banner icon={ShieldCheck} message={t('safety')} />
+            {!job.isOwner && <ReportButton target="job" targetId={job.id} />}
           </ScreenBody>
           <JobActions job={job} />
         </>

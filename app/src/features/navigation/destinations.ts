@@ -3,6 +3,19 @@ import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import Building from 'lucide-react-native/icons/building';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import UserRound from 'lucide-react-native/icons/user-round';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Heart from 'lucide-react-native/icons/heart';
+import MapIcon from 'lucide-react-native/icons/map';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { useUnreadMessageCount } from '@/features/messages/unread-count';
 import { useAccount } from '@/features/auth/session';
 import { useUnreadNoticeCount } from '@/features/notices/unread-count';
 import { createStringsHook } from '@/i18n';
@@ -12,6 +25,19 @@ export const useNavigationStrings = createStringsHook('navigation', {
   jobs: 'Jobs',
   dashboard: 'Dashboard',
   employerDashboard: 'Dashboard',
+  search: 'Search',
+  map: 'Map',
+  companies: 'Companies',
+  prep: 'Career prep',
+  favourites: 'Favourites',
+  messages: 'Messages',
+  alerts: 'Job alerts',
+  visibility: 'Resume privacy',
+  candidates: 'Candidates',
+  savedSearches: 'Saved searches',
+  verification: 'Verification',
+  operator: 'Operator console',
+  settings: 'Settings',
   notices: 'Notices',
   profile: 'My profile',
   company: 'Company profile',
@@ -26,6 +52,19 @@ const DESTINATIONS = {
   jobs: { href: '/jobs', icon: Briefcase },
   dashboard: { href: '/dashboard', icon: LayoutDashboard },
   employerDashboard: { href: '/employer', icon: LayoutDashboard },
+  search: { href: '/search', icon: Search },
+  map: { href: '/map', icon: MapIcon },
+  companies: { href: '/companies', icon: Building },
+  prep: { href: '/prep', icon: BookOpen },
+  favourites: { href: '/favourites', icon: Heart },
+  messages: { href: '/messages', icon: MessageSquare },
+  alerts: { href: '/alerts', icon: BellPlus },
+  visibility: { href: '/visibility', icon: EyeOff },
+  candidates: { href: '/candidates', icon: UserSearch },
+  savedSearches: { href: '/saved-searches', icon: Bookmark },
+  verification: { href: '/employer/verification', icon: BadgeCheck },
+  operator: { href: '/operator', icon: ShieldCheck },
+  settings: { href: '/settings', icon: Settings },
   notices: { href: '/notices', icon: Bell },
   profile: { href: '/profile', icon: UserRound },
   company: { href: '/employer/company', icon: Building },
@@ -37,9 +76,15 @@ const GROUPS: Record<
   'guest' | 'seeker' | 'employer',
   Record<'tabs' | 'menu', DestinationName[]>
 > = {
-  guest: { tabs: ['jobs'], menu: [] },
-  seeker: { tabs: ['jobs', 'dashboard'], menu: ['notices', 'profile'] },
-  employer: { tabs: ['employerDashboard', 'jobs'], menu: ['notices', 'company'] },
+  guest: { tabs: ['jobs', 'search', 'map', 'companies', 'prep'], menu: [] },
+  seeker: {
+    tabs: ['jobs', 'search', 'favourites', 'messages', 'dashboard'],
+    menu: ['map', 'companies', 'prep', 'alerts', 'profile', 'visibility'],
+  },
+  employer: {
+    tabs: ['employerDashboard', 'candidates', 'messages', 'jobs'],
+    menu: ['savedSearches', 'company', 'verification'],
+  },
 };
 
 export interface Destination {
@@ -54,6 +99,7 @@ export function useDestinations(): Record<'tabs' | 'menu', Destination[]> {
   const t = useNavigationStrings();
   const account = useAccount();
   const unreadCounts: Partial<Record<DestinationName, number>> = {
+    messages: useUnreadMessageCount(),
     notices: useUnreadNoticeCount(),
   };
   const { tabs, menu } = GROUPS[account?.role ?? 'guest'];
@@ -62,5 +108,8 @@ export function useDestinations(): Record<'tabs' | 'menu', Destination[]> {
     label: t(name),
     unreadCount: unreadCounts[name] ?? 0,
   });
-  return { tabs: tabs.map(getDestination), menu: menu.map(getDestination) };
+  const menuNames = [...menu];
+  if (account?.isOperator) menuNames.push('operator');
+  if (account) menuNames.push('notices', 'settings');
+  return { tabs: tabs.map(getDestination), menu: menuNames.map(getDestination) };
 }

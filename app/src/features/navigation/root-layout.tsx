@@ -8,6 +8,7 @@ import { startLiveConnection } from '@/api/live-connection';
 import { QueryProvider } from '@/api/query-provider';
 import { useAccountQuery, watchAccountChanges } from '@/features/auth/session';
 import { useResumeSync } from '@/features/resumes/draft-sync';
+import { registerServiceWorker } from '@/platform/service-worker';
 import { Row, Stack } from '@/ui/layout';
 import { useColors, useIsDesktop } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
@@ -21,6 +22,7 @@ function AppShell(): ReactNode {
   const accountId = account?.id;
   const isAccountKnown = !isRestoring && account !== undefined;
 
+  useEffect(() => registerServiceWorker(), []);
   useEffect(() => watchConnectivity(), []);
   useEffect(() => watchAccountChanges(), []);
   // A socket is authenticated when it opens, so each account needs a new one.

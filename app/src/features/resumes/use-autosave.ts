@@ -83,7 +83,9 @@ export function useAutosave(resume: Resume): Autosave {
   }, [form, draft, initial, seekerId, id]);
 
   useEffect(() => {
-    if (isOnline && draft.read()) saveDraft();
+    if (!isOnline || !draft.read()) return;
+    const timer = setTimeout(() => saveDraft());
+    return () => clearTimeout(timer);
   }, [isOnline, draft]);
 
   // Adopts a version that another editor saved, unless this one has an unsaved edit.

@@ -12,6 +12,7 @@ import { fetchPageById } from '../../db/paging';
 import { createError, createNotFoundError } from '../../errors';
 import { companyProcedure, createRouter, guestProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import { assertCanRepost } from '../trust/screen-job';
 import { closeJobs } from './close';
 import { viewJob } from './detail';
 import { feedProcedures } from './feed';
@@ -58,6 +59,7 @@ async function openJob(
   await ctx.rateLimiter.consume('publishedJobs', ctx.companyId);
   return runInTransaction(ctx, async (ctx) => {
     const job = await lockOwnJob(ctx, id);
+    assertCanRepost(job);
     if (job.status !== 'open' && job.status !== expectedStatus)
       throw createError('CONFLICT', t(job.status));
     return saveJob(ctx, job, { status: 'open', publishedAt: job.publishedAt ?? ctx.clock.now() });
@@ -81,6 +83,7 @@ export const jobsRouter = createRouter({
           'jobs.deadline',
           'jobs.updatedAt',
           'jobs.moderation',
+          'jobs.moderationReason',
           applicantCountColumn,
           viewCountColumn,
         ])
@@ -107,6 +110,7 @@ export const jobsRouter = createRouter({
     .mutation(({ ctx, input }) =>
       runInTransaction(ctx, async (ctx) => {
         const original = await lockOwnJob(ctx, input.id);
+        assertCanRepost(original);
         const fields = Object.fromEntries(JOB_FIELDS.map((field) => [field, original[field]]));
         return createJob(ctx, fields, input.requestId);
       }),

@@ -4,10 +4,14 @@ import type { Context } from '../../context';
 import type { Jobs } from '../../db/types';
 import { FieldValidationError } from '../../errors';
 import { invalidateForEveryone, invalidateForUsers } from '../live/events';
+import { locateJob } from '../places/locate-job';
+import { indexJobs } from '../search/index-jobs';
+import { screenJob } from '../trust/screen-job';
 import type { JobRow } from './queries';
 
 /** Call in the transaction of every write to `jobs`. */
 export async function publishJobChanges(ctx: Context, jobIds: string[]): Promise<void> {
+  await indexJobs(ctx, jobIds);
   const jobs = await ctx.db
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
@@ -40,6 +44,8 @@ export async function saveJob(
     const errors = getPublishErrors(job, now);
     if (Object.keys(errors).length > 0) throw new FieldValidationError(errors);
   }
+  const locatedJob = await locateJob(ctx, current, job);
+  const screenedJob = await screenJob(ctx, locatedJob);
   await publishJobChanges(ctx, [job.id]);
-  return job;
+  return screenedJob;
 }

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { indexSeekers } from '../candidates/index-seekers';
 import { invalidateForUsers } from '../live/events';
 
 /** Call in the transaction of every write to a seeker's profile or resumes. */
@@ -7,5 +8,6 @@ export async function publishSeekerChange(
   seekerId: string,
   topics: string[],
 ): Promise<void> {
+  await indexSeekers(ctx, [seekerId]);
   await invalidateForUsers(ctx, [seekerId], ['profiles', ...topics]);
 }

@@ -1,6 +1,7 @@
-import { cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
 import { queryClient } from '@/api/query-client';
 import { saveSessionToken } from '@/platform/server';
 import { storage } from '@/platform/storage';
@@ -17,8 +18,8 @@ function killApp() {
 
 export function relaunchApp(path) {
   killApp();
-  renderRouter('./src/app', { initialUrl: path });
-  jest.useRealTimers();
+  // Not `renderRouter`, whose fake timers would discard the timers that the app sets at launch.
+  render(<ExpoRoot context={getMockContext('./src/app')} location={path} />);
 }
 
 /** Starts a new install of the phone app at `path`, signed in as `user` if given. */

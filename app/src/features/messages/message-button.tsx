@@ -1,0 +1,3 @@
+import type { ReactNode } from 'react';
+
+export const MessageButton: (props: { applicationId: string }) => ReactNode = () => null;

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+export const ReportButton: (props: {
+  target: 'job' | 'company';
+  targetId: string;
+}) => ReactNode = () => null;

@@ -1,0 +1,2 @@
+/** Phones have the app's code installed, so they need no service worker. */
+export function registerServiceWorker(): void {}

@@ -1,0 +1,1 @@
+export { View as default, View as Marker } from 'react-native';

@@ -1,0 +1,3 @@
+import type { Task } from '../../task-queue';
+
+export const ALERT_TASKS: Task[] = [];

@@ -1,0 +1,3 @@
+import type { Context } from '../../context';
+
+export const indexJobs: (ctx: Context, jobIds: string[]) => Promise<void> = () => Promise.resolve();

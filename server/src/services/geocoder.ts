@@ -1,0 +1,5 @@
+export type Geocoder = object;
+
+export function createGazetteerGeocoder(): Geocoder {
+  return {};
+}
