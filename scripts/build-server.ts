@@ -15,6 +15,12 @@ export async function buildServer(): Promise<void> {
     target: 'node20',
     format: 'esm',
     jsx: 'automatic',
-    external: dependencies.filter((name) => !name.startsWith('@portal/')),
+    // React is bundled so that its production build runs whether or not NODE_ENV is set.
+    external: dependencies.filter((name) => !/^(@portal\/|react)/.test(name)),
+    define: { 'process.env.NODE_ENV': '"production"' },
+    // React's CommonJS files call `require` for Node's own modules.
+    banner: {
+      js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);",
+    },
   });
 }

@@ -1,11 +1,12 @@
 import { object, type InferType } from 'yup';
-import { createChoiceSchema, lineSchema, tokenSchema, transformString } from './fields';
+import { createChoiceSchema, flagSchema, lineSchema, tokenSchema, transformString } from './fields';
 import { STATES } from './states';
 import { defineEnumeration, defineStrings, type ValueOf } from './strings';
 import { cleanLine } from './text';
 
 const t = defineStrings('companies', {
   nameRequired: 'Enter the company name',
+  imitatesBadge: 'Remove the tick. We add one when a company is verified',
   industryRequired: 'Choose an industry',
   sizeRequired: 'Choose the number of staff',
   stateRequired: 'Choose a state',
@@ -57,7 +58,9 @@ function normalizeWebsite(text: string): string | null {
 }
 
 export const companySchema = object({
-  name: lineSchema.required(() => t('nameRequired')),
+  name: lineSchema
+    .required(() => t('nameRequired'))
+    .matches(/^[^✅✓✔☑🗸]*$/u, { message: () => t('imitatesBadge') }),
   logoKey: tokenSchema.nullable(),
   industry: createChoiceSchema(INDUSTRIES).required(() => t('industryRequired')),
   sizeBand: createChoiceSchema(SIZE_BANDS).required(() => t('sizeRequired')),
@@ -69,5 +72,7 @@ export const companySchema = object({
     .nullable()
     .matches(WEBSITE_PATTERN, { message: () => t('notWebsite') }),
 });
+
+export const companyFilterSchema = object({ name: lineSchema, isVerified: flagSchema });
 
 export type CompanyInput = InferType<typeof companySchema>;

@@ -23,6 +23,8 @@ create type qualification as enum ('fslc', 'ssce', 'ond_nce', 'hnd_degree', 'pos
 create type job_status as enum ('draft', 'open', 'closed');
 create type job_moderation as enum ('held_by_screening', 'held_for_review', 'removed');
 
+create type company_moderation as enum ('held', 'suspended', 'fraud');
+
 create table companies (
   id bigint generated always as identity primary key,
   -- Null once the owner has deleted the account; applicants keep their closed applications.
@@ -35,8 +37,16 @@ create table companies (
   city text not null,
   address text not null default '',
   website text,
-  is_verified boolean not null default false
+  -- The results of getCompanyNameKey and getCompanySearchText.
+  name_key text not null default '',
+  search_text text not null default '',
+  is_verified boolean not null default false,
+  -- Any value holds all of the company's jobs, new ones included.
+  moderation company_moderation,
+  is_deleted boolean not null default false
 );
+create index on companies (name_key);
+create index on companies (search_text, id);
 create index on companies (logo_key) where logo_key is not null;
 
 create table jobs (

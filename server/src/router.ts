@@ -3,6 +3,7 @@ import { applyProcedure } from './features/applications/apply';
 import { applicationsRouter } from './features/applications/router';
 import { authRouter } from './features/auth/router';
 import { companiesRouter } from './features/companies/router';
+import { favouritesRouter } from './features/favourites/router';
 import { jobsRouter } from './features/jobs/router';
 import { noticesRouter } from './features/notices/router';
 import { profilesRouter } from './features/profiles/router';
@@ -24,6 +25,7 @@ export const appRouter = createRouter({
   'applications.apply': applyProcedure,
   auth: authRouter,
   companies: companiesRouter,
+  favourites: favouritesRouter,
   jobs: jobsRouter,
   notices: noticesRouter,
   profiles: profilesRouter,

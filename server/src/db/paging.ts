@@ -12,6 +12,11 @@ export function createCursorError(): FieldValidationError {
   return new FieldValidationError({ cursor: 'Use the nextCursor of an earlier page' });
 }
 
+export function parseIdCursor(cursor: string): string {
+  if (!idSchema.isValidSync(cursor)) throw createCursorError();
+  return cursor;
+}
+
 /** Builds a page from up to PAGE_SIZE + 1 rows. The extra row shows that another page exists. */
 export function createPage<Item>(rows: Item[], getCursor: (lastItem: Item) => string): Page<Item> {
   const items = rows.slice(0, PAGE_SIZE);
@@ -29,8 +34,7 @@ export async function fetchPageById<
   idColumn: StringReference<Schema, Table>,
   cursor: string | null | undefined,
 ): Promise<Page<Item>> {
-  if (cursor && !idSchema.isValidSync(cursor)) throw createCursorError();
-  const remainingRows = cursor ? query.where(sql.ref(idColumn), '<', cursor) : query;
+  const remainingRows = cursor ? query.where(sql.ref(idColumn), '<', parseIdCursor(cursor)) : query;
   const rows = await remainingRows
     .orderBy(idColumn, 'desc')
     .limit(PAGE_SIZE + 1)

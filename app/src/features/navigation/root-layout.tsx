@@ -12,6 +12,7 @@ import { registerServiceWorker } from '@/platform/service-worker';
 import { Row, Stack } from '@/ui/layout';
 import { useColors, useIsDesktop } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
+import { OfflineData } from './offline-data';
 import { Sidebar } from './sidebar';
 
 function AppShell(): ReactNode {
@@ -34,6 +35,7 @@ function AppShell(): ReactNode {
 
   return (
     <Row fill gap={0} align="stretch" style={{ backgroundColor: colors.background }}>
+      {account?.role === 'seeker' && <OfflineData />}
       {isDesktop && <Sidebar />}
       <Stack fill>
         <NavigationStack

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_DELAY_MS = 300;
+
+/** Returns `value` once it has stopped changing, so that typing does not send a request a letter. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), TYPING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}

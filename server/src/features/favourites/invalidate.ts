@@ -1,0 +1,16 @@
+import type { Context } from '../../context';
+import { invalidateForUsers } from '../live/events';
+
+/** Refreshes the screens of the seekers who saved any of `jobIds`. */
+export async function invalidateFavourites(ctx: Context, jobIds: string[]): Promise<void> {
+  const favourites = await ctx.db
+    .selectFrom('favourites')
+    .select('seekerId')
+    .where((eb) => eb('jobId', '=', eb.fn.any(eb.val(jobIds))))
+    .execute();
+  await invalidateForUsers(
+    ctx,
+    favourites.map(({ seekerId }) => seekerId),
+    ['favourites.list', 'jobs.get'],
+  );
+}
