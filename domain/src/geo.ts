@@ -1,0 +1,45 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+export const LAGOS_CENTRE: Point = { lat: 6.5244, lng: 3.3792 };
+
+const KM_PER_DEGREE = 111.2;
+
+function getKmPerDegreeOfLongitude(lat: number): number {
+  return KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
+
+/** Uses the equirectangular approximation, which is accurate to 0.1% within Nigeria. */
+export function getDistanceKm(from: Point, to: Point): number {
+  return Math.hypot(
+    (to.lat - from.lat) * KM_PER_DEGREE,
+    (to.lng - from.lng) * getKmPerDegreeOfLongitude((from.lat + to.lat) / 2),
+  );
+}
+
+/** Returns the smallest bounds that contain the circle of `radiusKm` around `centre`. */
+export function getBoundsAround(centre: Point, radiusKm: number): Bounds {
+  const latOffset = radiusKm / KM_PER_DEGREE;
+  const lngOffset = radiusKm / getKmPerDegreeOfLongitude(centre.lat);
+  return {
+    south: centre.lat - latOffset,
+    west: centre.lng - lngOffset,
+    north: centre.lat + latOffset,
+    east: centre.lng + lngOffset,
+  };
+}
+
+/** Returns the coordinates of `source` as a point, or null unless both are set. */
+export function getPoint(source: { lat?: number | null; lng?: number | null }): Point | null {
+  const { lat, lng } = source;
+  return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
+}

@@ -1,0 +1,37 @@
+import type { Place } from '@portal/domain/places';
+import type { StateCode } from '@portal/domain/states';
+import type { Gazetteer, PlaceName } from './gazetteer';
+import { findPlacesInText } from './match-address';
+import { createPlaceKey, isWithinOneEdit } from './place-words';
+
+const MAX_RESULT_COUNT = 10;
+const MIN_CORRECTED_KEY_LENGTH = 5;
+
+function findByName(names: PlaceName[], key: string): Place[] {
+  const prefixMatches = names.filter((name) => name.key.startsWith(key));
+  return [
+    ...prefixMatches.filter((name) => name.key === key),
+    ...prefixMatches.filter((name) => !name.isAlias),
+    ...prefixMatches,
+    ...names.filter((name) => name.suffixKeys.some((suffixKey) => suffixKey.startsWith(key))),
+  ].map((name) => name.place);
+}
+
+function findByMisspelledName(names: PlaceName[], key: string): Place[] {
+  if (key.length < MIN_CORRECTED_KEY_LENGTH) return [];
+  return names.filter((name) => isWithinOneEdit(name.key, key)).map((name) => name.place);
+}
+
+/** Reads `text` as the start of a name, failing that as an address, and failing that as a typo. */
+export function findPlaces(gazetteer: Gazetteer, text: string, state?: StateCode): Place[] {
+  const key = createPlaceKey(text);
+  if (key === '' && text !== '') return [];
+  const names = state
+    ? gazetteer.names.filter((name) => name.place.state === state)
+    : gazetteer.names;
+
+  let places = findByName(names, key);
+  if (places.length === 0) places = findPlacesInText(gazetteer, text, state);
+  if (places.length === 0) places = findByMisspelledName(names, key);
+  return [...new Set(places)].slice(0, MAX_RESULT_COUNT);
+}

@@ -1,0 +1,44 @@
+const HOOKED_LETTERS: Record<string, string> = { ɓ: 'b', ɗ: 'd', ƙ: 'k', ƴ: 'y' };
+
+const NUMERALS = new Map(
+  [
+    ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii'],
+    ['one', 'two', 'three', 'four', 'five', 'six', 'seven'],
+  ].flatMap((numerals) => numerals.map((numeral, index) => [numeral, String(index + 1)] as const)),
+);
+
+/** A numeral is a number only after one of these words: alone, "VI" is Victoria Island. */
+const NUMBERED_WORDS = new Set(['area', 'garki', 'mile', 'phase', 'wuse', 'zone']);
+
+/** Splits `text` into lower-case words without tone marks, hooks or punctuation. */
+export function splitPlaceWords(text: string): string[] {
+  const words =
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\p{M}'‘’ʼ`]/gu, '')
+      .replace(/[ɓɗƙƴ]/g, (letter) => HOOKED_LETTERS[letter] ?? letter)
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words.map((word, index) =>
+    NUMBERED_WORDS.has(words[index - 1] ?? '') ? (NUMERALS.get(word) ?? word) : word,
+  );
+}
+
+/** Returns a key that is equal for "Port Harcourt", "port-harcourt" and "Portharcourt". */
+export function createPlaceKey(text: string): string {
+  return splitPlaceWords(text).join('');
+}
+
+/** Returns whether one insertion, deletion, substitution or transposition makes the keys equal. */
+export function isWithinOneEdit(first: string, second: string): boolean {
+  if (Math.abs(first.length - second.length) > 1) return false;
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) index++;
+  const isTransposed = first[index] === second[index + 1] && first[index + 1] === second[index];
+  return (
+    first.slice(index + 1) === second.slice(index + 1) ||
+    first.slice(index + 1) === second.slice(index) ||
+    first.slice(index) === second.slice(index + 1) ||
+    (isTransposed && first.slice(index + 2) === second.slice(index + 2))
+  );
+}
