@@ -14,15 +14,21 @@ await runEntryPoint(async () => {
       outFile: 'server/src/db/types.ts',
       camelCase: true,
       customImports: {
+        Answer: '@portal/domain/questions',
         EducationEntry: '@portal/domain/resumes',
         ExperienceEntry: '@portal/domain/resumes',
+        FitReason: '@portal/domain/fit',
+        Question: '@portal/domain/questions',
         ResumeSnapshot: '@portal/domain/applications',
       },
       // A JSON column is read as its parsed value and written as a string.
       overrides: {
         columns: {
+          'applicant_rankings.fit_reasons': 'ColumnType<FitReason[], string, string>',
+          'applications.answers': 'ColumnType<Answer[], string | undefined, string>',
           'applications.resume_snapshot':
             'ColumnType<ResumeSnapshot | null, string | null, string | null>',
+          'jobs.questions': 'ColumnType<Question[], string | undefined, string>',
           'resumes.education': 'ColumnType<EducationEntry[], string, string>',
           'resumes.experience': 'ColumnType<ExperienceEntry[], string, string>',
         },

@@ -1,7 +1,9 @@
 import { object } from 'yup';
+import { addMilliseconds, DAY_MS } from './dates';
 import { createChoiceSchema, createTextSchema, idSchema } from './fields';
 import type { JobStatus } from './jobs';
 import { LIMITS } from './limits';
+import { answersSchema } from './questions';
 import type { ResumeContent } from './resumes';
 import type { StateCode } from './states';
 import { defineEnumeration, type ValueOf } from './strings';
@@ -12,12 +14,22 @@ export const STAGES = defineEnumeration('stages', {
   shortlisted: 'Shortlisted',
   interview: 'Interview',
   offered: 'Offered',
+  hired: 'Hired',
+  declined: 'Offer declined',
   rejected: 'Rejected',
   withdrawn: 'Withdrawn',
 });
 export type Stage = ValueOf<typeof STAGES>;
 
-const FORWARD_STAGES: Stage[] = ['submitted', 'reviewed', 'shortlisted', 'interview', 'offered'];
+/** The employer has made no decision. "Reviewed" is not an answer. */
+export const UNANSWERED_STAGES: Stage[] = ['submitted', 'reviewed'];
+/** The seeker is waiting for the employer's next step. */
+export const WAITING_STAGES: Stage[] = [...UNANSWERED_STAGES, 'shortlisted', 'interview'];
+/** The stages that are not final, in order. */
+export const ACTIVE_STAGES: Stage[] = [...WAITING_STAGES, 'offered'];
+
+export const REJECTION_UNDO_SECONDS = 60;
+export const NO_RESPONSE_DAYS = 30;
 const MAX_APPLICATIONS_PER_JOB = 2;
 
 export const APPLY_REFUSALS = defineEnumeration('applyRefusals', {
@@ -42,21 +54,48 @@ export const applySchema = object({
   jobId: idSchema,
   resumeId: idSchema,
   coverNote: createTextSchema(LIMITS.messageLength).nullable(),
+  answers: answersSchema,
 });
+
+/** The text may contain the placeholders of `fillMessageTemplate`. */
+export const stageMessageSchema = createTextSchema(LIMITS.messageLength);
 
 export const setStageSchema = object({
   id: idSchema,
   stage: createChoiceSchema(STAGES).required(),
+  message: stageMessageSchema,
 });
 
 /** Returns the stages to which the employer may move an application. */
 export function getNextStages(stage: Stage): Stage[] {
-  const index = FORWARD_STAGES.indexOf(stage);
-  return index === -1 ? [] : [...FORWARD_STAGES.slice(index + 1), 'rejected'];
+  if (stage === 'offered') return ['hired', 'rejected'];
+  const index = ACTIVE_STAGES.indexOf(stage);
+  return index === -1 ? [] : [...ACTIVE_STAGES.slice(index + 1), 'rejected'];
+}
+
+/** Returns the stages from which the employer may move an application to `stage`. */
+export function getPreviousStages(stage: Stage): Stage[] {
+  return ACTIVE_STAGES.filter((previous) => getNextStages(previous).includes(stage));
 }
 
 export function canWithdraw(stage: Stage): boolean {
-  return FORWARD_STAGES.includes(stage) && stage !== 'offered';
+  return WAITING_STAGES.includes(stage);
+}
+
+/** Returns when to tell the seeker "No response" if nothing happens after `lastContactAt`. */
+export function getNoResponseTime(lastContactAt: Date): Date {
+  return addMilliseconds(lastContactAt, NO_RESPONSE_DAYS * DAY_MS);
+}
+
+/** Replaces {name}, {job} and {company}. A placeholder inside a value stays as typed. */
+export function fillMessageTemplate(
+  template: string,
+  values: Record<'name' | 'job' | 'company', string>,
+): string {
+  return template.replace(
+    /\{(name|job|company)\}/gi,
+    (_, key: string) => values[key.toLowerCase() as keyof typeof values],
+  );
 }
 
 /** Returns why a seeker whose applications to a job are at `previousStages` cannot apply, or null. */

@@ -10,6 +10,7 @@ import {
   nairaSchema,
 } from './fields';
 import { LIMITS } from './limits';
+import { questionsSchema } from './questions';
 import { formatLocation, STATES, type StateCode } from './states';
 import { defineEnumeration, defineStrings, type ValueOf } from './strings';
 
@@ -78,6 +79,7 @@ export const jobSchema = object({
   description: createTextSchema(LIMITS.descriptionLength),
   requirements: createTextSchema(LIMITS.descriptionLength),
   deadline: dateSchema,
+  questions: questionsSchema,
 });
 
 export type JobInput = InferType<typeof jobSchema>;

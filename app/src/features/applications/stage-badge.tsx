@@ -9,6 +9,8 @@ const STAGE_TONES: Record<Stage, Tone> = {
   shortlisted: 'success',
   interview: 'warning',
   offered: 'success',
+  hired: 'success',
+  declined: 'neutral',
   rejected: 'danger',
   withdrawn: 'neutral',
 };

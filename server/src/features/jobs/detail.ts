@@ -1,6 +1,7 @@
 import { getApplyRefusal } from '@portal/domain/applications';
 import { getLagosDate } from '@portal/domain/dates';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { getPublicQuestion } from '@portal/domain/questions';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { createKeyedHash } from '../../keyed-hash';
 import type { RequestContext } from '../../trpc';
 import { invalidateForUsers } from '../live/events';
@@ -39,6 +40,7 @@ export async function viewJob(ctx: RequestContext, id: string) {
       'jobs.isOpenToNysc',
       'jobs.description',
       'jobs.requirements',
+      'jobs.questions',
       'jobs.deadline',
       'jobs.updatedAt',
       'jobs.moderation',
@@ -49,6 +51,14 @@ export async function viewJob(ctx: RequestContext, id: string) {
       'companies.ownerUserId',
       applicantCountColumn,
     ])
+    .select((eb) =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('responseRates')
+          .select(['answeredPercent', 'medianDays'])
+          .whereRef('responseRates.companyId', '=', 'jobs.companyId'),
+      ).as('responseRate'),
+    )
     .$if(viewer?.role === 'employer', (query) => query.select(viewCountColumn))
     .$if(viewer?.role === 'seeker', (query) =>
       query.select((eb) =>
@@ -75,6 +85,7 @@ export async function viewJob(ctx: RequestContext, id: string) {
   return {
     ...job,
     isOwner,
+    questions: isOwner ? job.questions : job.questions.map(getPublicQuestion),
     viewCount: isOwner ? viewCount : undefined,
     /** The viewer's latest application to this job. */
     application: applications[0] ?? null,

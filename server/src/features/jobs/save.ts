@@ -1,7 +1,5 @@
 import { getEffectiveStatus, getPublishErrors } from '@portal/domain/job-rules';
-import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
-import type { Jobs } from '../../db/types';
 import { FieldValidationError } from '../../errors';
 import { invalidateForEveryone, invalidateForUsers } from '../live/events';
 import { locateJob } from '../places/locate-job';
@@ -31,12 +29,17 @@ export async function publishJobChanges(ctx: Context, jobIds: string[]): Promise
 export async function saveJob(
   ctx: Context,
   current: JobRow,
-  changes: Updateable<Jobs>,
+  { questions, ...changes }: Partial<JobRow>,
 ): Promise<JobRow> {
   const now = ctx.clock.now();
   const job = await ctx.db
     .updateTable('jobs')
-    .set({ status: getEffectiveStatus(current, now), ...changes, updatedAt: now })
+    .set({
+      status: getEffectiveStatus(current, now),
+      ...changes,
+      questions: questions && JSON.stringify(questions),
+      updatedAt: now,
+    })
     .where('id', '=', current.id)
     .returningAll()
     .executeTakeFirstOrThrow();
