@@ -1,9 +1,62 @@
+import { createHash } from 'node:crypto';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { SERVICE_WORKER_PATH, SHELL_PATH } from '@portal/domain/server-paths';
+import { PREFETCH_LIST_FILE_NAME } from '@portal/server/http/web-app';
 import { WEB_APP_DIRECTORY } from '@portal/server/paths';
+import { build } from 'esbuild';
 import { runExpo } from './expo';
+import { extractChunks, findChunkPaths } from './web-chunks';
+
+// A module's name is its path under app/src, without route groups or the extension.
+
+/** The shell loads these with the entry chunk. Otherwise each nested route costs a round trip. */
+const SHELL_MODULES = ['app/_layout', 'app/jobs'];
+/** The light pages prefetch these, because their links open them. */
+const PREFETCH_MODULES = ['app/sign-in', 'app/jobs/[id]'];
+/** The service worker also precaches these. It caches any other chunk at its first use. */
+const OFFLINE_MODULES = [
+  'app/start',
+  'app/menu',
+  'app/search',
+  'app/favourites',
+  'app/messages',
+  'app/dashboard',
+  'app/resumes/[id]',
+];
+
+function getOutputPath(relativePath: string): string {
+  return path.join(WEB_APP_DIRECTORY, relativePath);
+}
+
+/** Adds scripts to the shell, before its entry chunk. Returns every hashed file that it loads. */
+async function addShellScripts(scriptPaths: string[]): Promise<string[]> {
+  const tags = scriptPaths.map((scriptPath) => `<script src="${scriptPath}" defer></script>`);
+  const exportedShell = await readFile(getOutputPath(SHELL_PATH), 'utf8');
+  const shell = exportedShell.replace(/(?=<script src="[^"]*\/entry-)/, tags.join(''));
+  await writeFile(getOutputPath(SHELL_PATH), shell);
+  return shell.match(/\/_expo\/static\/[^"]+/g) ?? [];
+}
+
+async function buildServiceWorker(precachePaths: string[]): Promise<void> {
+  // Browsers install a worker only when its bytes change, so it holds a hash of the build.
+  const buildHash = createHash('md5');
+  for (const precachePath of precachePaths)
+    buildHash.update(await readFile(getOutputPath(precachePath)));
+  await build({
+    entryPoints: ['app/src/platform/service-worker-script.web.ts'],
+    outfile: getOutputPath(SERVICE_WORKER_PATH),
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    define: {
+      BUILD_ID: JSON.stringify(buildHash.digest('hex')),
+      PRECACHE_PATHS: JSON.stringify(precachePaths),
+    },
+  });
+}
 
 async function compressFile(filePath: string): Promise<void> {
   const content = await readFile(filePath);
@@ -12,11 +65,20 @@ async function compressFile(filePath: string): Promise<void> {
 }
 
 export async function buildWeb(): Promise<void> {
-  await runExpo(['export', '--platform', 'web', '--output-dir', WEB_APP_DIRECTORY], {
-    stdio: 'pipe',
-  });
-  await rm(path.join(WEB_APP_DIRECTORY, 'metadata.json'), { force: true });
+  await runExpo(
+    ['export', '--platform', 'web', '--source-maps', 'external', '--output-dir', WEB_APP_DIRECTORY],
+    { stdio: 'pipe' },
+  );
+  await rm(getOutputPath('metadata.json'), { force: true });
+
+  const chunks = await extractChunks();
+  const shellPaths = await addShellScripts(findChunkPaths(chunks, SHELL_MODULES));
+  const prefetchPaths = new Set([...shellPaths, ...findChunkPaths(chunks, PREFETCH_MODULES)]);
+  const offlinePaths = new Set([...prefetchPaths, ...findChunkPaths(chunks, OFFLINE_MODULES)]);
+  await writeFile(getOutputPath(PREFETCH_LIST_FILE_NAME), JSON.stringify([...prefetchPaths]));
+  await buildServiceWorker([SHELL_PATH, '/icon.svg', '/manifest.json', ...offlinePaths]);
+
   const fileNames = await readdir(WEB_APP_DIRECTORY, { recursive: true });
   const textFileNames = fileNames.filter((name) => /\.(js|css|html|json|svg)$/.test(name));
-  await Promise.all(textFileNames.map((name) => compressFile(path.join(WEB_APP_DIRECTORY, name))));
+  await Promise.all(textFileNames.map((name) => compressFile(getOutputPath(name))));
 }

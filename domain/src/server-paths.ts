@@ -1,3 +1,7 @@
+/** The HTML file that starts the web app. */
+export const SHELL_PATH = '/index.html';
+export const SERVICE_WORKER_PATH = '/service-worker.js';
+
 const SERVER_PATH =
   /^\/(?:$|(?:api|vacancies|\.well-known)(?:\/|$)|healthz$|metrics$|robots\.txt$|sitemap[\w-]*\.xml$)/;
 

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
@@ -7,10 +8,23 @@ import { StartupError } from '../settings';
 
 const CONTENT_HASH = /[.-][\da-f]{32}[.@]/;
 
+/** The file in the web build that lists the paths which the light pages prefetch. */
+export const PREFETCH_LIST_FILE_NAME = 'prefetch.json';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** The files that the web app needs to start. Undefined if this server does not serve it. */
+    prefetchPaths?: string[];
+  }
+}
+
 /** Serves the exported web app. Every path that is not a route or a file gets the app's shell. */
 export async function serveWebApp(app: FastifyInstance, directory: string): Promise<void> {
   if (!existsSync(directory))
     throw new StartupError('The web app is not built. Run "npm run build" first.');
+
+  const prefetchList = await readFile(path.join(directory, PREFETCH_LIST_FILE_NAME), 'utf8');
+  app.decorate('prefetchPaths', JSON.parse(prefetchList) as string[]);
 
   await app.register(fastifyStatic, {
     root: directory,

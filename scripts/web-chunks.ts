@@ -1,0 +1,43 @@
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { WEB_APP_DIRECTORY } from '@portal/server/paths';
+
+const CHUNK_DIRECTORY = '/_expo/static/js/web';
+const SOURCE_MAP_COMMENT = /\n\/\/# (sourceMappingURL|debugId)=.*/g;
+
+export interface Chunk {
+  /** The chunk's URL path. */
+  path: string;
+  /** The paths of its modules, from the repository's root. */
+  sources: string[];
+}
+
+/** Reads each chunk's module list from its source map, then removes the map from the export. */
+export async function extractChunks(): Promise<Chunk[]> {
+  const fileNames = await readdir(path.join(WEB_APP_DIRECTORY, CHUNK_DIRECTORY));
+  return Promise.all(
+    fileNames
+      .filter((fileName) => fileName.endsWith('.js'))
+      .map(async (fileName) => {
+        const filePath = path.join(WEB_APP_DIRECTORY, CHUNK_DIRECTORY, fileName);
+        const sourceMap = await readFile(`${filePath}.map`, 'utf8');
+        const code = await readFile(filePath, 'utf8');
+        await rm(`${filePath}.map`);
+        await writeFile(filePath, code.replace(SOURCE_MAP_COMMENT, ''));
+        const { sources } = JSON.parse(sourceMap) as { sources: string[] };
+        return { path: `${CHUNK_DIRECTORY}/${fileName}`, sources };
+      }),
+  );
+}
+
+/** "/app/src/app/(tabs)/(guest)/jobs.tsx" gives "app/jobs". */
+function getModuleName(source: string): string {
+  return source.replace(/^\/app\/src\/|\(\w+\)\/|(\.web)?\.tsx?$/g, '');
+}
+
+/** Returns the URL paths of the chunks that hold any of `moduleNames`. */
+export function findChunkPaths(chunks: Chunk[], moduleNames: string[]): string[] {
+  return chunks
+    .filter(({ sources }) => sources.some((source) => moduleNames.includes(getModuleName(source))))
+    .map((chunk) => chunk.path);
+}
