@@ -27,9 +27,11 @@ create table messages (
   -- Why screening flagged the body. Only the recipient sees it.
   warning text,
   sent_at timestamptz not null,
-  read_at timestamptz,
-  unique (sender_user_id, conversation_id, request_id)
+  read_at timestamptz
 );
+-- The key includes the body, because a draft that is edited after a lost response is a new message.
+create unique index messages_one_per_request
+  on messages (sender_user_id, conversation_id, request_id, md5(body));
 create index on messages (conversation_id, id);
 create index on messages (recipient_user_id, read_at, conversation_id);
 

@@ -1,0 +1,185 @@
+import type { Role } from '@portal/domain/auth';
+import { maskContactDetails } from '@portal/domain/contact-masking';
+import { getSendRefusal, type SendRefusal, type ThreadKey } from '@portal/domain/messages';
+import { sql, type NotNull } from 'kysely';
+import type { Context } from '../../context';
+import { createError, createNotFoundError } from '../../errors';
+import type { Viewer } from '../auth/sessions';
+import { selectVisibleCandidates } from '../candidates/access';
+
+export type ViewerContext = Context & { viewer: Viewer };
+
+interface ThreadIds {
+  /** Null until the first message is sent. */
+  conversationId: string | null;
+  companyId: string;
+  seekerId: string;
+  /** Null for outreach. */
+  applicationId: string | null;
+}
+
+/** One side of a thread, as the other side sees it. */
+interface Participant {
+  name: string;
+  logoKey: string | null;
+  isVerified: boolean;
+}
+
+/** A thread from the viewer's side. */
+export interface Thread extends ThreadIds {
+  viewerRole: Role;
+  viewerName: string;
+  counterpart: Participant;
+  /** Null if the employer has deleted the account. */
+  counterpartUserId: string | null;
+  jobTitle: string | null;
+  sendRefusal: SendRefusal | null;
+  /** The seeker's details, while the seeker shares them in this thread. */
+  sharedDetails: { email: string; phone: string | null } | null;
+}
+
+interface ParticipantColumns extends Omit<Participant, 'name'> {
+  companyName: string;
+  seekerName: string;
+}
+
+export function getCounterpart(viewerRole: Role | null, row: ParticipantColumns): Participant {
+  return viewerRole === 'seeker'
+    ? { name: row.companyName, logoKey: row.logoKey, isVerified: row.isVerified }
+    : { name: maskContactDetails(row.seekerName), logoKey: null, isVerified: false };
+}
+
+const ID_COLUMNS = ['id as conversationId', 'companyId', 'seekerId', 'applicationId'] as const;
+
+function findApplicationThread(ctx: Context, id: string): Promise<ThreadIds | undefined> {
+  return ctx.db
+    .selectFrom('applications')
+    .innerJoin('jobs', 'jobs.id', 'applications.jobId')
+    .leftJoin('conversations', 'conversations.applicationId', 'applications.id')
+    .select([
+      'conversations.id as conversationId',
+      'jobs.companyId',
+      'applications.seekerId',
+      'applications.id as applicationId',
+    ])
+    .where('applications.id', '=', id)
+    .where('applications.seekerId', 'is not', null)
+    .$narrowType<{ seekerId: NotNull }>()
+    .executeTakeFirst();
+}
+
+async function findOutreachThread(
+  ctx: ViewerContext,
+  seekerId: string,
+): Promise<ThreadIds | undefined> {
+  const { companyId } = ctx.viewer;
+  if (!companyId) return undefined;
+  const conversation = await ctx.db
+    .selectFrom('conversations')
+    .select(ID_COLUMNS)
+    .where((eb) => eb.and({ companyId, seekerId }))
+    .where('applicationId', 'is', null)
+    .executeTakeFirst();
+  if (conversation) return conversation;
+
+  const candidate = await selectVisibleCandidates(ctx, companyId)
+    .select('seekerId')
+    .where('seekerId', '=', seekerId)
+    .executeTakeFirst();
+  return candidate && { conversationId: null, companyId, seekerId, applicationId: null };
+}
+
+function findThreadIds(ctx: ViewerContext, key: ThreadKey): Promise<ThreadIds | undefined> {
+  const [id, ...otherIds] = [key.conversationId, key.applicationId, key.seekerId].filter(Boolean);
+  if (!id || otherIds.length > 0) {
+    throw createError(
+      'BAD_REQUEST',
+      'input: give exactly one of conversationId, applicationId and seekerId',
+    );
+  }
+  if (key.applicationId) return findApplicationThread(ctx, id);
+  if (key.seekerId) return findOutreachThread(ctx, id);
+  return ctx.db
+    .selectFrom('conversations')
+    .select(ID_COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+/** Resolves `key`, or throws NOT_FOUND unless the viewer is one of the thread's two sides. */
+export async function getThreadIds(ctx: ViewerContext, key: ThreadKey): Promise<ThreadIds> {
+  const ids = await findThreadIds(ctx, key);
+  if (!ids || (ids.seekerId !== ctx.viewer.userId && ids.companyId !== ctx.viewer.companyId))
+    throw createNotFoundError('conversation');
+  return ids;
+}
+
+export async function getThread(ctx: ViewerContext, key: ThreadKey): Promise<Thread> {
+  const ids = await getThreadIds(ctx, key);
+  const { conversationId, companyId, seekerId, applicationId } = ids;
+  const row = await ctx.db
+    .selectFrom(['companies', 'users as seeker', 'seekerProfiles'])
+    .select([
+      'companies.name as companyName',
+      'companies.logoKey',
+      'companies.isVerified',
+      'companies.ownerUserId',
+      'seekerProfiles.fullName as seekerName',
+      'seekerProfiles.phone',
+      'seeker.email',
+      sql<boolean>`seeker.suspension_reason is null and exists (select from users
+        where id = companies.owner_user_id and suspension_reason is null)`.as('areBothActive'),
+      sql<Role[]>`array(select blocker_role from blocks
+        where company_id = ${companyId} and seeker_id = ${seekerId})`.as('blockerRoles'),
+      sql<boolean>`exists (select from messages
+        where conversation_id = ${conversationId} and sender_user_id = ${seekerId})`.as(
+        'hasAnswer',
+      ),
+      sql<boolean>`exists (select from conversations
+        where id = ${conversationId} and details_shared_at is not null)`.as('areDetailsShared'),
+      sql<string | null>`(select jobs.title from applications join jobs on jobs.id = job_id
+        where applications.id = ${applicationId})`.as('jobTitle'),
+    ])
+    .where('companies.id', '=', companyId)
+    .where('seeker.id', '=', seekerId)
+    .where('seekerProfiles.userId', '=', seekerId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('conversation'));
+
+  const isSeeker = seekerId === ctx.viewer.userId;
+  const viewerRole = isSeeker ? 'seeker' : 'employer';
+  return {
+    ...ids,
+    viewerRole,
+    viewerName: isSeeker ? maskContactDetails(row.seekerName) : row.companyName,
+    counterpart: getCounterpart(viewerRole, row),
+    counterpartUserId: isSeeker ? row.ownerUserId : seekerId,
+    jobTitle: row.jobTitle,
+    sendRefusal: getSendRefusal(viewerRole, {
+      blockerRoles: row.blockerRoles,
+      isRecipientActive: row.areBothActive,
+      isUnansweredOutreach: conversationId !== null && applicationId === null && !row.hasAnswer,
+    }),
+    sharedDetails:
+      row.areDetailsShared && row.areBothActive ? { email: row.email, phone: row.phone } : null,
+  };
+}
+
+/**
+ * Returns the thread after locking its seeker's row until the transaction ends. Unlike the
+ * conversation's row, that row exists before the first message and covers all threads of the pair.
+ */
+export async function lockThread(ctx: ViewerContext, key: ThreadKey): Promise<Thread> {
+  const { seekerId } = await getThreadIds(ctx, key);
+  await ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', seekerId)
+    .forNoKeyUpdate()
+    .execute();
+  return getThread(ctx, key);
+}
+
+/** The app screen of a conversation. Its notices are found by this path. */
+export function getThreadPath(conversationId: string): string {
+  return `/messages/${conversationId}`;
+}
