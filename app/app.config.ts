@@ -21,6 +21,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND_COLOR },
     // The cache and the drafts hold personal data.
     allowBackup: false,
@@ -39,6 +40,7 @@ const config: ExpoConfig = {
         ]
       : [],
   },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   web: { output: 'single', lang: 'en-NG' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],

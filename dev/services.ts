@@ -5,6 +5,7 @@ import { createGazetteerGeocoder } from '@portal/server/services/geocoder';
 import { createLogger } from '@portal/server/services/logger';
 import { getSettings, parseEnvironment, type Settings } from '@portal/server/settings';
 import { DEMO_EMAILS } from './demo/accounts';
+import { loggingPushSender } from './push-sender';
 
 /** Settings for development, tests and benchmarks. None of these values is a secret. */
 export const LOCAL_ENVIRONMENT = {
@@ -28,5 +29,6 @@ export function createLocalServices(filesDirectory: string): Omit<Services, 'mai
     fileStore: createDirectoryFileStore(filesDirectory),
     geocoder: createGazetteerGeocoder(),
     logger: createLogger('warn'),
+    pushSender: loggingPushSender,
   };
 }

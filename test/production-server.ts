@@ -42,6 +42,7 @@ export class ProductionServer {
         SMTP_URL: this.smtp.url,
         FILES_DIR: filesDirectory,
         MAP_TILE_URL: `${this.url}/api/no-tiles/{z}/{x}/{y}.png`,
+        EXPO_BASE_URL: `${this.url}/api/no-push`,
         LOG_LEVEL: 'error',
         ...this.environment,
       },

@@ -62,6 +62,7 @@ export class Demo {
       email,
       role,
       companyId: null,
+      suspensionReason: null,
       isOperator: this.ctx.settings.operatorEmails.includes(email),
     };
     const api = appRouter.createCaller({

@@ -62,7 +62,7 @@ export function generateJob(
   role: DemoRole,
   state: StateCode,
   now: Date,
-): JobInput {
+): Omit<JobInput, 'questions'> {
   const isGraduateRole = role.qualification === 'hnd_degree';
   const isInternship =
     isGraduateRole && !/Manager|Doctor/.test(role.titles.join()) && random.nextBoolean(0.12);

@@ -5,6 +5,7 @@ import type { Clock } from './services/clock';
 import type { FileStore } from './services/file-store';
 import type { Geocoder } from './services/geocoder';
 import type { Mailer } from './services/mailer';
+import type { PushSender } from './services/push-sender';
 import type { Settings } from './settings';
 import type { TaskQueue } from './task-queue';
 
@@ -15,11 +16,14 @@ export interface Services {
   geocoder: Geocoder;
   logger: FastifyBaseLogger;
   mailer: Mailer;
+  pushSender: PushSender;
 }
 
 export interface Context extends Services {
   settings: Settings;
   db: Database;
+  /** A separate pool with a statement timeout, so that slow searches cannot starve other requests. */
+  searchDb: Database;
   rateLimiter: RateLimiter;
   tasks: TaskQueue;
 }

@@ -3,6 +3,7 @@ import type { Context } from './context';
 import { logoPolicy } from './features/companies/logo';
 import { registerFileRoutes } from './features/files/routes';
 import { registerLiveRoute } from './features/live/route';
+import { registerUnsubscribeRoute } from './features/notices/unsubscribe';
 import { resumePdfPolicy } from './features/resumes/pdf';
 import { registerHealthRoute } from './http/health';
 import { registerPageRoutes } from './pages/routes';
@@ -11,11 +12,12 @@ import { registerDeskRoutes } from './features/desk/routes';
 
 /** Registers the HTTP routes that are not tRPC procedures. */
 export async function registerRoutes(app: FastifyInstance, ctx: Context): Promise<void> {
-  registerHealthRoute(app, ctx);
+  const liveListener = await registerLiveRoute(app, ctx);
+  registerHealthRoute(app, ctx, liveListener);
+  registerUnsubscribeRoute(app, ctx);
   registerFileRoutes(app, ctx, logoPolicy);
   registerFileRoutes(app, ctx, resumePdfPolicy);
   registerDeskRoutes(app, ctx);
   registerCvRoutes(app, ctx);
   registerPageRoutes(app, ctx);
-  await registerLiveRoute(app, ctx);
 }

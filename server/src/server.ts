@@ -16,12 +16,13 @@ export interface Server {
 
 /** Migrates the database and assembles the server. The caller starts the listener and the workers. */
 export async function createServer(settings: Settings, services: Services): Promise<Server> {
-  const { db, pool } = await openDatabase(settings.databaseUrl, services.logger);
+  const { db, pool, searchDb } = await openDatabase(settings.databaseUrl, services.logger);
   const tasks = await createTaskQueue(pool, TASKS, services.logger);
   const context: Context = {
     ...services,
     settings,
     db,
+    searchDb,
     tasks,
     rateLimiter: createRateLimiter(pool),
   };
@@ -33,7 +34,7 @@ export async function createServer(settings: Settings, services: Services): Prom
     close: async () => {
       await Promise.all([app.close(), tasks.stop()]);
       services.mailer.close();
-      await db.destroy();
+      await Promise.all([db.destroy(), searchDb.destroy()]);
     },
   };
 }

@@ -10,6 +10,9 @@ export interface Settings {
   publicUrl: string;
   sessionSecret: string;
   operatorEmails: string[];
+  /** The address that the terms and the privacy notice give. */
+  contactEmail: string;
+  metricsToken?: string;
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   mapTileUrl: string;
@@ -21,6 +24,10 @@ export interface Settings {
 }
 
 const requiredSchema = string().trim().required('${path} is not set');
+
+const bucketCredentialSchema = requiredSchema.when('S3_BUCKET', ([bucket], schema) =>
+  bucket ? schema : schema.notRequired(),
+);
 
 const listSchema = array(string().required())
   .transform((_value, text: string) =>
@@ -51,7 +58,17 @@ const environmentSchema = object({
   SESSION_SECRET: requiredSchema.min(32, 'SESSION_SECRET must have at least 32 characters'),
   SMTP_URL: createUrlSchema(/^smtps?:\/\//, 'smtps://user:password@host'),
   MAIL_FROM: requiredSchema,
-  FILES_DIR: requiredSchema,
+  FILES_DIR: requiredSchema.when('S3_BUCKET', ([bucket], schema) =>
+    bucket ? schema.notRequired() : schema,
+  ),
+  S3_BUCKET: string().trim(),
+  S3_REGION: string().trim().default('us-east-1'),
+  S3_ENDPOINT: string().trim(),
+  S3_ACCESS_KEY_ID: bucketCredentialSchema,
+  S3_SECRET_ACCESS_KEY: bucketCredentialSchema,
+  EXPO_ACCESS_TOKEN: string().trim(),
+  METRICS_TOKEN: string().trim(),
+  CONTACT_EMAIL: string().trim().email('CONTACT_EMAIL must be an e-mail address'),
   OPERATOR_EMAILS: listSchema,
   TRUSTED_PROXIES: listSchema,
   MAP_TILE_URL: createUrlSchema(/^https?:\/\/.*\{z\}/, DEFAULT_MAP_TILE_URL).default(
@@ -89,6 +106,11 @@ export function getSettings(environment: Environment): Settings {
     publicUrl: new URL(environment.PUBLIC_URL).origin,
     sessionSecret: environment.SESSION_SECRET,
     operatorEmails: environment.OPERATOR_EMAILS,
+    contactEmail:
+      environment.CONTACT_EMAIL ??
+      environment.OPERATOR_EMAILS[0] ??
+      environment.MAIL_FROM.replace(/^.*<|>$/g, ''),
+    metricsToken: environment.METRICS_TOKEN,
     trustedProxies: environment.TRUSTED_PROXIES,
     mapTileUrl: environment.MAP_TILE_URL,
     iosAppId: environment.IOS_APP_ID,

@@ -7,6 +7,7 @@ import type { Viewer } from './features/auth/sessions';
 
 const t = defineStrings('permissions', {
   signIn: 'Sign in to continue',
+  suspended: 'Your account is suspended: {{reason}}',
   seeker: 'You do not have permission to do this. It is for job seekers only',
   employer: 'You do not have permission to do this. It is for employers only',
   operator: 'You do not have permission to do this. It is for operators only',
@@ -34,9 +35,17 @@ const trpc = initTRPC.context<RequestContext>().create({
   }),
 });
 
-/** Returns `viewer`, or throws unless it is signed in and, where `role` is given, has that role. */
-export function requireViewer(viewer: Viewer | null, role?: Role): Viewer {
+/** Returns `viewer`, suspended or not, or throws if nobody is signed in. */
+export function requireSession(viewer: Viewer | null): Viewer {
   if (!viewer) throw createError('UNAUTHORIZED', t('signIn'));
+  return viewer;
+}
+
+/** Returns the signed-in viewer, or throws if it is suspended or lacks the given `role`. */
+export function requireViewer(candidate: Viewer | null, role?: Role): Viewer {
+  const viewer = requireSession(candidate);
+  if (viewer.suspensionReason !== null)
+    throw createError('FORBIDDEN', t('suspended', { reason: viewer.suspensionReason }));
   if (role && viewer.role !== role) throw createError('FORBIDDEN', t(role));
   return viewer;
 }
@@ -44,6 +53,11 @@ export function requireViewer(viewer: Viewer | null, role?: Role): Viewer {
 export const createRouter = trpc.router;
 
 export const guestProcedure = trpc.procedure;
+
+/** For what a suspended user may still do, such as signing out or deleting the account. */
+export const sessionProcedure = guestProcedure.use(async ({ ctx, next }) =>
+  next({ ctx: { viewer: requireSession(await ctx.getViewer()) } }),
+);
 
 export const userProcedure = guestProcedure.use(async ({ ctx, next }) =>
   next({ ctx: { viewer: requireViewer(await ctx.getViewer()) } }),

@@ -7,39 +7,58 @@ import type { DB } from './types';
 
 export type Database = Kysely<DB>;
 
+interface Connections {
+  db: Database;
+  /** The pool behind `db`, for libraries that take one. */
+  pool: pg.Pool;
+  searchDb: Database;
+}
+
 const TEXT_ARRAY_OID = 1009;
+const SEARCH_TIMEOUT_MS = 2_000;
 
-/** Connects to PostgreSQL and migrates the schema. */
-export async function openDatabase(
-  databaseUrl: string,
-  logger: FastifyBaseLogger,
-): Promise<{ db: Database; pool: pg.Pool }> {
-  const types = new pg.TypeOverrides();
-  // By default pg parses a DATE as local midnight, which shifts the day in other time zones.
-  types.setTypeParser(pg.types.builtins.DATE, (text) => text);
-
+function createPool(config: pg.PoolConfig, logger: FastifyBaseLogger): pg.Pool {
+  // JIT compilation takes longer than any of this product's queries.
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    types,
-    connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    idleTimeoutMillis: 60_000,
+    options: '-c jit=off',
+    ...config,
   });
   // An "error" event with no listener ends the process. The pool listens only on idle clients.
   pool.on('connect', (client) =>
     client.on('error', (error) => logger.warn({ err: error }, 'database connection lost')),
   );
   pool.on('error', () => undefined);
+  return pool;
+}
 
+function createQueryBuilder(pool: pg.Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}
+
+/** Connects to PostgreSQL and migrates the schema. */
+export async function openDatabase(
+  connectionString: string,
+  logger: FastifyBaseLogger,
+): Promise<Connections> {
+  const types = new pg.TypeOverrides();
+  // By default pg parses a DATE as local midnight, which shifts the day in other time zones.
+  types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+
+  const pool = createPool(
+    { connectionString, types, max: 10, connectionTimeoutMillis: 10_000 },
+    logger,
+  );
   await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       `Cannot connect to PostgreSQL (${error.message || error.code}). Check that it is running and that DATABASE_URL is correct.`,
     );
   });
-
-  const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin()],
-  });
+  const db = createQueryBuilder(pool);
   await migrateToLatest(db);
 
   // Each database assigns its own OIDs to enum arrays, so pg has no parser for them.
@@ -49,5 +68,15 @@ export async function openDatabase(
   for (const { typarray } of enumTypes.rows)
     types.setTypeParser(typarray, types.getTypeParser(TEXT_ARRAY_OID) as never);
 
-  return { db, pool };
+  const searchPool = createPool(
+    {
+      connectionString,
+      types,
+      max: 6,
+      connectionTimeoutMillis: SEARCH_TIMEOUT_MS,
+      statement_timeout: SEARCH_TIMEOUT_MS,
+    },
+    logger,
+  );
+  return { db, pool, searchDb: createQueryBuilder(searchPool) };
 }

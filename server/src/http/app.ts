@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { appRouter, type AppRouter } from '../router';
 import { registerRoutes } from '../routes';
 import { handleHttpError } from './error-handler';
+import { registerObservability } from './observability';
 import { createRequestContext } from './request-context';
 import { registerSecurity } from './security';
 
@@ -25,6 +26,7 @@ export async function createHttpApp(ctx: Context): Promise<FastifyInstance> {
   });
   app.setErrorHandler(handleHttpError);
 
+  registerObservability(app, ctx);
   await registerSecurity(app, ctx.settings);
   await app.register(cookie);
   await app.register(formBody);

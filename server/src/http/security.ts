@@ -3,6 +3,13 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { createError } from '../errors';
 import type { Settings } from '../settings';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** For a route that its URL authorises, with no use of the session cookie. */
+    allowsCrossSiteRequests?: boolean;
+  }
+}
+
 /** Browsers send Origin with every write and WebSocket upgrade. Phones and scripts need not. */
 function isCrossSiteRequest(request: FastifyRequest, publicUrl: string): boolean {
   const { origin, host } = request.headers;
@@ -41,7 +48,9 @@ export async function registerSecurity(app: FastifyInstance, settings: Settings)
   });
 
   app.addHook('preValidation', (request, _reply, done) => {
-    const isRefused = isCrossSiteRequest(request, settings.publicUrl);
+    const isRefused =
+      !request.routeOptions.config.allowsCrossSiteRequests &&
+      isCrossSiteRequest(request, settings.publicUrl);
     done(
       isRefused ? createError('FORBIDDEN', 'Requests from other sites are not allowed') : undefined,
     );

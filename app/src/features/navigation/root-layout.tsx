@@ -7,6 +7,7 @@ import { watchConnectivity } from '@/api/connectivity';
 import { startLiveConnection } from '@/api/live-connection';
 import { QueryProvider } from '@/api/query-provider';
 import { useAccountQuery, watchAccountChanges } from '@/features/auth/session';
+import { usePushNotifications } from '@/features/notices/push';
 import { useResumeSync } from '@/features/resumes/draft-sync';
 import { registerServiceWorker } from '@/platform/service-worker';
 import { Row, Stack } from '@/ui/layout';
@@ -32,6 +33,7 @@ function AppShell(): ReactNode {
     [isAccountKnown, accountId],
   );
   useResumeSync(accountId);
+  usePushNotifications(accountId);
 
   return (
     <Row fill gap={0} align="stretch" style={{ backgroundColor: colors.background }}>

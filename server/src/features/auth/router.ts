@@ -3,7 +3,7 @@ import { defineStrings } from '@portal/domain/strings';
 import { runInTransaction, type Context } from '../../context';
 import { createError } from '../../errors';
 import { createKeyedHash } from '../../keyed-hash';
-import { createRouter, guestProcedure, userProcedure } from '../../trpc';
+import { createRouter, guestProcedure, sessionProcedure, userProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { consumeCode, rememberDevice, sendCode } from './codes';
 import { createSession, endSessions } from './sessions';
@@ -18,6 +18,7 @@ interface Account {
   role: Role | null;
   /** The seeker's or the company's name. Empty until profile setup is done. */
   name: string;
+  suspensionReason: string | null;
   isOperator: boolean;
 }
 
@@ -30,6 +31,7 @@ async function getAccount(ctx: Context, userId: string): Promise<Account> {
       'users.id',
       'users.email',
       'users.role',
+      'users.suspensionReason',
       eb.fn.coalesce('fullName', 'companies.name', eb.val('')).as('name'),
     ])
     .where('users.id', '=', userId)
@@ -90,12 +92,12 @@ export const authRouter = createRouter({
       }),
     ),
 
-  signOut: userProcedure.mutation(async ({ ctx }) => {
+  signOut: sessionProcedure.mutation(async ({ ctx }) => {
     await endSessions(ctx, ctx.viewer.userId, ctx.viewer.sessionId);
     ctx.setSessionCookie(null);
   }),
 
-  signOutEverywhere: userProcedure.mutation(async ({ ctx }) => {
+  signOutEverywhere: sessionProcedure.mutation(async ({ ctx }) => {
     await endSessions(ctx, ctx.viewer.userId);
     ctx.setSessionCookie(null);
   }),

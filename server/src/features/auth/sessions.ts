@@ -11,6 +11,7 @@ export interface Viewer {
   email: string;
   role: Role | null;
   companyId: string | null;
+  suspensionReason: string | null;
   isOperator: boolean;
 }
 
@@ -47,6 +48,7 @@ export async function findViewer(ctx: Context, token: string): Promise<Viewer | 
       'sessions.userId',
       'users.email',
       'users.role',
+      'users.suspensionReason',
       'companies.id as companyId',
     ])
     .where('sessions.id', '=', verified.payload.jti)

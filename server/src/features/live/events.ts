@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { splitIntoBatches } from '../../batches';
 import type { Context } from '../../context';
 
 export const LIVE_CHANNEL = 'live';
@@ -23,10 +24,10 @@ export async function invalidateForUsers(
   topics: string[],
 ): Promise<void> {
   const uniqueIds = [...new Set(userIds)].filter((id) => id !== null);
-  for (let offset = 0; offset < uniqueIds.length; offset += USER_IDS_PER_EVENT) {
+  for (const batch of splitIntoBatches(uniqueIds, USER_IDS_PER_EVENT)) {
     await publishEvent(ctx, {
       type: 'invalidate',
-      userIds: uniqueIds.slice(offset, offset + USER_IDS_PER_EVENT),
+      userIds: batch,
       topics,
     });
   }

@@ -1,9 +1,12 @@
 import { defineStrings } from '@portal/domain/strings';
 import { renderMail } from '../../mail-template';
 import type { Task } from '../../task-queue';
+import { isChannelEnabled } from './preferences';
+import { getUnsubscribeUrl } from './unsubscribe';
 
 const t = defineStrings('noticeMail', {
   open: 'Open in the app',
+  unsubscribe: 'Unsubscribe',
   footer: 'A genuine employer never asks you to pay.',
 });
 
@@ -17,17 +20,28 @@ export const mailNoticeTask: Task = {
       .select('users.email')
       .where('notices.id', '=', noticeId)
       .where('mailedAt', 'is', null)
+      .where(isChannelEnabled('mail'))
       .executeTakeFirst();
     if (!notice) return;
 
     const { publicUrl } = ctx.settings;
+    const { userId, category } = notice;
+    const unsubscribeUrl =
+      category === 'fraud_warning' ? undefined : getUnsubscribeUrl(ctx, { userId, category });
     await ctx.mailer.send({
       ...renderMail({
         subject: notice.title,
         body: notice.body,
         action: { label: t('open'), url: publicUrl + notice.path },
         footer: t('footer'),
+        footerLink: unsubscribeUrl ? { label: t('unsubscribe'), url: unsubscribeUrl } : undefined,
       }),
+      headers: unsubscribeUrl
+        ? {
+            'List-Unsubscribe': `<${unsubscribeUrl}>`,
+            'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+          }
+        : {},
       to: notice.email,
       // A stable Message-ID lets a mailbox discard a copy that is resent after a crash.
       messageId: `<notice.${notice.id}.${notice.createdAt.getTime()}@${new URL(publicUrl).hostname}>`,

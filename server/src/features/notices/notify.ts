@@ -1,7 +1,9 @@
+import { splitIntoBatches } from '../../batches';
 import type { Context } from '../../context';
 import type { NoticeCategory } from '../../db/types';
 import { invalidateForUsers } from '../live/events';
 import { mailNoticeTask } from './mail-task';
+import { enqueuePushNotifications } from './push';
 
 // A statement can have 65,535 parameters.
 const ROWS_PER_INSERT = 1_000;
@@ -20,7 +22,7 @@ export interface NewNotice {
   calendarEvent?: string;
 }
 
-/** Creates in-app notices, their live events and their mail. Call it in the write's transaction. */
+/** Creates in-app notices, with their live events, mail and push. Call it in the write's transaction. */
 export async function notify(
   ctx: Context,
   notices: NewNotice[],
@@ -31,12 +33,8 @@ export async function notify(
     userId ? { ...notice, userId, createdAt } : [],
   );
   const noticeIds: string[] = [];
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
-    const inserted = await ctx.db
-      .insertInto('notices')
-      .values(rows.slice(offset, offset + ROWS_PER_INSERT))
-      .returning('id')
-      .execute();
+  for (const batch of splitIntoBatches(rows, ROWS_PER_INSERT)) {
+    const inserted = await ctx.db.insertInto('notices').values(batch).returning('id').execute();
     noticeIds.push(...inserted.map(({ id }) => id));
   }
   await invalidateForUsers(
@@ -44,6 +42,7 @@ export async function notify(
     rows.map(({ userId }) => userId),
     ['notices'],
   );
-  if (inAppOnly) return;
+  if (inAppOnly || noticeIds.length === 0) return;
+  await enqueuePushNotifications(ctx, noticeIds);
   await ctx.tasks.enqueue(ctx.db, mailNoticeTask, noticeIds);
 }

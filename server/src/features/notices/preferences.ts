@@ -1,0 +1,36 @@
+import type { OptionalCategory } from '@portal/domain/notices';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../../context';
+import type { NoticeChannel } from '../../db/types';
+import { invalidateForUsers } from '../live/events';
+
+interface Preference {
+  userId: string;
+  category: OptionalCategory;
+  channel: NoticeChannel;
+  isEnabled: boolean;
+}
+
+/** The condition on `notices` that its recipient has not muted its category on `channel`. */
+export function isChannelEnabled(channel: NoticeChannel): RawBuilder<boolean> {
+  return sql`not exists (select from muted_notices muted
+    where muted.user_id = notices.user_id and muted.category = notices.category and muted.channel = ${channel})`;
+}
+
+export async function setPreference(
+  ctx: Context,
+  { isEnabled, ...key }: Preference,
+): Promise<void> {
+  if (isEnabled)
+    await ctx.db
+      .deleteFrom('mutedNotices')
+      .where((eb) => eb.and(key))
+      .execute();
+  else
+    await ctx.db
+      .insertInto('mutedNotices')
+      .values(key)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  await invalidateForUsers(ctx, [key.userId], ['notices.muted']);
+}
