@@ -22,6 +22,7 @@ export interface TaskQueue {
     ids: string[],
     options?: { delaySeconds: number },
   ) => Promise<void>;
+  getQueueSize: (task: Task) => Promise<number>;
   startWorkers: (ctx: Context) => Promise<void>;
   /** Runs every queued task now, ignoring delays and backoff, until the queues are empty. */
   drain: (ctx: Context) => Promise<void>;
@@ -75,6 +76,8 @@ export async function createTaskQueue(
         db: { executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) },
       });
     },
+
+    getQueueSize: (task) => boss.getQueueSize(task.name),
 
     async startWorkers(ctx) {
       for (const task of tasks) {

@@ -53,8 +53,8 @@ export function Touchable({ href, style, onPress, onSelect, ...props }: Touchabl
   if (!href || props.disabled)
     return <FeedbackPressable {...props} onPress={onPress} baseStyle={style} />;
   return (
-    <Link href={href} asChild onPress={handleLinkPress}>
-      <FeedbackPressable {...props} baseStyle={style} />
+    <Link href={href} asChild>
+      <FeedbackPressable {...props} onPress={handleLinkPress} baseStyle={style} />
     </Link>
   );
 }

@@ -11,6 +11,7 @@ interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values
   options: Option<OptionValue>[];
   /** The field's value is an array. */
   isMultiple?: boolean;
+  isClearable?: boolean;
   placeholder?: string;
 }
 
@@ -20,6 +21,7 @@ export function SelectField<Values extends FieldValues>({
   name,
   options,
   isMultiple,
+  isClearable,
   placeholder,
   ...labels
 }: SelectFieldProps<Values>): ReactNode {
@@ -48,7 +50,7 @@ export function SelectField<Values extends FieldValues>({
           options={options}
           values={values}
           isMultiple={isMultiple}
-          isClearable={labels.isOptional}
+          isClearable={isClearable ?? labels.isOptional}
           onChange={(newValues) => onChange(isMultiple ? newValues : (newValues[0] ?? null))}
           onClose={() => setIsOpen(false)}
         />

@@ -1,3 +1,4 @@
+import type { Discipline } from '@portal/domain/disciplines';
 import { createListSchema, idSchema, pageInputSchema } from '@portal/domain/fields';
 import { feedFilterSchema, MAX_WATCHED_JOB_COUNT, type FeedFilter } from '@portal/domain/jobs';
 import { PAGE_SIZE } from '@portal/domain/limits';
@@ -8,11 +9,15 @@ import { guestProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { isJobListed, selectJobCards, type JobCard } from './queries';
 
-type FeedQuery = FeedFilter & { companyId?: string; cursor?: string | null };
+type FeedQuery = FeedFilter & {
+  disciplines?: Discipline[];
+  companyId?: string;
+  cursor?: string | null;
+};
 
 function matchesFeed(
   ctx: Context,
-  { state, discipline, jobType, companyId }: FeedQuery,
+  { state, discipline, disciplines, jobType, companyId }: FeedQuery,
 ): RawBuilder<boolean> {
   const conditions = [isJobListed(ctx)];
   if (state)
@@ -20,6 +25,7 @@ function matchesFeed(
       sql`(jobs.state = ${state} or jobs.is_nationwide or ${state} = any(jobs.other_states))`,
     );
   if (discipline) conditions.push(sql`jobs.discipline = ${discipline}`);
+  if (disciplines?.length) conditions.push(sql`jobs.discipline = any(${disciplines})`);
   if (jobType) conditions.push(sql`jobs.job_type = ${jobType}`);
   if (companyId) conditions.push(sql`jobs.company_id = ${companyId}`);
   return sql`${sql.join(conditions, sql` and `)}`;

@@ -1,7 +1,7 @@
 import { defineStrings } from '@portal/domain/strings';
 import { renderMail } from '../../mail-template';
 import type { Task } from '../../task-queue';
-import { isChannelEnabled } from './preferences';
+import { shouldDeliverOn } from './preferences';
 import { getUnsubscribeUrl } from './unsubscribe';
 
 const t = defineStrings('noticeMail', {
@@ -20,7 +20,7 @@ export const mailNoticeTask: Task = {
       .select('users.email')
       .where('notices.id', '=', noticeId)
       .where('mailedAt', 'is', null)
-      .where(isChannelEnabled('mail'))
+      .where(shouldDeliverOn('mail'))
       .executeTakeFirst();
     if (!notice) return;
 

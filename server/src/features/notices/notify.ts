@@ -8,6 +8,9 @@ import { enqueuePushNotifications } from './push';
 // A statement can have 65,535 parameters.
 const ROWS_PER_INSERT = 1_000;
 
+// A message that is read within this time, as in a live chat, needs no mail.
+const MESSAGE_MAIL_DELAY_SECONDS = 10;
+
 export interface NewNotice {
   /** The recipient. A null id (a deleted user) is skipped. */
   userId: string | null;
@@ -44,5 +47,8 @@ export async function notify(
   );
   if (inAppOnly || noticeIds.length === 0) return;
   await enqueuePushNotifications(ctx, noticeIds);
-  await ctx.tasks.enqueue(ctx.db, mailNoticeTask, noticeIds);
+  const isAboutMessages = rows.every(({ category }) => category === 'messages');
+  await ctx.tasks.enqueue(ctx.db, mailNoticeTask, noticeIds, {
+    delaySeconds: isAboutMessages ? MESSAGE_MAIL_DELAY_SECONDS : 0,
+  });
 }

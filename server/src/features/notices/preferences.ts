@@ -11,9 +11,9 @@ interface Preference {
   isEnabled: boolean;
 }
 
-/** The condition on `notices` that its recipient has not muted its category on `channel`. */
-export function isChannelEnabled(channel: NoticeChannel): RawBuilder<boolean> {
-  return sql`not exists (select from muted_notices muted
+/** The condition on `notices` for sending on `channel`: not muted, and not about a message already read. */
+export function shouldDeliverOn(channel: NoticeChannel): RawBuilder<boolean> {
+  return sql`(notices.category <> 'messages' or notices.read_at is null) and not exists (select from muted_notices muted
     where muted.user_id = notices.user_id and muted.category = notices.category and muted.channel = ${channel})`;
 }
 

@@ -4,7 +4,7 @@ import { Expo, type ExpoPushReceipt } from 'expo-server-sdk';
 import { splitIntoBatches } from '../../batches';
 import type { Context } from '../../context';
 import type { Task } from '../../task-queue';
-import { isChannelEnabled } from './preferences';
+import { shouldDeliverOn } from './preferences';
 
 // Expo advises reading receipts after 15 minutes, and discards them after 24 hours.
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
@@ -106,7 +106,7 @@ export async function enqueuePushNotifications(ctx: Context, noticeIds: string[]
     .select(['notices.id as noticeId', 'token'])
     .where((eb) => eb('notices.id', '=', eb.fn.any(eb.val(noticeIds))))
     .where('sessions.expiresAt', '>', createdAt)
-    .where(isChannelEnabled('push'))
+    .where(shouldDeliverOn('push'))
     .forKeyShare('pushTokens')
     .execute();
   const batchIds = [];
