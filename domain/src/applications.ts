@@ -28,6 +28,17 @@ export const WAITING_STAGES: Stage[] = [...UNANSWERED_STAGES, 'shortlisted', 'in
 /** The stages that are not final, in order. */
 export const ACTIVE_STAGES: Stage[] = [...WAITING_STAGES, 'offered'];
 
+/** The stages to which an employer can move an application. */
+export const EMPLOYER_STAGES = [
+  'reviewed',
+  'shortlisted',
+  'interview',
+  'offered',
+  'hired',
+  'rejected',
+] as const;
+export type EmployerStage = (typeof EMPLOYER_STAGES)[number];
+
 export const REJECTION_UNDO_SECONDS = 60;
 export const NO_RESPONSE_DAYS = 30;
 const MAX_APPLICATIONS_PER_JOB = 2;
@@ -66,16 +77,15 @@ export const setStageSchema = object({
   message: stageMessageSchema,
 });
 
-/** Returns the stages to which the employer may move an application. */
-export function getNextStages(stage: Stage): Stage[] {
-  if (stage === 'offered') return ['hired', 'rejected'];
-  const index = ACTIVE_STAGES.indexOf(stage);
-  return index === -1 ? [] : [...ACTIVE_STAGES.slice(index + 1), 'rejected'];
+/** The employer moves forward, skipping any stage, or rejects. Only an offer leads to a hire. */
+export function canMoveTo(from: Stage, to: Stage): to is EmployerStage {
+  if (!ACTIVE_STAGES.includes(from)) return false;
+  if (to === 'hired') return from === 'offered';
+  return to === 'rejected' || ACTIVE_STAGES.indexOf(to) > ACTIVE_STAGES.indexOf(from);
 }
 
-/** Returns the stages from which the employer may move an application to `stage`. */
-export function getPreviousStages(stage: Stage): Stage[] {
-  return ACTIVE_STAGES.filter((previous) => getNextStages(previous).includes(stage));
+export function canInvite(stage: Stage): boolean {
+  return stage === 'interview' || canMoveTo(stage, 'interview');
 }
 
 export function canWithdraw(stage: Stage): boolean {

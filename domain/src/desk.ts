@@ -1,5 +1,5 @@
-import { object, type InferType } from 'yup';
-import { stageMessageSchema, STAGES } from './applications';
+import { object, string, type InferType } from 'yup';
+import { EMPLOYER_STAGES, stageMessageSchema, STAGES } from './applications';
 import {
   createChoiceSchema,
   createIntegerSchema,
@@ -12,10 +12,12 @@ import {
 import { MUST_HAVE_STATUSES } from './fit';
 import { LIMITS } from './limits';
 import { STATES } from './states';
-import { defineEnumeration, type ValueOf } from './strings';
+import { defineEnumeration, defineStrings, type ValueOf } from './strings';
 
 /** The limit of one selection. A move by filter has none. */
 const MAX_SELECTED_COUNT = 5_000;
+
+const t = defineStrings('desk', { selectionRequired: 'Choose the applicants, or give a filter' });
 
 export const APPLICANT_SORTS = defineEnumeration('applicantSorts', {
   fit: 'Best fit first',
@@ -32,15 +34,21 @@ export const applicantFilterSchema = object({
 });
 export type ApplicantFilter = InferType<typeof applicantFilterSchema>;
 
-/** The caller gives `ids` or `filter`. */
 export const moveApplicantsSchema = object({
   jobId: idSchema,
-  stage: createChoiceSchema(STAGES).required(),
+  stage: string().oneOf(EMPLOYER_STAGES).required(),
   message: stageMessageSchema,
-  ids: createListSchema(idSchema, MAX_SELECTED_COUNT),
+  ids: createListSchema(idSchema, MAX_SELECTED_COUNT).when('filter', {
+    is: undefined,
+    then: (schema) => schema.defined(() => t('selectionRequired')),
+  }),
   filter: applicantFilterSchema.optional().default(undefined),
   /** Excludes the applications that arrived after the one with this id. */
   upToId: idSchema.optional(),
 });
 
 export const noteSchema = object({ text: createTextSchema(LIMITS.paragraphLength).defined() });
+
+export function getApplicantsCsvPath(jobId: string): string {
+  return `/api/jobs/${jobId}/applicants.csv`;
+}

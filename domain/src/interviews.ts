@@ -100,3 +100,7 @@ export function getReminderTime(startsAt: Date, now: Date): Date | null {
   const times = REMINDER_LEAD_TIMES_MS.map((leadTimeMs) => addMilliseconds(startsAt, -leadTimeMs));
   return times.find((time) => time > now) ?? null;
 }
+
+export function getCalendarPath(applicationId: string): string {
+  return `/api/applications/${applicationId}/interview.ics`;
+}

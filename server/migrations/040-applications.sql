@@ -27,7 +27,7 @@ create table applications (
 );
 create unique index applications_one_active on applications (job_id, seeker_id)
   where stage <> 'withdrawn';
-create index on applications (job_id, id) include (stage);
+create index on applications (job_id, id) include (stage, seeker_id);
 create index on applications (seeker_id, id);
 create index on applications (resume_id);
 create index on applications (pdf_key) where pdf_key is not null;

@@ -1,4 +1,4 @@
-import { getNextStages, STAGES } from '@portal/domain/applications';
+import { canMoveTo, EMPLOYER_STAGES, STAGES } from '@portal/domain/applications';
 import { getFilePath } from '@portal/domain/files';
 import { formatLocation } from '@portal/domain/states';
 import { useQuery } from '@tanstack/react-query';
@@ -69,7 +69,7 @@ export function ApplicantDetail({ id }: { id: string }): ReactNode {
             )}
             {snapshot && <ResumeView resume={snapshot} />}
           </ScreenBody>
-          {getNextStages(stage).length > 0 && (
+          {canMoveTo(stage, 'rejected') && (
             <ScreenFooter>
               <Button
                 label={t('changeStage')}
@@ -81,7 +81,7 @@ export function ApplicantDetail({ id }: { id: string }): ReactNode {
           {isChoosing && (
             <OptionSheet
               title={t('changeStage')}
-              options={getNextStages(stage).map((value) => ({
+              options={EMPLOYER_STAGES.filter((next) => canMoveTo(stage, next)).map((value) => ({
                 value,
                 label: STAGES.getLabel(value),
               }))}

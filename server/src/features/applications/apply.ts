@@ -4,6 +4,7 @@ import {
   getApplyRefusal,
   type ResumeSnapshot,
 } from '@portal/domain/applications';
+import { getEffectiveStatus } from '@portal/domain/job-rules';
 import { getResumeContent, getResumeGaps } from '@portal/domain/resumes';
 import { defineStrings } from '@portal/domain/strings';
 import { runInTransaction, type Context } from '../../context';
@@ -11,16 +12,15 @@ import { createError, createNotFoundError } from '../../errors';
 import { seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import type { Viewer } from '../auth/sessions';
-import { selectJobCards } from '../jobs/queries';
+import { reportNewApplicant } from '../desk/employer-notices';
 import { invalidateForUsers } from '../live/events';
-import { notify } from '../notices/notify';
 import { getOwnResume, lockResumes } from '../resumes/save';
+import { createAnswers } from './answers';
+import { createApplications } from './create';
 import { APPLICATION_TOPICS } from './queries';
 
 const t = defineStrings('applyProcedure', {
   nameMissing: 'Add your name to your profile before you apply',
-  noticeTitle: 'New applicant for {{job}}',
-  noticeBody: '{{name}} has applied.',
 });
 
 async function createSnapshot(
@@ -49,14 +49,17 @@ export const applyProcedure = seekerProcedure
     return runInTransaction(ctx, async (ctx) => {
       // This lock also makes the seeker's simultaneous applications run one after another.
       await lockResumes(ctx);
-      const job = await selectJobCards(ctx)
+      const job = await ctx.db
+        .selectFrom('jobs')
+        .innerJoin('companies', 'companies.id', 'jobs.companyId')
+        .selectAll('jobs')
         .select('companies.ownerUserId')
         .where('jobs.id', '=', jobId)
         .where('jobs.status', '<>', 'draft')
         .where('jobs.moderation', 'is', null)
         .forShare('jobs')
         .executeTakeFirstOrThrow(() => createNotFoundError('job'));
-      const snapshot = await createSnapshot(ctx, resumeId);
+      const resumeSnapshot = await createSnapshot(ctx, resumeId);
 
       const previous = await ctx.db
         .selectFrom('applications')
@@ -64,37 +67,25 @@ export const applyProcedure = seekerProcedure
         .where((eb) => eb.and({ jobId, seekerId }))
         .execute();
       const refusal = getApplyRefusal(
-        job.status,
+        getEffectiveStatus(job, ctx.clock.now()),
         previous.map(({ stage }) => stage),
       );
       if (refusal) throw createError('CONFLICT', APPLY_REFUSALS.getLabel(refusal));
 
-      const application = await ctx.db
-        .insertInto('applications')
-        .values({
-          jobId,
+      const [application] = await createApplications(ctx, job, [
+        {
           seekerId,
           resumeId,
-          resumeSnapshot: JSON.stringify(snapshot),
-          pdfKey: snapshot.pdfKey,
+          resumeSnapshot,
           coverNote: input.coverNote || null,
+          answers: createAnswers(job.questions, input.answers ?? []),
           createdAt: ctx.clock.now(),
-          stageChangedAt: ctx.clock.now(),
-        })
-        .returning(['id', 'jobId', 'stage', 'createdAt'])
-        .executeTakeFirstOrThrow();
-
-      await notify(ctx, [
-        {
-          userId: job.ownerUserId,
-          aboutUserId: seekerId,
-          category: 'applications',
-          title: t('noticeTitle', { job: job.title }),
-          body: t('noticeBody', { name: snapshot.fullName }),
-          path: `/employer/applicants/${application.id}`,
         },
       ]);
+      if (!application) throw new Error('createApplications returned no row');
+      const { id, stage, createdAt } = application;
+      await reportNewApplicant(ctx, job, id);
       await invalidateForUsers(ctx, [seekerId, job.ownerUserId], APPLICATION_TOPICS);
-      return application;
+      return { id, jobId, stage, createdAt };
     });
   });

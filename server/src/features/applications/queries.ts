@@ -1,8 +1,16 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
+import { createNotFoundError } from '../../errors';
+import type { Viewer } from '../auth/sessions';
 import { buildEffectiveStatus } from '../jobs/queries';
 
 /** The queries that show an application or a count of applications. */
-export const APPLICATION_TOPICS = ['applications', 'jobs.mine', 'jobs.get', 'favourites'];
+export const APPLICATION_TOPICS = ['applications', 'desk', 'jobs.mine', 'jobs.get', 'favourites'];
+
+export type ViewerContext = Context & { viewer: Viewer };
+
+/** Null once the snapshot is erased. */
+export const fullNameColumn = sql<string | null>`resume_snapshot ->> 'fullName'`.as('fullName');
 
 /** Selects applications with their job and company. The caller adds the ownership condition. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
@@ -15,6 +23,7 @@ export function selectApplications(ctx: Context) {
       'applications.id',
       'applications.jobId',
       'applications.stage',
+      'applications.hasNoResponse',
       'applications.createdAt',
       'applications.stageChangedAt',
       'jobs.title as jobTitle',
@@ -24,4 +33,42 @@ export function selectApplications(ctx: Context) {
       'companies.isVerified',
       buildEffectiveStatus(ctx).as('jobStatus'),
     ]);
+}
+
+/** Selects the invitations that are in force, with their applications. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
+export function selectInterviews(ctx: Context) {
+  return selectApplications(ctx)
+    .innerJoin('interviews', 'interviews.applicationId', 'applications.id')
+    .selectAll('interviews')
+    .select(['applications.seekerId', 'companies.ownerUserId'])
+    .where('applications.stage', '=', 'interview');
+}
+
+/** The condition that application `id` was sent or received by `viewer`. */
+export function isOwnApplication({ userId }: Viewer, id: string): Expression<SqlBool> {
+  return sql`applications.id = ${id}
+    and (applications.seeker_id = ${userId} or companies.owner_user_id = ${userId})`;
+}
+
+/** Locks in order of id, so that two bulk moves cannot deadlock. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
+export function lockApplications(ctx: Context, condition: Expression<SqlBool>) {
+  return selectApplications(ctx)
+    .select(['applications.seekerId', 'companies.ownerUserId', 'jobs.moderation', fullNameColumn])
+    .where(condition)
+    .orderBy('applications.id')
+    .forNoKeyUpdate('applications')
+    .execute();
+}
+
+export type LockedApplication = Awaited<ReturnType<typeof lockApplications>>[number];
+
+export async function lockOwnApplication(
+  ctx: ViewerContext,
+  id: string,
+): Promise<LockedApplication> {
+  const [application] = await lockApplications(ctx, isOwnApplication(ctx.viewer, id));
+  if (!application) throw createNotFoundError('application');
+  return application;
 }

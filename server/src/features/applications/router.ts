@@ -1,14 +1,27 @@
-import { idInputSchema, idSchema, pageInputSchema } from '@portal/domain/fields';
-import { sql } from 'kysely';
+import { APPLICANT_SORTS, applicantFilterSchema } from '@portal/domain/desk';
+import {
+  createChoiceSchema,
+  idInputSchema,
+  idSchema,
+  pageInputSchema,
+} from '@portal/domain/fields';
 import { fetchPageById } from '../../db/paging';
-import { createNotFoundError } from '../../errors';
 import { companyProcedure, createRouter, seekerProcedure, userProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import { fetchApplicantPage } from '../desk/applicants';
+import { getOwnJob } from '../jobs/queries';
+import { getApplicationDetail } from './detail';
+import { interviewProcedures } from './interviews';
 import { selectApplications } from './queries';
 import { stageProcedures } from './stages';
 
+const applicantPageSchema = applicantFilterSchema
+  .concat(pageInputSchema)
+  .shape({ jobId: idSchema, sort: createChoiceSchema(APPLICANT_SORTS) });
+
 export const applicationsRouter = createRouter({
   ...stageProcedures,
+  ...interviewProcedures,
 
   mine: seekerProcedure.input(validateInput(pageInputSchema)).query(({ ctx, input }) => {
     const query = selectApplications(ctx).where('applications.seekerId', '=', ctx.viewer.userId);
@@ -16,37 +29,13 @@ export const applicationsRouter = createRouter({
   }),
 
   forJob: companyProcedure
-    .input(validateInput(pageInputSchema.shape({ jobId: idSchema })))
+    .input(validateInput(applicantPageSchema))
     .query(async ({ ctx, input }) => {
-      const job = await ctx.db
-        .selectFrom('jobs')
-        .select('id')
-        .where((eb) => eb.and({ id: input.jobId, companyId: ctx.companyId }))
-        .executeTakeFirstOrThrow(() => createNotFoundError('job'));
-      const query = ctx.db
-        .selectFrom('applications')
-        .select([
-          'id',
-          'stage',
-          'createdAt',
-          sql<string | null>`resume_snapshot ->> 'fullName'`.as('fullName'),
-          sql<string | null>`resume_snapshot ->> 'headline'`.as('headline'),
-        ])
-        .where('jobId', '=', job.id);
-      return fetchPageById(query, 'id', input.cursor);
+      await getOwnJob(ctx, input.jobId);
+      return fetchApplicantPage(ctx, input);
     }),
 
-  /** For the seeker who applied and the employer who received the application. */
-  get: userProcedure.input(validateInput(idInputSchema)).query(({ ctx, input }) =>
-    selectApplications(ctx)
-      .select(['applications.resumeSnapshot', 'applications.coverNote'])
-      .where('applications.id', '=', input.id)
-      .where((eb) =>
-        eb.or({
-          'applications.seekerId': ctx.viewer.userId,
-          'companies.ownerUserId': ctx.viewer.userId,
-        }),
-      )
-      .executeTakeFirstOrThrow(() => createNotFoundError('application')),
-  ),
+  get: userProcedure
+    .input(validateInput(idInputSchema))
+    .query(({ ctx, input }) => getApplicationDetail(ctx, input.id)),
 });

@@ -1,94 +1,67 @@
-import {
-  canWithdraw,
-  getNextStages,
-  setStageSchema,
-  STAGES,
-  type Stage,
-} from '@portal/domain/applications';
+import { canMoveTo, canWithdraw, setStageSchema, STAGES } from '@portal/domain/applications';
 import { idInputSchema } from '@portal/domain/fields';
 import { defineStrings } from '@portal/domain/strings';
-import { runInTransaction, type Context } from '../../context';
-import { createError, createNotFoundError } from '../../errors';
+import { runInTransaction } from '../../context';
+import { createError } from '../../errors';
 import { companyProcedure, seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
-import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
-import { APPLICATION_TOPICS, selectApplications } from './queries';
+import { createInvalidMoveError, lockOwnApplicant, moveApplicants } from './move';
+import { lockOwnApplication, type LockedApplication, type ViewerContext } from './queries';
+import { changeStage } from './stage-change';
+import { buildEmployerNotice } from './stage-notices';
 
 const t = defineStrings('stageProcedures', {
-  invalidMove: 'An application cannot move from {{from}} to {{to}}',
   cannotWithdraw: 'You cannot withdraw an application at the {{stage}} stage',
-  noticeTitle: '{{stage}}: {{job}}',
-  noticeBody: '{{company}} moved your application to {{stage}}.',
+  noOffer: 'This application has no offer to decline',
+  withdrawnTitle: 'Application withdrawn: {{job}}',
+  withdrawnBody: '{{name}} has withdrawn and will not attend an interview.',
+  declinedTitle: 'Offer declined: {{job}}',
+  declinedBody: '{{name}} has declined your offer.',
 });
 
-async function updateStage(
-  ctx: Context,
-  id: string,
-  stage: Stage,
-  userIds: (string | null)[],
+function notifyEmployer(
+  ctx: ViewerContext,
+  application: LockedApplication,
+  stage: 'withdrawn' | 'declined',
 ): Promise<void> {
-  await ctx.db
-    .updateTable('applications')
-    .set({ stage, stageChangedAt: ctx.clock.now() })
-    .where('id', '=', id)
-    .execute();
-  await invalidateForUsers(ctx, userIds, APPLICATION_TOPICS);
+  const title = t(`${stage}Title`, { job: application.jobTitle });
+  const body = t(`${stage}Body`, { name: application.fullName ?? '' });
+  return notify(ctx, [buildEmployerNotice(application, title, body)]);
 }
 
+/** Repeating any of these calls succeeds and changes nothing, so a retry is harmless. */
 export const stageProcedures = {
-  setStage: companyProcedure
-    .input(validateInput(setStageSchema))
-    .mutation(({ ctx, input: { id, stage } }) =>
-      runInTransaction(ctx, async (ctx) => {
-        const application = await selectApplications(ctx)
-          .select('applications.seekerId')
-          .where('applications.id', '=', id)
-          .where('jobs.companyId', '=', ctx.companyId)
-          .forUpdate('applications')
-          .executeTakeFirstOrThrow(() => createNotFoundError('application'));
-        if (application.stage === stage) return { id, stage };
-        if (!getNextStages(application.stage).includes(stage)) {
-          throw createError(
-            'CONFLICT',
-            t('invalidMove', {
-              from: STAGES.getLabel(application.stage),
-              to: STAGES.getLabel(stage),
-            }),
-          );
-        }
-        await updateStage(ctx, id, stage, [application.seekerId, ctx.viewer.userId]);
-        const values = {
-          stage: STAGES.getLabel(stage),
-          job: application.jobTitle,
-          company: application.companyName,
-        };
-        await notify(ctx, [
-          {
-            userId: application.seekerId,
-            aboutUserId: ctx.viewer.userId,
-            category: 'applications',
-            title: t('noticeTitle', values),
-            body: t('noticeBody', values),
-            path: `/applications/${id}`,
-          },
-        ]);
-        return { id, stage };
-      }),
-    ),
-
-  withdraw: seekerProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input: { id } }) =>
+  setStage: companyProcedure.input(validateInput(setStageSchema)).mutation(({ ctx, input }) =>
     runInTransaction(ctx, async (ctx) => {
-      const { stage, ownerUserId } = await selectApplications(ctx)
-        .select('companies.ownerUserId')
-        .where('applications.id', '=', id)
-        .where('applications.seekerId', '=', ctx.viewer.userId)
-        .forUpdate('applications')
-        .executeTakeFirstOrThrow(() => createNotFoundError('application'));
+      const { id, stage, message } = input;
+      const applicant = await lockOwnApplicant(ctx, id);
+      if (applicant.stage === stage) return { id, stage, batchId: null };
+      if (!canMoveTo(applicant.stage, stage)) throw createInvalidMoveError(applicant.stage, stage);
+      const { batchId } = await moveApplicants(ctx, [applicant], { stage, message });
+      return { id, stage, batchId };
+    }),
+  ),
+
+  withdraw: seekerProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input }) =>
+    runInTransaction(ctx, async (ctx) => {
+      const application = await lockOwnApplication(ctx, input.id);
+      const { stage } = application;
       if (stage === 'withdrawn') return;
       if (!canWithdraw(stage))
         throw createError('CONFLICT', t('cannotWithdraw', { stage: STAGES.getLabel(stage) }));
-      await updateStage(ctx, id, 'withdrawn', [ownerUserId, ctx.viewer.userId]);
+      await changeStage(ctx, [application], 'withdrawn');
+      if (stage === 'interview') await notifyEmployer(ctx, application, 'withdrawn');
+    }),
+  ),
+
+  declineOffer: seekerProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input }) =>
+    runInTransaction(ctx, async (ctx) => {
+      const application = await lockOwnApplication(ctx, input.id);
+      if (application.stage === 'declined') return;
+      if (application.stage !== 'offered') throw createError('CONFLICT', t('noOffer'));
+      await changeStage(ctx, [application], 'declined');
+      await notifyEmployer(ctx, application, 'declined');
     }),
   ),
 };

@@ -3,6 +3,7 @@ import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { runInTransaction, type Context } from '../../context';
 import type { DB } from '../../db/types';
 import type { Task } from '../../task-queue';
+import { recordJobEvents } from '../applications/events';
 import { publishJobChanges } from './save';
 
 /** Closes the open jobs that match `condition`. Call it in a transaction. */
@@ -18,6 +19,7 @@ export async function closeJobs(
     .returning('id')
     .execute();
   const jobIds = closedJobs.map((job) => job.id);
+  await recordJobEvents(ctx, 'job_closed', jobIds);
   await publishJobChanges(ctx, jobIds);
 }
 

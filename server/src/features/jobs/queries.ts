@@ -1,3 +1,4 @@
+import { UNANSWERED_STAGES } from '@portal/domain/applications';
 import { getLagosDate } from '@portal/domain/dates';
 import type { JobStatus } from '@portal/domain/jobs';
 import { expressionBuilder, sql, type RawBuilder, type Selectable } from 'kysely';
@@ -30,6 +31,22 @@ export const applicantCountColumn = jobsBuilder
   .$asScalar()
   .$notNull()
   .as('applicantCount');
+
+export const hasNoPendingRejection = sql<boolean>`not exists
+  (select from pending_rejections where pending_rejections.application_id = applications.id)`;
+
+/** The condition on `applications` that the employer still owes a first answer. Not for seekers. */
+export const isUnanswered = sql<boolean>`(applications.stage = any(${UNANSWERED_STAGES})
+  and applications.seeker_id is not null and ${hasNoPendingRejection})`;
+
+export const unansweredCountColumn = jobsBuilder
+  .selectFrom('applications')
+  .select(rowCount.as('count'))
+  .whereRef('applications.jobId', '=', 'jobs.id')
+  .where(isUnanswered)
+  .$asScalar()
+  .$notNull()
+  .as('unansweredCount');
 
 export const viewCountColumn = jobsBuilder
   .selectFrom('jobViews')
@@ -70,6 +87,18 @@ export function selectJobCards(ctx: Context) {
 export type JobCard = Awaited<
   ReturnType<ReturnType<typeof selectJobCards>['executeTakeFirstOrThrow']>
 >;
+
+/** Returns a job of the viewer's company with its effective status, without its long texts. */
+export function getOwnJob(
+  ctx: Context & { companyId: string },
+  id: string,
+): Promise<Pick<JobRow, 'id' | 'title' | 'status' | 'publishedAt' | 'questions'>> {
+  return ctx.db
+    .selectFrom('jobs')
+    .select(['id', 'title', 'publishedAt', 'questions', buildEffectiveStatus(ctx).as('status')])
+    .where((eb) => eb.and({ id, companyId: ctx.companyId }))
+    .executeTakeFirstOrThrow(() => createNotFoundError('job'));
+}
 
 /** Returns a job of the viewer's company, locked until the current transaction ends. */
 export function lockOwnJob(ctx: Context & { companyId: string }, id: string): Promise<JobRow> {

@@ -21,6 +21,7 @@ import {
   buildEffectiveStatus,
   lockOwnJob,
   selectJobCards,
+  unansweredCountColumn,
   viewCountColumn,
   type JobRow,
 } from './queries';
@@ -85,6 +86,7 @@ export const jobsRouter = createRouter({
           'jobs.moderation',
           'jobs.moderationReason',
           applicantCountColumn,
+          unansweredCountColumn,
           viewCountColumn,
         ])
         .where('jobs.companyId', '=', ctx.companyId);

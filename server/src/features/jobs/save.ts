@@ -1,6 +1,9 @@
 import { getEffectiveStatus, getPublishErrors } from '@portal/domain/job-rules';
 import type { Context } from '../../context';
 import { FieldValidationError } from '../../errors';
+import { recordJobEvents } from '../applications/events';
+import { updateRankings } from '../desk/rankings';
+import { invalidateFavourites } from '../favourites/invalidate';
 import { invalidateForEveryone, invalidateForUsers } from '../live/events';
 import { locateJob } from '../places/locate-job';
 import { indexJobs } from '../search/index-jobs';
@@ -10,6 +13,7 @@ import type { JobRow } from './queries';
 /** Call in the transaction of every write to `jobs`. */
 export async function publishJobChanges(ctx: Context, jobIds: string[]): Promise<void> {
   await indexJobs(ctx, jobIds);
+  await invalidateFavourites(ctx, jobIds);
   const jobs = await ctx.db
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
@@ -19,7 +23,7 @@ export async function publishJobChanges(ctx: Context, jobIds: string[]): Promise
   await invalidateForUsers(
     ctx,
     jobs.map((job) => job.ownerUserId),
-    ['jobs.mine', 'jobs.get'],
+    ['jobs.mine', 'jobs.get', 'applications', 'desk'],
   );
   if (jobs.some((job) => job.status !== 'draft'))
     await invalidateForEveryone(ctx, ['jobs.feedChanges']);
@@ -49,6 +53,9 @@ export async function saveJob(
   }
   const locatedJob = await locateJob(ctx, current, job);
   const screenedJob = await screenJob(ctx, locatedJob);
+  await updateRankings(ctx, current, job);
+  if (current.status !== 'draft' && current.status !== job.status)
+    await recordJobEvents(ctx, job.status === 'open' ? 'job_reopened' : 'job_closed', [job.id]);
   await publishJobChanges(ctx, [job.id]);
   return screenedJob;
 }

@@ -1,0 +1,23 @@
+import { defineStrings } from '@portal/domain/strings';
+import { findDemand } from '@portal/domain/screening';
+import { createError } from '../../errors';
+import type { LockedApplication } from './queries';
+
+const t = defineStrings('employerText', {
+  warning: 'Be careful. {{explanation}} A genuine employer never asks for this.',
+  jobRemoved: 'This job was removed, so you cannot write to its applicants',
+});
+
+/** Returns the warning to show a seeker above an employer's `texts`, or null if none is needed. */
+export function findWarning(...texts: (string | null)[]): string | null {
+  const demand = findDemand(texts.join('\n'));
+  return demand && t('warning', { explanation: demand.explanation });
+}
+
+export function joinParagraphs(paragraphs: (string | false | null)[]): string {
+  return paragraphs.filter(Boolean).join('\n\n');
+}
+
+export function assertJobNotRemoved({ moderation }: LockedApplication): void {
+  if (moderation === 'removed') throw createError('CONFLICT', t('jobRemoved'));
+}
