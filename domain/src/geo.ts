@@ -10,7 +10,10 @@ export interface Bounds {
   east: number;
 }
 
-export const LAGOS_CENTRE: Point = { lat: 6.5244, lng: 3.3792 };
+/** A circle around a point. */
+export interface Area extends Point {
+  radiusKm: number;
+}
 
 const KM_PER_DEGREE = 111.2;
 
@@ -24,6 +27,14 @@ export function getDistanceKm(from: Point, to: Point): number {
     (to.lat - from.lat) * KM_PER_DEGREE,
     (to.lng - from.lng) * getKmPerDegreeOfLongitude((from.lat + to.lat) / 2),
   );
+}
+
+export function isInsideArea(point: Point, area: Area): boolean {
+  return getDistanceKm(point, area) <= area.radiusKm;
+}
+
+export function isSamePoint(first: Point | null, second: Point | null): boolean {
+  return first?.lat === second?.lat && first?.lng === second?.lng;
 }
 
 /** Returns the smallest bounds that contain the circle of `radiusKm` around `centre`. */

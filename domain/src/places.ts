@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { createChoiceSchema, lineSchema } from './fields';
-import type { Point } from './geo';
+import type { Area } from './geo';
 import { STATES, type StateCode } from './states';
 import { defineEnumeration, type ValueOf } from './strings';
 
@@ -13,14 +13,13 @@ export const PLACE_KINDS = defineEnumeration('placeKinds', {
   town: 'Town',
 });
 
-export interface Place extends Point {
+/** `radiusKm` is the approximate extent, so a smaller radius means a more exact place. */
+export interface Place extends Area {
   name: string;
   /** The name with its city and state, such as "Bodija, Ibadan, Oyo". */
   label: string;
   kind: ValueOf<typeof PLACE_KINDS>;
   state: StateCode;
-  /** The approximate extent around the point. A smaller radius means a more exact place. */
-  radiusKm: number;
 }
 
 export const placeQuerySchema = object({

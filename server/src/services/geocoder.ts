@@ -1,7 +1,7 @@
 import type { Place, StreetAddress } from '@portal/domain/places';
 import type { StateCode } from '@portal/domain/states';
 import { findPlaces } from '../features/places/find-places';
-import { indexGazetteer, readGazetteerEntries } from '../features/places/gazetteer';
+import { indexGazetteer, listAreaNames, readGazetteerEntries } from '../features/places/gazetteer';
 import { locateAddress } from '../features/places/match-address';
 import { createPlaceKey } from '../features/places/place-words';
 
@@ -12,6 +12,10 @@ export interface Geocoder {
   locateAddress: (streetAddress: StreetAddress) => Place | null;
   /** Returns the places that have exactly this name or alias. A state precedes its capital. */
   getPlacesByName: (name: string) => Place[];
+  /** Returns the names and aliases of the address's locality and of those that contain it. */
+  getAreaNames: (streetAddress: StreetAddress) => string[];
+  /** Returns every place but the states, the more prominent first. */
+  listLocalities: () => Place[];
 }
 
 export function createGazetteerGeocoder(): Geocoder {
@@ -23,5 +27,11 @@ export function createGazetteerGeocoder(): Geocoder {
       (gazetteer.placesByKey.get(createPlaceKey(name)) ?? []).toSorted(
         (first, second) => Number(second.kind === 'state') - Number(first.kind === 'state'),
       ),
+    getAreaNames: (streetAddress) => {
+      const locality = locateAddress(gazetteer, streetAddress);
+      return locality ? listAreaNames(gazetteer, locality) : [];
+    },
+    listLocalities: () =>
+      [...gazetteer.entriesByPlace.keys()].filter((place) => place.kind !== 'state'),
   };
 }

@@ -7,5 +7,7 @@ export default function createEntries() {
       allow: EVERYONE,
       input: { address: '12 Allen Avenue', city: 'Ikeja', state: 'LA' },
     },
+    'places.tileUrl': { allow: EVERYONE },
+    'places.outlineMap': { allow: EVERYONE },
   };
 }

@@ -15,6 +15,7 @@ import { SearchInput } from '@/ui/form/search-input';
 import { Stack } from '@/ui/layout';
 import { MenuRow } from '@/ui/menu-row';
 import { Sheet } from '@/ui/sheet';
+import { useDebouncedValue } from '@/ui/use-debounced-value';
 
 const useStrings = createStringsHook('placePicker', {
   search: 'Town, district or LGA',
@@ -50,7 +51,10 @@ export function PlacePickerSheet({
   const [typedText, setTypedText] = useState('');
   const text = cleanLine(typedText);
   const query = useQuery(
-    trpc.places.find.queryOptions({ text, state }, { placeholderData: keepPreviousData }),
+    trpc.places.find.queryOptions(
+      { text: useDebouncedValue(text), state },
+      { placeholderData: keepPreviousData, gcTime: 0 },
+    ),
   );
   const positionRequest = useMutation({ mutationFn: requestPosition });
 

@@ -7,6 +7,15 @@ import { createPlaceKey, isWithinOneEdit } from './place-words';
 const MAX_RESULT_COUNT = 10;
 const MIN_CORRECTED_KEY_LENGTH = 5;
 
+/** The state itself comes last, because a caller who names it is looking for a place inside it. */
+function listNamesInState(gazetteer: Gazetteer, state: StateCode): PlaceName[] {
+  const names = gazetteer.names.filter(({ place }) => place.state === state);
+  return [
+    ...names.filter(({ place }) => place.kind !== 'state'),
+    ...names.filter(({ place }) => place.kind === 'state'),
+  ];
+}
+
 function findByName(names: PlaceName[], key: string): Place[] {
   const prefixMatches = names.filter((name) => name.key.startsWith(key));
   return [
@@ -26,9 +35,7 @@ function findByMisspelledName(names: PlaceName[], key: string): Place[] {
 export function findPlaces(gazetteer: Gazetteer, text: string, state?: StateCode): Place[] {
   const key = createPlaceKey(text);
   if (key === '' && text !== '') return [];
-  const names = state
-    ? gazetteer.names.filter((name) => name.place.state === state)
-    : gazetteer.names;
+  const names = state ? listNamesInState(gazetteer, state) : gazetteer.names;
 
   let places = findByName(names, key);
   if (places.length === 0) places = findPlacesInText(gazetteer, text, state);

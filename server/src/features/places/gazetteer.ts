@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { isInsideArea } from '@portal/domain/geo';
 import { PLACE_KINDS, type Place } from '@portal/domain/places';
-import { formatLocation } from '@portal/domain/states';
+import { formatLocation, STATES, type StateCode } from '@portal/domain/states';
 import { DATA_DIRECTORY } from '../../paths';
-import { splitPlaceWords } from './place-words';
+import { createPlaceKey, splitPlaceWords } from './place-words';
 
 /** One line of gazetteer.json. docs/places.md describes the fields. */
 export interface GazetteerEntry extends Omit<Place, 'label'> {
-  city?: string;
+  parent?: string;
+  lga?: string;
   aliases?: string[];
   source: 'geonames' | 'model-approximate';
 }
@@ -21,10 +23,12 @@ export interface PlaceName {
   isAlias: boolean;
 }
 
-/** Both members list the more prominent place first. */
+/** Every member lists the more prominent place first. */
 export interface Gazetteer {
   names: PlaceName[];
+  cities: Place[];
   placesByKey: Map<string, Place[]>;
+  entriesByPlace: Map<Place, GazetteerEntry>;
 }
 
 export function readGazetteerEntries(): GazetteerEntry[] {
@@ -32,12 +36,21 @@ export function readGazetteerEntries(): GazetteerEntry[] {
   return JSON.parse(json) as GazetteerEntry[];
 }
 
-function createPlace({ name, kind, state, city, lat, lng, radiusKm }: GazetteerEntry): Place {
-  const locality = city && !name.includes(city) ? `${name}, ${city}` : name;
-  const isCityNamedAsState = city !== undefined && formatLocation({ city, state }) === city;
-  const label =
-    kind === 'state' ? name : formatLocation({ city: isCityNamedAsState ? name : locality, state });
-  return { name, label, kind, state, lat, lng, radiusKm };
+function formatLabel({ name, kind, state, parent }: GazetteerEntry): string {
+  if (kind === 'state') return name;
+  const isParentShown = parent && !name.includes(parent) && parent !== STATES.getLabel(state);
+  return formatLocation({ city: isParentShown ? `${name}, ${parent}` : name, state });
+}
+
+function createPlace(entry: GazetteerEntry): Place {
+  const { name, kind, state, lat, lng, radiusKm } = entry;
+  return { name, label: formatLabel(entry), kind, state, lat, lng, radiusKm };
+}
+
+function createPlaceName(place: Place, name: string): PlaceName {
+  const words = splitPlaceWords(name);
+  const [key = '', ...suffixKeys] = words.map((_, index) => words.slice(index).join(''));
+  return { place, key, suffixKeys, isAlias: name !== place.name };
 }
 
 /** Most jobs are in Lagos and Abuja, so their places outrank others of the same kind. */
@@ -46,18 +59,42 @@ function getProminenceRank({ kind, state }: GazetteerEntry): number {
 }
 
 export function indexGazetteer(entries: GazetteerEntry[]): Gazetteer {
-  const names = entries
-    .toSorted((first, second) => getProminenceRank(first) - getProminenceRank(second))
-    .flatMap((entry) => {
-      const place = createPlace(entry);
-      return [entry.name, ...(entry.aliases ?? [])].map((name) => {
-        const words = splitPlaceWords(name);
-        const [key = '', ...suffixKeys] = words.map((_, index) => words.slice(index).join(''));
-        return { place, key, suffixKeys, isAlias: name !== entry.name };
-      });
-    });
+  const entriesByPlace = new Map(
+    entries
+      .toSorted((first, second) => getProminenceRank(first) - getProminenceRank(second))
+      .map((entry) => [createPlace(entry), entry]),
+  );
+  const names = [...entriesByPlace].flatMap(([place, { aliases = [] }]) =>
+    [place.name, ...aliases].map((name) => createPlaceName(place, name)),
+  );
   const placesByKey = new Map<string, Place[]>();
   for (const { key, place } of names)
     placesByKey.set(key, [...(placesByKey.get(key) ?? []), place]);
-  return { names, placesByKey };
+  const cities = [...entriesByPlace.keys()].filter((place) => place.kind === 'city');
+  return { names, cities, placesByKey, entriesByPlace };
+}
+
+/** Returns the place inside `state` that has exactly this name or alias. */
+export function getLocality(
+  gazetteer: Gazetteer,
+  name: string,
+  state: StateCode,
+): Place | undefined {
+  return gazetteer.placesByKey
+    .get(createPlaceKey(name))
+    ?.find((place) => place.state === state && place.kind !== 'state');
+}
+
+/** Returns the names and aliases of `place`, its parents, its LGA and the city that covers it. */
+export function listAreaNames(gazetteer: Gazetteer, place: Place): string[] {
+  const { aliases = [], parent, lga } = gazetteer.entriesByPlace.get(place) ?? {};
+  if (place.kind === 'city') return [place.name, ...aliases];
+  const containers = [
+    ...[parent, lga].map((name) => name && getLocality(gazetteer, name, place.state)),
+    gazetteer.cities.find((city) => city.state === place.state && isInsideArea(place, city)),
+  ];
+  const containerNames = containers.flatMap((container) =>
+    container ? listAreaNames(gazetteer, container) : [],
+  );
+  return [...new Set([place.name, ...aliases, ...containerNames])];
 }

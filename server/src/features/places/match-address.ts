@@ -1,7 +1,7 @@
 import { getDistanceKm } from '@portal/domain/geo';
 import type { Place, StreetAddress } from '@portal/domain/places';
 import type { StateCode } from '@portal/domain/states';
-import type { Gazetteer } from './gazetteer';
+import { getLocality, type Gazetteer } from './gazetteer';
 import { createPlaceKey, splitPlaceWords } from './place-words';
 
 const STREET_TYPE =
@@ -18,13 +18,14 @@ const MASK = '#';
 /** The places that one name in a text can mean. */
 type Mention = Place[];
 
-/** Masks each street's name and house number, so that "Aba Road" does not mention Aba. */
+/** Masks each street's name and leading house number, so that "Aba Road" does not mention Aba. */
 function maskStreetNames(words: string[]): string[] {
   const maskedWords = [...words];
   for (const [typeIndex, word] of words.entries()) {
     if (!STREET_TYPE.test(word)) continue;
     const numberIndex = words.slice(0, typeIndex).findLastIndex((word) => /\d/.test(word));
-    const startIndex = Math.max(0, numberIndex, typeIndex - MAX_STREET_NAME_WORD_COUNT);
+    const startIndex =
+      numberIndex === 0 ? 0 : Math.max(numberIndex + 1, typeIndex - MAX_STREET_NAME_WORD_COUNT);
     maskedWords.fill(MASK, startIndex, typeIndex + 1);
   }
   return maskedWords;
@@ -67,7 +68,7 @@ function isDistrictOfOtherTown(place: Place, mentionedPlaces: Place[]): boolean 
   return (
     place.kind === 'district' &&
     towns.length > 0 &&
-    towns.every((town) => getDistanceKm(town, place) > MAX_DISTRICT_DISTANCE_KM)
+    towns.every((town) => getDistanceKm(town, place) > town.radiusKm + MAX_DISTRICT_DISTANCE_KM)
   );
 }
 
@@ -92,10 +93,7 @@ export function locateAddress(
   { address, city, state }: StreetAddress,
 ): Place | null {
   const mentions = [address, city].flatMap((text) => findMentions(gazetteer, text, state));
-  const placeNamedAsCity = gazetteer.placesByKey
-    .get(createPlaceKey(city))
-    ?.find((place) => place.state === state && place.kind !== 'state');
-  return rankLocalities(mentions)[0] ?? placeNamedAsCity ?? null;
+  return rankLocalities(mentions)[0] ?? getLocality(gazetteer, city, state) ?? null;
 }
 
 /** Returns the localities that free text names, in `state` or the states that fit the most names. */

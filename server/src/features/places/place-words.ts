@@ -1,4 +1,4 @@
-const HOOKED_LETTERS: Record<string, string> = { ɓ: 'b', ɗ: 'd', ƙ: 'k', ƴ: 'y' };
+import { foldText } from '@portal/domain/terms';
 
 const NUMERALS = new Map(
   [
@@ -12,13 +12,7 @@ const NUMBERED_WORDS = new Set(['area', 'garki', 'mile', 'phase', 'wuse', 'zone'
 
 /** Splits `text` into lower-case words without tone marks, hooks or punctuation. */
 export function splitPlaceWords(text: string): string[] {
-  const words =
-    text
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/[\p{M}'‘’ʼ`]/gu, '')
-      .replace(/[ɓɗƙƴ]/g, (letter) => HOOKED_LETTERS[letter] ?? letter)
-      .match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words = foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.map((word, index) =>
     NUMBERED_WORDS.has(words[index - 1] ?? '') ? (NUMERALS.get(word) ?? word) : word,
   );
