@@ -8,6 +8,7 @@
     />
     <meta name="theme-color" content="#0A4A30" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="robots" content="noindex" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />

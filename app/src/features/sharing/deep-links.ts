@@ -1,0 +1,20 @@
+import { getAppSearchPath, parsePagePath } from '@portal/domain/page-paths';
+import { SERVER_URL } from '@/platform/server';
+
+function findScreenPath({ pathname, searchParams }: URL): string | null {
+  const address = parsePagePath(pathname);
+  if (!address) return null;
+  if (address.type === 'list')
+    return getAppSearchPath({ ...address.filter, ...Object.fromEntries(searchParams) });
+  return address.type === 'job' ? `/jobs/${address.id}` : `/companies/${address.id}`;
+}
+
+/** Maps the URL of a light page to the screen with the same content. Other links are unchanged. */
+export function redirectSystemPath({ path }: { path: string }): string {
+  try {
+    return findScreenPath(new URL(path, SERVER_URL)) ?? path;
+  } catch {
+    // Any app can send a malformed URL, and an error thrown here would crash this one.
+    return path;
+  }
+}
