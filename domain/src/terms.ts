@@ -1,3 +1,4 @@
+import { STATES } from './states';
 import { COMPLETE_WORDS, FILLER_WORDS, STOP_WORDS, SYNONYM_GROUPS } from './terms-vocabulary';
 
 const MAX_TERM_LENGTH = 40;
@@ -129,8 +130,26 @@ export function extractTerms(text: string): string[] {
     // The stem is indexed beside its group's term so that a prefix of the word finds it.
     if (!STOP_WORDS.has(word)) terms.add(getStem(word)).add(getTerm(word));
     for (const { term } of findMultiWordTerms(tokens, index)) terms.add(term);
+    // "Brick Layer" is also "bricklayer". In prose this would double the number of terms.
+    const nextWord = tokens[index + 1]?.word;
+    if (nextWord && !isProse) terms.add(getTerm(word + nextWord));
   }
   return [...terms];
+}
+
+const STATE_NAME_WORDS = new Set(STATES.values.map(STATES.getLabel).flatMap(extractWords));
+
+/** "state" says nothing in "Ogun State", but does in "state coordinator". */
+function isFiller(word: string, previousWord = ''): boolean {
+  return FILLER_WORDS.has(word) || (word === 'state' && STATE_NAME_WORDS.has(previousWord));
+}
+
+/** Lets "bricklayer" meet both requirements of "brick layer". */
+function allowClosedCompound(previous: KeywordPart | undefined, current: KeywordPart): void {
+  if (previous?.words.length !== 1) return;
+  const compound = [getTerm([...previous.words, ...current.words].join(''))];
+  previous.alternatives.push(compound);
+  current.alternatives.push(compound);
 }
 
 /** Returns the parts of `keyword`, all of which must match. It has none if it has no real word. */
@@ -147,11 +166,13 @@ export function parseKeyword(keyword: string): KeywordPart[] {
       const terms = words.filter((phraseWord) => !STOP_WORDS.has(phraseWord)).map(getTerm);
       const alternatives = terms.length > 0 ? [[phrase.term], terms] : [[phrase.term]];
       parts.push({ words, alternatives });
-    } else if (!FILLER_WORDS.has(word)) {
+    } else if (!isFiller(word, tokens[index - 1]?.word)) {
       const mayBeHalfTyped =
         nextIndex === tokens.length && word.length >= MIN_PREFIX_LENGTH && !isVocabularyWord(word);
       const prefix = mayBeHalfTyped ? getStem(word) : undefined;
-      parts.push({ words: [word], alternatives: [[getTerm(word)]], prefix });
+      const part = { words: [word], alternatives: [[getTerm(word)]], prefix };
+      allowClosedCompound(parts.at(-1), part);
+      parts.push(part);
     }
   }
   return parts;
