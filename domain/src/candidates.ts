@@ -13,7 +13,7 @@ import { defineStrings } from './strings';
 const MAX_SKILL_COUNT = 20;
 
 const t = defineStrings('candidates', {
-  maximumBelowMinimum: 'This cannot be less than the fewest years',
+  maximumBelowMinimum: 'The most years cannot be below the fewest',
   nameRequired: 'Enter a name for this search',
   years_one: '1 yr',
   years_other: '{{count}} yrs',

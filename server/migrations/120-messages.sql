@@ -24,8 +24,8 @@ create table messages (
   recipient_user_id bigint references users on delete set null,
   request_id text,
   body text not null check (body <> ''),
-  -- Why screening flagged the body. Only the recipient sees it.
-  warning text,
+  -- Screening found a demand for money or secrets in the body. Only the recipient is told.
+  has_warning boolean not null default false,
   sent_at timestamptz not null,
   read_at timestamptz
 );

@@ -23,6 +23,7 @@ export default async function createEntries({ employer, otherEmployer, applicati
       input: { conversationId, isBlocked: false },
       order: 40,
     },
+    'privacy.status': { allow: SEEKERS },
     'privacy.resumeViews': { allow: SEEKERS },
     'privacy.hiddenCompanies': { allow: SEEKERS },
     'privacy.setHidden': {

@@ -1,3 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
+import { trpc } from '@/api/client';
+import { useAccount } from '@/features/auth/session';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const enabled = Boolean(useAccount()?.role);
+  return useQuery(trpc.messages.unreadCount.queryOptions(undefined, { enabled })).data ?? 0;
 }

@@ -12,8 +12,8 @@ export interface Message {
   sentAt: Date;
   readAt: Date | null;
   isMine: boolean;
-  /** Why screening flagged the message. Null for its sender, who could otherwise probe the rules. */
-  warning: string | null;
+  /** Whether screening flagged the message. False for its sender, who could probe the rules. */
+  hasWarning: boolean;
 }
 
 /** Selects a conversation's messages as the viewer sees them. The caller checks access. */
@@ -28,7 +28,7 @@ export function selectMessages(ctx: ViewerContext, conversationId: string | null
       'sentAt',
       'readAt',
       isMine.as('isMine'),
-      sql<string | null>`case when not ${isMine} then warning end`.as('warning'),
+      sql<boolean>`has_warning and not ${isMine}`.as('hasWarning'),
     ])
     .where('conversationId', '=', conversationId);
 }
@@ -40,7 +40,7 @@ export function buildUnreadCount(ctx: ViewerContext, condition = sql`true`): Raw
     limit ${sql.lit(MAX_UNREAD_COUNT)}) as unread)`;
 }
 
-interface ThreadSummary extends ReturnType<typeof getCounterpart> {
+interface ThreadListItem extends ReturnType<typeof getCounterpart> {
   id: string;
   jobTitle: string | null;
   lastMessageAt: Date;
@@ -53,7 +53,7 @@ interface ThreadSummary extends ReturnType<typeof getCounterpart> {
 export async function fetchThreadPage(
   ctx: ViewerContext,
   cursor: string | null | undefined,
-): Promise<Page<ThreadSummary>> {
+): Promise<Page<ThreadListItem>> {
   const { userId, companyId, role } = ctx.viewer;
   const query = ctx.db
     .selectFrom('conversations')
@@ -69,10 +69,10 @@ export async function fetchThreadPage(
         where user_id = conversations.seeker_id)`.as('seekerName'),
       sql<string | null>`(select jobs.title from applications join jobs on jobs.id = job_id
         where applications.id = conversations.application_id)`.as('jobTitle'),
-      sql<ThreadSummary['lastMessage']>`(select json_build_object(
+      sql<ThreadListItem['lastMessage']>`(select json_build_object(
           'preview', left(body, ${PREVIEW_LENGTH}),
           'isMine', sender_user_id = ${userId},
-          'hasWarning', sender_user_id <> ${userId} and warning is not null)
+          'hasWarning', has_warning and sender_user_id <> ${userId})
         from messages where id = conversations.last_message_id)`.as('lastMessage'),
       buildUnreadCount(ctx, sql`conversation_id = conversations.id`).as('unreadCount'),
     ])

@@ -56,13 +56,13 @@ export async function deliverMessage(
   const senderUserId = ctx.viewer.userId;
   const recipientUserId = thread.counterpartUserId;
   const sentAt = ctx.clock.now();
-  const warning = findDemand(body)?.explanation;
+  const hasWarning = findDemand(body) !== null;
   const isFirstUnread = await hasCounterpartReadAll(ctx, thread);
   const conversationId = thread.conversationId ?? (await createConversation(ctx, thread));
 
   const { id } = await ctx.db
     .insertInto('messages')
-    .values({ conversationId, senderUserId, recipientUserId, requestId, body, warning, sentAt })
+    .values({ conversationId, senderUserId, recipientUserId, requestId, body, hasWarning, sentAt })
     .returning('id')
     .executeTakeFirstOrThrow();
   await ctx.db
@@ -79,13 +79,13 @@ export async function deliverMessage(
         category: 'messages',
         title: t('noticeTitle', { name: thread.viewerName }),
         // A demand for money must not go out in mail under the board's name.
-        body: warning ? getMessageWarning() : body,
+        body: hasWarning ? getMessageWarning() : body,
         path: getThreadPath(conversationId),
       },
     ]);
   }
   await invalidateForUsers(ctx, [senderUserId, recipientUserId], ['messages']);
-  return { id, conversationId, body, sentAt, readAt: null, isMine: true, warning: null };
+  return { id, conversationId, body, sentAt, readAt: null, isMine: true, hasWarning: false };
 }
 
 const sendSchema = threadKeySchema.concat(messageSchema).shape({ requestId: tokenSchema });

@@ -24,6 +24,15 @@ function isViewAfterCursor(cursor: string): RawBuilder<boolean> {
 }
 
 export const privacyRouter = createRouter({
+  status: seekerProcedure.query(({ ctx }) =>
+    ctx.db
+      .selectFrom('seekerProfiles')
+      .leftJoin('candidateIndex', 'candidateIndex.seekerId', 'seekerProfiles.userId')
+      .select(['openToWork', sql<boolean>`seeker_id is not null`.as('isSearchable')])
+      .where('userId', '=', ctx.viewer.userId)
+      .executeTakeFirstOrThrow(),
+  ),
+
   /** The companies that opened the seeker's resume from candidate search, latest view first. */
   resumeViews: seekerProcedure
     .input(validateInput(pageInputSchema))

@@ -1,0 +1,1 @@
+export { CandidateSearchScreen as default } from '@/features/candidates/search-screen';
