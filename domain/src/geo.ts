@@ -15,6 +15,8 @@ export interface Area extends Point {
   radiusKm: number;
 }
 
+export const NIGERIA_AREA: Area = { lat: 9.1, lng: 8.7, radiusKm: 760 };
+
 const KM_PER_DEGREE = 111.2;
 
 function getKmPerDegreeOfLongitude(lat: number): number {
@@ -47,6 +49,16 @@ export function getBoundsAround(centre: Point, radiusKm: number): Bounds {
     north: centre.lat + latOffset,
     east: centre.lng + lngOffset,
   };
+}
+
+/** Returns the largest circle that fits at the centre of `bounds`. */
+export function getInscribedArea({ south, west, north, east }: Bounds): Area {
+  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  const radiusKm = Math.min(
+    getDistanceKm(centre, { ...centre, lat: north }),
+    getDistanceKm(centre, { ...centre, lng: east }),
+  );
+  return { ...centre, radiusKm };
 }
 
 /** Returns the coordinates of `source` as a point, or null unless both are set. */

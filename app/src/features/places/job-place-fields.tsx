@@ -1,11 +1,69 @@
 import type { JobInput } from '@portal/domain/jobs';
-import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { createStringsHook } from '@/i18n';
+import { Chip } from '@/ui/chip';
+import { Field } from '@/ui/form/field';
 import { TextField } from '@/ui/form/text-field';
+import { Row } from '@/ui/layout';
+import { PinPreview, STREET_RADIUS_KM } from './pin-preview';
+import { PinSheet } from './pin-sheet';
 import { PlaceFields } from './place-fields';
+import { useJobPin } from './use-job-pin';
 
-const useStrings = createStringsHook('jobPlaceFields', { address: 'Street address' });
+const useStrings = createStringsHook('jobPlaceFields', {
+  address: 'Street address',
+  pin: 'Map pin',
+  movePin: 'Move pin',
+  placePin: 'Place pin',
+  resetPin: 'Reset pin',
+  exactHint: 'Seekers will see the spot that you chose.',
+  approximateHint: 'The pin is at the centre of {{place}}. Move it to show the exact spot.',
+  noMatchHint: 'We do not know this place. Place the pin yourself.',
+});
+
+function PinField({ form }: { form: UseFormReturn<JobInput> }): ReactNode {
+  const t = useStrings();
+  const {
+    field: { ref },
+    fieldState,
+  } = useController({ control: form.control, name: 'lat' });
+  const { locality, placedPin, setPlacedPin } = useJobPin(form);
+  const [state, workMode] = useWatch({ control: form.control, name: ['state', 'workMode'] });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const pin = placedPin ?? locality;
+
+  function getHint(): string | undefined {
+    if (placedPin) return t('exactHint');
+    if (locality) return t('approximateHint', { place: locality.label });
+    return locality === null && form.getValues('city') ? t('noMatchHint') : undefined;
+  }
+
+  if (workMode === 'remote') return null;
+  return (
+    <Field label={t('pin')} hint={getHint()} error={fieldState.error?.message}>
+      {pin && <PinPreview pin={pin} isApproximate={!placedPin} />}
+      <Row wrap>
+        <Chip
+          ref={ref}
+          label={t(pin ? 'movePin' : 'placePin')}
+          icon={MapPin}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        {placedPin && locality && <Chip label={t('resetPin')} onPress={() => setPlacedPin(null)} />}
+      </Row>
+      {isSheetOpen && (
+        <PinSheet
+          initialArea={placedPin ? { ...placedPin, radiusKm: STREET_RADIUS_KM } : locality}
+          state={state}
+          onConfirm={setPlacedPin}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
 
 export function JobPlaceFields({ form }: { form: UseFormReturn<JobInput> }): ReactNode {
   const t = useStrings();
@@ -19,6 +77,7 @@ export function JobPlaceFields({ form }: { form: UseFormReturn<JobInput> }): Rea
         isOptional
         autoComplete="street-address"
       />
+      <PinField form={form} />
     </>
   );
 }

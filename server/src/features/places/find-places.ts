@@ -1,8 +1,9 @@
 import type { Place } from '@portal/domain/places';
 import type { StateCode } from '@portal/domain/states';
+import { getEditDistance } from '../search/edit-distance';
 import type { Gazetteer, PlaceName } from './gazetteer';
 import { findPlacesInText } from './match-address';
-import { createPlaceKey, isWithinOneEdit } from './place-words';
+import { createPlaceKey } from './place-words';
 
 const MAX_RESULT_COUNT = 10;
 const MIN_CORRECTED_KEY_LENGTH = 5;
@@ -28,7 +29,11 @@ function findByName(names: PlaceName[], key: string): Place[] {
 
 function findByMisspelledName(names: PlaceName[], key: string): Place[] {
   if (key.length < MIN_CORRECTED_KEY_LENGTH) return [];
-  return names.filter((name) => isWithinOneEdit(name.key, key)).map((name) => name.place);
+  return names
+    .filter(
+      (name) => Math.abs(name.key.length - key.length) <= 1 && getEditDistance(name.key, key) <= 1,
+    )
+    .map((name) => name.place);
 }
 
 /** Reads `text` as the start of a name, failing that as an address, and failing that as a typo. */

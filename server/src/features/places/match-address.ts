@@ -6,8 +6,7 @@ import { createPlaceKey, splitPlaceWords } from './place-words';
 
 const STREET_TYPE =
   /^(road|rd|street|str?|way|express|expressway|expy|highway|avenue|ave|crescent|cres|close|drive|lane|boulevard|bye?pass|bridge)$/;
-const PART_SEPARATOR =
-  /[,;()]|\s[-–]\s|\b(?:off|along|opposite|opp|near|behind|beside|before|after)\b/i;
+const PART_SEPARATOR = /[,;()]|\b(?:off|along|opposite|opp|near|behind|beside|before|after)\b/i;
 const MAX_STREET_NAME_WORD_COUNT = 3;
 const MAX_PLACE_NAME_WORD_COUNT = 5;
 const MAX_DISTRICT_DISTANCE_KM = 25;

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { getBoundsAround, type Point } from '@portal/domain/geo';
+import { getDistanceKm, type Point } from '@portal/domain/geo';
 import { DATA_DIRECTORY } from '../../paths';
 
 type Outline = [lat: number, lng: number][];
@@ -23,17 +23,13 @@ function isInsideOutline({ lat, lng }: Point, outline: Outline): boolean {
   return crossedEdges.length % 2 === 1;
 }
 
+function isNearOutline(point: Point, outline: Outline): boolean {
+  return outline.some(([lat, lng]) => getDistanceKm(point, { lat, lng }) <= BORDER_TOLERANCE_KM);
+}
+
 export function isInsideNigeria(point: Point): boolean {
-  const { lat, lng } = point;
-  const { south, west, north, east } = getBoundsAround(point, BORDER_TOLERANCE_KM);
-  const samples = [
-    point,
-    { lat: north, lng },
-    { lat: south, lng },
-    { lat, lng: east },
-    { lat, lng: west },
-  ];
-  return samples.some((sample) =>
-    STATE_OUTLINES.some((outline) => isInsideOutline(sample, outline)),
+  return (
+    STATE_OUTLINES.some((outline) => isInsideOutline(point, outline)) ||
+    STATE_OUTLINES.some((outline) => isNearOutline(point, outline))
   );
 }

@@ -22,17 +22,3 @@ export function splitPlaceWords(text: string): string[] {
 export function createPlaceKey(text: string): string {
   return splitPlaceWords(text).join('');
 }
-
-/** Returns whether one insertion, deletion, substitution or transposition makes the keys equal. */
-export function isWithinOneEdit(first: string, second: string): boolean {
-  if (Math.abs(first.length - second.length) > 1) return false;
-  let index = 0;
-  while (index < first.length && first[index] === second[index]) index++;
-  const isTransposed = first[index] === second[index + 1] && first[index + 1] === second[index];
-  return (
-    first.slice(index + 1) === second.slice(index + 1) ||
-    first.slice(index + 1) === second.slice(index) ||
-    first.slice(index) === second.slice(index + 1) ||
-    (isTransposed && first.slice(index + 2) === second.slice(index + 2))
-  );
-}

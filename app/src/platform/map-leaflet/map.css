@@ -1,0 +1,16 @@
+.leaflet-container.leaflet-container {
+  font-family: system-ui, sans-serif;
+}
+
+.leaflet-container .leaflet-control-zoom.leaflet-bar a {
+  width: 44px;
+  height: 44px;
+  line-height: 44px;
+}
+
+@media (prefers-color-scheme: dark) {
+  .leaflet-tile-pane,
+  .leaflet-control {
+    filter: invert(0.9) hue-rotate(180deg);
+  }
+}
