@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,server}/test/**/*.test.ts'],
-    setupFiles: ['test/seed-property-tests.ts'],
+    setupFiles: ['test/child-process-loader.ts', 'test/seed-property-tests.ts'],
     // Each worker's server holds up to 11 of PostgreSQL's default 100 connections.
     maxWorkers: 3,
     testTimeout: 60_000,

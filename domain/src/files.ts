@@ -5,6 +5,8 @@ const t = defineStrings('files', {
   tooLarge: 'This file is larger than {{megabytes}} MB. Choose a smaller one',
 });
 
+export const ACCOUNT_EXPORT_PATH = '/api/account/export';
+
 export type FileKind = 'logo' | 'resume' | 'certificate';
 
 export function getUploadPath(kind: FileKind): string {

@@ -53,13 +53,13 @@ export const READER = `(?:${buildWordPattern('kindly, please, pls, abeg, just, s
 export const EARNINGS = buildWordPattern(`
   (?<!first )salary, wages?, remuneration, compensation, earn\\w*, income, take.home, allowances?,
   stipend, bonus, commission, incentives?, benefits?, gross, net, budget, targets?, expect(?:ing|ation)?,
-  (?:we|dem|they|role|job|company|employer) (?:will |can |dey |go )?(?:pay|cover|provide|offer|give)s?,
+  (?:we|dem|they|role|job|company|employer) (?:will |can |dey |go )?(?:pay|cover|provide|offer|give|refund your transport)s?,
   pay(?= ?[:–-]| is| range| rate), (?:is|are) reimbursed, \\d+% of, transport costs?, you (?:will )?(?:get|receive),
-  (?:paid|covered|borne) (?:for )?by (?:us|the (?:company|employer|firm)), negotiable,
+  (?:paid|covered|borne) (?:for )?by (?:us|the (?:company|employer|firm|hospital|school)), negotiable, my fee,
   (?:(?:per|a|every) |(?<=/))(?:month|week|day|hour|annum|year|trip|shift|session|delivery|sale), monthly, weekly, daily`);
 
 /** Marks money, data or numbers that concern the people whom the job serves. */
 export const DUTY = buildWordPattern(`
   customers?, borrowers?, clients, vendors?, suppliers?, tenants?, patients?, parents?, students,
   merchants?, users, people, employees, farmers, businesses, collect(?:ion|ing)?, reconcil\\w+,
-  over, more than, [bm]illion, discount, selling`);
+  over, more than, [bm]illion, discount, sell(?:s|ing)?, account opening, pin resets?, integrations?`);

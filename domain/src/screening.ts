@@ -74,6 +74,7 @@ const DISCLAIMER = new RegExp(
     /(?:\bnever|\bnot|n['’]t|\bno one|\bnobody|\bno staff)(?: \w+){0,3} (?:ask|request|charge|collect|demand|require|solicit|need).*/,
     /(?:^\W*|, |\b(?:please|and|so|should|must|you will) )(?:never|do not|not|don['’]t) (?:pay|send|share|give|include|provide|disclose).*/,
     /\b(?:no|without) (?:[\w-]+,? ){0,4}(?:fees?|charges?|deposits?)\b[^,]*/,
+    /\bno (?:bvn|bank details)[^,]*(?:needed|required)/,
     /\b(?:beware|(?:anyone|anybody) (?:who )?(?:ask|request|demand)).*/,
   ]
     .map(({ source }) => source)

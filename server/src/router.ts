@@ -17,9 +17,17 @@ import { messagesRouter } from './features/messages/router';
 import { privacyRouter } from './features/privacy/router';
 import { prepRouter } from './features/prep/router';
 import { deskRouter } from './features/desk/router';
+import { accountRouter } from './features/account/router';
+import { operatorRouter } from './features/operator/router';
+import { trustRouter } from './features/trust/router';
+import { verificationRouter } from './features/verification/router';
 import { createRouter } from './trpc';
 
 export const appRouter = createRouter({
+  account: accountRouter,
+  operator: operatorRouter,
+  trust: trustRouter,
+  verification: verificationRouter,
   applications: applicationsRouter,
   // tRPC reserves the key "apply", so this procedure is registered under its full path.
   'applications.apply': applyProcedure,

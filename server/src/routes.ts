@@ -1,5 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
+import { registerAccountExportRoute } from './features/account/export';
+import { certificatePolicy } from './features/verification/certificate';
 import { logoPolicy } from './features/companies/logo';
 import { registerFileRoutes } from './features/files/routes';
 import { registerLiveRoute } from './features/live/route';
@@ -15,6 +17,8 @@ export async function registerRoutes(app: FastifyInstance, ctx: Context): Promis
   const liveListener = await registerLiveRoute(app, ctx);
   registerHealthRoute(app, ctx, liveListener);
   registerUnsubscribeRoute(app, ctx);
+  registerAccountExportRoute(app, ctx);
+  registerFileRoutes(app, ctx, certificatePolicy);
   registerFileRoutes(app, ctx, logoPolicy);
   registerFileRoutes(app, ctx, resumePdfPolicy);
   registerDeskRoutes(app, ctx);

@@ -13,7 +13,7 @@ const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** Keeps a WebSocket open and refetches the queries that it reports. Returns a function that stops. */
-export function startLiveConnection(): () => void {
+export function startLiveConnection(onSessionEnded: () => void): () => void {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -55,7 +55,7 @@ export function startLiveConnection(): () => void {
       invalidateTopics(topics, Math.random() * maxDelayMs);
     };
     socket.onclose = (event) => {
-      if (event.code === SESSION_ENDED_CLOSE_CODE) invalidateTopics(['auth.me']);
+      if (event.code === SESSION_ENDED_CLOSE_CODE) onSessionEnded();
       scheduleReconnect();
     };
   }

@@ -2,6 +2,7 @@ import { sendCodeSchema } from '@portal/domain/auth';
 import { RADII } from '@portal/domain/design-tokens';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { LegalLinks } from '@/features/legal/legal-links';
 import { createStringsHook } from '@/i18n';
 import { SubmitButton } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
@@ -9,7 +10,7 @@ import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
 import { Icon } from '@/ui/icon';
 import { Card, Row, Stack } from '@/ui/layout';
 import { ScreenBody } from '@/ui/screen';
-import { Heading, Text } from '@/ui/text';
+import { Heading, MutedText, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { requestCode } from './request-code';
 
@@ -21,6 +22,7 @@ const useStrings = createStringsHook('emailStep', {
   email: 'E-mail address',
   hint: 'We will send you a 6-digit code. No password needed.',
   submit: 'Send code',
+  agreement: 'By continuing you agree to our terms.',
 });
 
 export function EmailStep({
@@ -70,6 +72,10 @@ export function EmailStep({
         />
         <SubmitButton form={form} label={t('submit')} onPress={submitForm} />
       </Card>
+      <Stack>
+        <MutedText align="center">{t('agreement')}</MutedText>
+        <LegalLinks includesDeletion />
+      </Stack>
     </ScreenBody>
   );
 }

@@ -1,6 +1,7 @@
 import type { Role } from '@portal/domain/auth';
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
+import { SuspendedScreen } from '@/features/trust/suspended-screen';
 import { QueryView } from '@/ui/query-view';
 import { getSignInHref } from './pending-sign-in';
 import { getHomeHref, useAccountQuery, type Account } from './session';
@@ -9,13 +10,12 @@ export interface GuardedScreenProps {
   account: Account;
 }
 
-type Audience = Role | 'user' | 'operator';
+/** "session" also admits a suspended account. */
+type Audience = Role | 'user' | 'session' | 'operator';
 
 function isInAudience(account: Account, audience: Audience): boolean {
-  return (
-    audience === 'user' ||
-    (audience === 'operator' ? account.isOperator : account.role === audience)
-  );
+  if (audience === 'user' || audience === 'session') return true;
+  return audience === 'operator' ? account.isOperator : account.role === audience;
 }
 
 /** Shows `Screen` to `audience` only. A guest signs in and returns; another role goes home. */
@@ -33,6 +33,8 @@ export function guardScreen(
           if (!account || (needsProfile && account.name === ''))
             return <Redirect href={getSignInHref(currentHref)} />;
           if (!isInAudience(account, audience)) return <Redirect href={getHomeHref(account)} />;
+          if (account.suspensionReason && audience !== 'session')
+            return <SuspendedScreen reason={account.suspensionReason} />;
           return <Screen key={account.id} account={account} />;
         }}
       </QueryView>

@@ -1,4 +1,5 @@
 import { hashKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { trpc, type Outputs } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import { QUERY_CACHE_KEY } from '@/api/query-provider';
@@ -39,14 +40,16 @@ export function getDeviceId(): string {
 
 /** Removes an account from this device, after the server has ended its session. */
 export async function clearSession(accountId: string): Promise<void> {
-  await saveSessionToken(null);
   clearDrafts(accountId);
+  // Leaves any guarded screen first, so that it does not redirect the next person back to itself.
+  router.dismissTo('/jobs');
+  await saveSessionToken(null);
   setAccount(null);
 }
 
 /**
- * Discards cached data whenever the account changes: at sign-in, at sign-out and when a token
- * expires. Drafts survive an expired token. Returns a function that stops watching.
+ * Discards cached data whenever the account changes: at sign-in, sign-out and suspension, and when a
+ * token expires. Drafts survive an expired token. Returns a function that stops watching.
  */
 export function watchAccountChanges(): () => void {
   const accountQueryHash = hashKey(trpc.auth.me.queryKey());
@@ -54,7 +57,9 @@ export function watchAccountChanges(): () => void {
   return queryClient.getQueryCache().subscribe(({ query }) => {
     const current = query.state.data as Account | null | undefined;
     if (query.queryHash !== accountQueryHash || current === undefined) return;
-    const hasChanged = previous !== undefined && previous?.id !== current?.id;
+    const hasChanged =
+      previous !== undefined &&
+      (previous?.id !== current?.id || previous?.suspensionReason !== current?.suspensionReason);
     previous = current;
     if (!hasChanged) return;
     storage.removeItem(QUERY_CACHE_KEY);

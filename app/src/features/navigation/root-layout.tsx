@@ -6,7 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { watchConnectivity } from '@/api/connectivity';
 import { startLiveConnection } from '@/api/live-connection';
 import { QueryProvider } from '@/api/query-provider';
-import { useAccountQuery, watchAccountChanges } from '@/features/auth/session';
+import { clearSession, useAccountQuery, watchAccountChanges } from '@/features/auth/session';
 import { usePushNotifications } from '@/features/notices/push';
 import { useResumeSync } from '@/features/resumes/draft-sync';
 import { registerServiceWorker } from '@/platform/service-worker';
@@ -28,10 +28,12 @@ function AppShell(): ReactNode {
   useEffect(() => watchConnectivity(), []);
   useEffect(() => watchAccountChanges(), []);
   // A socket is authenticated when it opens, so each account needs a new one.
-  useEffect(
-    () => (isAccountKnown ? startLiveConnection() : undefined),
-    [isAccountKnown, accountId],
-  );
+  useEffect(() => {
+    if (!isAccountKnown) return;
+    return startLiveConnection(() => {
+      if (accountId) void clearSession(accountId);
+    });
+  }, [isAccountKnown, accountId]);
   useResumeSync(accountId);
   usePushNotifications(accountId);
 

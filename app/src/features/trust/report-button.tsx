@@ -1,6 +1,43 @@
-import type { ReactNode } from 'react';
+import { REPORT_TARGETS } from '@portal/domain/trust';
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactNode } from 'react';
+import { getSignInHref } from '@/features/auth/pending-sign-in';
+import { useAccount } from '@/features/auth/session';
+import { createStringsHook } from '@/i18n';
+import { Button } from '@/ui/button';
+import { ReportSheet } from './report-sheet';
 
-export const ReportButton: (props: {
+const useStrings = createStringsHook('reportButton', { label: 'Report this {{target}}' });
+
+const SCREEN_PATHS = { job: '/jobs', company: '/companies' };
+
+export function ReportButton({
+  target,
+  targetId,
+}: {
   target: 'job' | 'company';
   targetId: string;
-}) => ReactNode = () => null;
+}): ReactNode {
+  const t = useStrings();
+  const account = useAccount();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('label', { target: REPORT_TARGETS.getLabel(target) })}
+        icon={Flag}
+        variant="quiet"
+        requiresNetwork
+        onPress={() =>
+          account
+            ? setIsOpen(true)
+            : router.push(getSignInHref(`${SCREEN_PATHS[target]}/${targetId}`))
+        }
+      />
+      {isOpen && (
+        <ReportSheet target={target} targetId={targetId} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -15,7 +15,7 @@ export function SearchInput(props: TextInputProps): ReactNode {
         autoCorrect={false}
         maxLength={LIMITS.lineLength}
         {...props}
-        style={styles.input}
+        style={[styles.input, props.style]}
       />
       <View style={styles.icon}>
         <Icon source={Search} />

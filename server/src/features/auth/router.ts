@@ -5,6 +5,7 @@ import { createError } from '../../errors';
 import { createKeyedHash } from '../../keyed-hash';
 import { createRouter, guestProcedure, sessionProcedure, userProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import { assertCanOpenAccount } from '../trust/blocked-addresses';
 import { consumeCode, rememberDevice, sendCode } from './codes';
 import { createSession, endSessions } from './sessions';
 
@@ -57,6 +58,7 @@ export const authRouter = createRouter({
     .input(validateInput(verifyCodeSchema))
     .mutation(async ({ ctx, input }) => {
       await consumeCode(ctx, input, input.code);
+      await assertCanOpenAccount(ctx, input.email);
       const user = await ctx.db
         .insertInto('users')
         .values({ email: input.email, createdAt: ctx.clock.now() })

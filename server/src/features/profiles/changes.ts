@@ -9,5 +9,9 @@ export async function publishSeekerChange(
   topics: string[],
 ): Promise<void> {
   await indexSeekers(ctx, [seekerId]);
-  await invalidateForUsers(ctx, [seekerId], ['profiles', ...topics]);
+  await invalidateForUsers(
+    ctx,
+    [seekerId],
+    ['profiles', 'privacy.status', 'alerts.forYou', ...topics],
+  );
 }

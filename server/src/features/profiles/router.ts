@@ -1,17 +1,11 @@
-import { normalizePhoneNumber } from '@portal/domain/phone';
 import { getProfileCompleteness, profileSchema } from '@portal/domain/profiles';
-import { defineStrings } from '@portal/domain/strings';
 import type { Selectable } from 'kysely';
 import { runInTransaction, type Context } from '../../context';
 import type { SeekerProfiles } from '../../db/types';
-import { FieldValidationError } from '../../errors';
 import { createRouter, seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { publishSeekerChange } from './changes';
-
-const t = defineStrings('profilesRouter', {
-  notPhone: 'Enter a mobile number such as 0803 123 4567',
-});
+import { parsePhoneField } from './phone-field';
 
 async function getProfile(
   ctx: Context,
@@ -23,14 +17,6 @@ async function getProfile(
     .where('userId', '=', userId)
     .executeTakeFirstOrThrow();
   return { ...profile, completeness: getProfileCompleteness(profile) };
-}
-
-// Not part of profileSchema, which would add libphonenumber to the app's download.
-function parsePhoneField(text: string | null): string | null {
-  if (!text) return null;
-  const phone = normalizePhoneNumber(text);
-  if (!phone) throw new FieldValidationError({ phone: t('notPhone') });
-  return phone;
 }
 
 export const profilesRouter = createRouter({

@@ -1,0 +1,86 @@
+import { defineStrings } from '@portal/domain/strings';
+import { decisionSchema } from '@portal/domain/trust';
+import { runInTransaction, type Context } from '../../context';
+import type { CompanyModeration } from '../../db/types';
+import { createError, createNotFoundError } from '../../errors';
+import { operatorProcedure } from '../../trpc';
+import { validateInput } from '../../validation';
+import { indexSeekers } from '../candidates/index-seekers';
+import { invalidateForUsers } from '../live/events';
+import { getAddressHash, setAddressBlocked } from '../trust/blocked-addresses';
+import { holdCompany, releaseCompany } from '../trust/company-standing';
+import { recordDecision, resolveReports } from './decisions';
+
+const t = defineStrings('accountDecisions', {
+  isOperator: 'An operator cannot be suspended. Remove the address from OPERATOR_EMAILS first',
+  isFraud: 'This account’s company is marked as fraud. Restore the company instead',
+});
+
+/** Suspends the user, or restores them if `suspensionReason` is null. Returns their address. */
+export async function setSuspension(
+  ctx: Context,
+  userId: string,
+  suspensionReason: string | null,
+): Promise<string> {
+  const { email } = await ctx.db
+    .updateTable('users')
+    .set({ suspensionReason })
+    .where('id', '=', userId)
+    .returning('email')
+    .executeTakeFirstOrThrow(() => createNotFoundError('account'));
+  if (suspensionReason && ctx.settings.operatorEmails.includes(email))
+    throw createError('CONFLICT', t('isOperator'));
+  await setAddressBlocked(ctx, getAddressHash(ctx, email), suspensionReason !== null);
+  await indexSeekers(ctx, [userId]);
+  await invalidateForUsers(ctx, [userId], ['auth.me']);
+  return email;
+}
+
+function lockCompanyOf(
+  ctx: Context,
+  userId: string,
+): Promise<{ id: string; moderation: CompanyModeration | null } | undefined> {
+  return ctx.db
+    .selectFrom('companies')
+    .select(['id', 'moderation'])
+    .where('ownerUserId', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export const accountDecisionProcedures = {
+  suspendAccount: operatorProcedure
+    .input(validateInput(decisionSchema))
+    .mutation(({ ctx, input: { id, reason } }) =>
+      runInTransaction(ctx, async (ctx) => {
+        const company = await lockCompanyOf(ctx, id);
+        const email = await setSuspension(ctx, id, reason);
+        if (company && company.moderation !== 'fraud')
+          await holdCompany(ctx, company.id, 'suspended');
+        await resolveReports(ctx, (eb) => eb('reportedUserId', '=', id));
+        await recordDecision(ctx, {
+          action: 'suspend_account',
+          subject: email,
+          ownerUserId: id,
+          reason,
+        });
+      }),
+    ),
+
+  restoreAccount: operatorProcedure
+    .input(validateInput(decisionSchema))
+    .mutation(({ ctx, input: { id, reason } }) =>
+      runInTransaction(ctx, async (ctx) => {
+        const company = await lockCompanyOf(ctx, id);
+        if (company?.moderation === 'fraud') throw createError('CONFLICT', t('isFraud'));
+        const email = await setSuspension(ctx, id, null);
+        if (company?.moderation === 'suspended') await releaseCompany(ctx, company.id);
+        await recordDecision(ctx, {
+          action: 'restore_account',
+          subject: email,
+          ownerUserId: id,
+          reason,
+        });
+      }),
+    ),
+};

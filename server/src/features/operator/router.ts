@@ -1,0 +1,64 @@
+import { idInputSchema, idSchema, lineSchema, pageInputSchema } from '@portal/domain/fields';
+import { object } from 'yup';
+import { runInTransaction } from '../../context';
+import { fetchPageById } from '../../db/paging';
+import { createNotFoundError } from '../../errors';
+import { createRouter, operatorProcedure } from '../../trpc';
+import { validateInput } from '../../validation';
+import { buildEffectiveStatus } from '../jobs/queries';
+import { accountDecisionProcedures } from './account-decisions';
+import { companyDecisionProcedures } from './company-decisions';
+import { jobDecisionProcedures } from './job-decisions';
+import { logOperatorAction } from './log';
+import { findAccounts } from './look-up';
+import { getQueue } from './queue';
+import { decideVerificationProcedure } from './verification-decision';
+
+export const operatorRouter = createRouter({
+  ...accountDecisionProcedures,
+  ...companyDecisionProcedures,
+  ...jobDecisionProcedures,
+  decideVerification: decideVerificationProcedure,
+
+  queue: operatorProcedure.query(({ ctx }) => getQueue(ctx)),
+
+  lookUp: operatorProcedure
+    .input(validateInput(object({ text: lineSchema.required() })))
+    .query(({ ctx, input }) => findAccounts(ctx, input.text)),
+
+  companyJobs: operatorProcedure
+    .input(validateInput(pageInputSchema.shape({ companyId: idSchema })))
+    .query(({ ctx, input }) => {
+      const query = ctx.db
+        .selectFrom('jobs')
+        .select(['id', 'title', 'moderation', buildEffectiveStatus(ctx).as('status')])
+        .where('companyId', '=', input.companyId)
+        .where('jobs.status', '<>', 'draft');
+      return fetchPageById(query, 'id', input.cursor);
+    }),
+
+  log: operatorProcedure.input(validateInput(pageInputSchema)).query(({ ctx, input }) => {
+    const query = ctx.db
+      .selectFrom('operatorLog')
+      .select(['id', 'operatorEmail', 'action', 'subject', 'reason', 'createdAt']);
+    return fetchPageById(query, 'id', input.cursor);
+  }),
+
+  dismissReport: operatorProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input }) =>
+    runInTransaction(ctx, async (ctx) => {
+      const report = await ctx.db
+        .updateTable('reports')
+        .set({ resolvedAt: ctx.clock.now() })
+        .where('id', '=', input.id)
+        .returning(['reportedName', 'reportedUserId'])
+        .executeTakeFirstOrThrow(() => createNotFoundError('report'));
+      // The log is permanent, so it does not take a deleted account's name from the evidence.
+      const subject = report.reportedUserId ? report.reportedName : '';
+      await logOperatorAction(ctx, {
+        action: 'dismiss_report',
+        subject,
+        aboutUserId: report.reportedUserId,
+      });
+    }),
+  ),
+});
