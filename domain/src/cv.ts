@@ -11,3 +11,12 @@ export const cvSchema = resumeSchema.concat(cvProfileSchema);
 export type CvProfile = Required<InferType<typeof cvProfileSchema>>;
 export type CvInput = InferType<typeof cvSchema>;
 export type Cv = Omit<Required<CvInput>, 'pdfKey'>;
+
+/** The response to an uploaded CV. Nothing is saved until the seeker has reviewed it. */
+export interface CvDraft {
+  cv: Cv;
+  /** True if the CV had no summary and one was written from its facts. */
+  isSummaryDrafted: boolean;
+  /** The profile fields that already had a value. `cv` holds that value, not the file's. */
+  keptFields: string[];
+}

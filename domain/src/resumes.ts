@@ -15,6 +15,8 @@ import { cleanLine, deduplicateLines } from './text';
 const MIN_SUMMARY_LENGTH = 50;
 const MIN_SKILL_COUNT = 3;
 
+export const EDUCATION_YEARS = { min: 1940, max: 2099 };
+
 const t = defineStrings('resumes', {
   title: 'Add a title',
   summary: 'Write a summary of at least {{count}} characters',
@@ -42,7 +44,7 @@ const experienceSchema = object({
 const educationSchema = object({
   school: lineSchema.default(''),
   qualification: lineSchema.default(''),
-  year: createIntegerSchema(1940, 2099).default(null),
+  year: createIntegerSchema(EDUCATION_YEARS.min, EDUCATION_YEARS.max).default(null),
 });
 
 function isStringArray(value: unknown): value is string[] {

@@ -7,6 +7,7 @@ export default async function createEntries({ seeker }) {
   return {
     'resumes.list': { allow: SEEKERS },
     'resumes.create': { allow: SEEKERS, input: RESUME },
+    'resumes.createFromCv': { allow: SEEKERS, input: { ...RESUME, fullName: 'Adaeze Okafor' } },
     'resumes.get': ownerOnly,
     'resumes.update': { allow: ['seeker'], input: { ...RESUME, id, baseVersion: 1 } },
     'resumes.duplicate': ownerOnly,

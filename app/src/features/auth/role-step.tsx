@@ -1,13 +1,15 @@
 import { ROLES, type Role } from '@portal/domain/auth';
+import { useMutation } from '@tanstack/react-query';
 import Building from 'lucide-react-native/icons/building';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { api, SKIP_INVALIDATION } from '@/api/client';
 import { createStringsHook } from '@/i18n';
-import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { LinkCard } from '@/ui/link-card';
-import { ScreenBody } from '@/ui/screen';
+import { ScreenBody, ScreenFooter } from '@/ui/screen';
 import { Heading, MutedText, Text } from '@/ui/text';
 import { setAccount } from './session';
 
@@ -23,31 +25,49 @@ const useStrings = createStringsHook('roleStep', {
 
 const ICONS = { seeker: UserRound, employer: Building };
 
-export function RoleStep(): ReactNode {
+export function RoleStep({ initialRole }: { initialRole?: Role }): ReactNode {
   const t = useStrings();
-  const [role, setRole] = useState<Role>();
+  const [role, setRole] = useState(initialRole);
+  const chooseRole = useMutation({
+    mutationFn: (role: Role) => api.auth.chooseRole.mutate({ role }, SKIP_INVALIDATION),
+    onSuccess: setAccount,
+  });
   return (
-    <ScreenBody>
-      <Heading>{t('question')}</Heading>
-      {ROLES.getOptions().map(({ value, label }) => (
-        <LinkCard
-          key={value}
-          avatar={<Icon source={ICONS[value]} size={28} color="primary" />}
-          onPress={() => setRole(value)}
-        >
-          <Text weight="bold">{label}</Text>
-          <MutedText>{t(`${value}Description`)}</MutedText>
-        </LinkCard>
-      ))}
+    <>
+      <ScreenBody>
+        <Heading>{t('question')}</Heading>
+        {ROLES.getOptions().map(({ value, label }) => (
+          <LinkCard
+            key={value}
+            avatar={
+              <Icon
+                source={value === role ? CircleCheck : ICONS[value]}
+                size={28}
+                color="primary"
+              />
+            }
+            isSelected={value === role}
+            onPress={() => setRole(value)}
+          >
+            <Text weight="bold">{label}</Text>
+            <MutedText>{t(`${value}Description`)}</MutedText>
+          </LinkCard>
+        ))}
+      </ScreenBody>
       {role && (
-        <ConfirmSheet
-          title={t(`${role}Confirm`)}
-          message={t('warning')}
-          confirmLabel={t('confirm')}
-          onConfirm={() => api.auth.chooseRole.mutate({ role }, SKIP_INVALIDATION).then(setAccount)}
-          onClose={() => setRole(undefined)}
-        />
+        <ScreenFooter>
+          <Text weight="bold" aria-live="polite">
+            {t(`${role}Confirm`)}
+          </Text>
+          <MutedText>{t('warning')}</MutedText>
+          <Button
+            label={t('confirm')}
+            requiresNetwork
+            isLoading={chooseRole.isPending}
+            onPress={() => chooseRole.mutate(role)}
+          />
+        </ScreenFooter>
       )}
-    </ScreenBody>
+    </>
   );
 }

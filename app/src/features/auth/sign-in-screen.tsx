@@ -1,6 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { CompanyForm } from '@/features/companies/company-form';
+import { ImportCvCard } from '@/features/cv/import-card';
 import { ProfileForm } from '@/features/profiles/profile-form';
 import { createStringsHook } from '@/i18n';
 import { Screen } from '@/ui/screen';
@@ -19,6 +20,8 @@ const useStrings = createStringsHook('signIn', {
 });
 
 const INTERNAL_PATH = /^\/[a-z]/;
+/** Only a seeker applies for a job or saves one. */
+const JOB_ACTION_PATH = /^\/jobs\/\d+\?action=(?!report)/;
 
 function isSetUp(account: Account): boolean {
   return account.name !== '' || (account.isOperator && !account.role);
@@ -61,8 +64,14 @@ export function SignInScreen(): ReactNode {
       {step === 'code' && email !== undefined && (
         <CodeStep email={email} nextPath={nextPath} onChangeEmail={changeEmail} />
       )}
-      {step === 'role' && <RoleStep />}
-      {step === 'seeker' && <ProfileForm onSaved={(profile) => finishSetup(profile.fullName)} />}
+      {step === 'role' && (
+        <RoleStep initialRole={JOB_ACTION_PATH.test(nextPath ?? '') ? 'seeker' : undefined} />
+      )}
+      {step === 'seeker' && (
+        <ProfileForm onSaved={(profile) => finishSetup(profile.fullName)}>
+          <ImportCvCard />
+        </ProfileForm>
+      )}
       {step === 'employer' && <CompanyForm onSaved={(company) => finishSetup(company.name)} />}
     </Screen>
   );

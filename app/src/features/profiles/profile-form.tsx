@@ -1,30 +1,19 @@
-import { DISCIPLINES } from '@portal/domain/disciplines';
 import { profileSchema, type ProfileInput } from '@portal/domain/profiles';
 import { useEffect, type ReactNode } from 'react';
 import { api, type Outputs } from '@/api/client';
-import { PlaceFields } from '@/features/places/place-fields';
 import { createStringsHook } from '@/i18n';
 import { ChoiceField } from '@/ui/form/choice-field';
-import { FieldRow } from '@/ui/form/field';
-import { SelectField } from '@/ui/form/select-field';
 import { SubmitButton } from '@/ui/form/submit';
-import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler } from '@/ui/form/use-schema-form';
 import { Card } from '@/ui/layout';
 import { ScreenBody, ScreenFooter } from '@/ui/screen';
 import { RestoredDraftBanner } from '@/features/drafts/restored-draft-banner';
 import { useDraftForm } from '@/features/drafts/use-draft-form';
+import { AboutFields, WorkFields } from './profile-fields';
 
 const useStrings = createStringsHook('profileForm', {
   about: 'About you',
-  fullName: 'Full name',
-  headline: 'Headline',
-  headlineHint: 'For example: Accountant with 4 years in retail',
-  phone: 'Phone number',
-  phoneHint: 'Employers see it only when you apply or share it.',
   work: 'Your work',
-  disciplines: 'Disciplines',
-  yearsExperience: 'Years of experience',
   openToWork: 'Open to work',
   openToWorkHint: 'If yes, employers can find your default resume, without your contact details.',
   yes: 'Yes, let employers find me',
@@ -66,46 +55,10 @@ export function ProfileForm({
         {isRestored && <RestoredDraftBanner onDiscard={discardDraft} />}
         {children}
         <Card title={t('about')}>
-          <TextField
-            control={control}
-            name="fullName"
-            label={t('fullName')}
-            autoComplete="name"
-            autoCapitalize="words"
-          />
-          <TextField
-            control={control}
-            name="headline"
-            label={t('headline')}
-            hint={t('headlineHint')}
-          />
-          <PlaceFields form={form} />
-          <TextField
-            control={control}
-            name="phone"
-            label={t('phone')}
-            hint={t('phoneHint')}
-            isOptional
-            inputMode="tel"
-            autoComplete="tel"
-          />
+          <AboutFields form={form} />
         </Card>
         <Card title={t('work')}>
-          <FieldRow>
-            <SelectField
-              control={control}
-              name="disciplines"
-              label={t('disciplines')}
-              options={DISCIPLINES.getOptions()}
-              isMultiple
-            />
-            <TextField
-              control={control}
-              name="yearsExperience"
-              label={t('yearsExperience')}
-              inputMode="numeric"
-            />
-          </FieldRow>
+          <WorkFields form={form} />
           <ChoiceField
             control={control}
             name="openToWork"

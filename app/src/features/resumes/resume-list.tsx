@@ -5,10 +5,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { trpc } from '@/api/client';
 import { PAGING } from '@/api/paging';
+import { ImportCvButton } from '@/features/cv/import-button';
 import { createStringsHook } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { EmptyState } from '@/ui/empty-state';
-import { Row } from '@/ui/layout';
+import { Row, Stack } from '@/ui/layout';
 import { LinkCard } from '@/ui/link-card';
 import { PagedList } from '@/ui/paged-list';
 import { MutedText, Text } from '@/ui/text';
@@ -24,7 +25,7 @@ const useStrings = createStringsHook('resumeList', {
   complete: 'Complete',
   draft: 'Draft',
   emptyTitle: 'No resumes yet',
-  emptyMessage: 'Write one now, then apply to any job in two taps.',
+  emptyMessage: 'Import your CV or write one, then apply to any job in two taps.',
 });
 
 function ResumeCard({ resume }: { resume: ResumeSummary }): ReactNode {
@@ -67,16 +68,22 @@ export function ResumeList({ header }: { header: ReactNode }): ReactNode {
         <>
           {header}
           {count > 0 && (
-            <Row wrap justify="space-between">
-              <Text weight="bold">{t('count', { count })}</Text>
-              <CreateResumeButton variant="quiet" />
-            </Row>
+            <>
+              <Row wrap justify="space-between">
+                <Text weight="bold">{t('count', { count })}</Text>
+                <CreateResumeButton variant="quiet" />
+              </Row>
+              <ImportCvButton variant="secondary" />
+            </>
           )}
         </>
       }
       empty={
         <EmptyState icon={FileText} title={t('emptyTitle')} message={t('emptyMessage')}>
-          <CreateResumeButton />
+          <Stack gap={8} style={{ alignSelf: 'stretch' }}>
+            <ImportCvButton />
+            <CreateResumeButton variant="secondary" />
+          </Stack>
         </EmptyState>
       }
     />

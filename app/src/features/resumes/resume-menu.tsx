@@ -1,7 +1,9 @@
+import { getCvExportPath } from '@portal/domain/cv-paths';
 import { lineSchema } from '@portal/domain/fields';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
@@ -9,6 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { object } from 'yup';
 import { api, trpc, type Outputs } from '@/api/client';
+import { downloadFile } from '@/api/files';
 import { invalidateTopics } from '@/api/invalidation';
 import { useAccount } from '@/features/auth/session';
 import { createStringsHook } from '@/i18n';
@@ -18,6 +21,7 @@ import { SubmitButton } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
 import { Sheet } from '@/ui/sheet';
+import { showToast } from '@/ui/toast';
 import { getResumeDraft } from './draft-sync';
 
 const useStrings = createStringsHook('resumeMenu', {
@@ -25,6 +29,8 @@ const useStrings = createStringsHook('resumeMenu', {
   edit: 'Edit',
   rename: 'Rename',
   duplicate: 'Duplicate',
+  download: 'Download as PDF',
+  downloading: 'Making your PDF…',
   setDefault: 'Set as default',
   delete: 'Delete',
   title: 'Resume title',
@@ -74,6 +80,11 @@ export function ResumeMenu({ resume }: { resume: ResumeSummary }): ReactNode {
   const { id, title } = resume;
   const [sheet, setSheet] = useState<'rename' | 'delete'>();
   const duplicate = useMutation(trpc.resumes.duplicate.mutationOptions());
+  const download = useMutation({
+    mutationFn: () =>
+      downloadFile(getCvExportPath('resume', id), `${account?.name ?? ''} ${title}.pdf`),
+    onMutate: () => showToast(t('downloading')),
+  });
   const setDefault = useMutation(
     trpc.resumes.setDefault.mutationOptions({ onSuccess: () => invalidateTopics(['profiles']) }),
   );
@@ -98,6 +109,7 @@ export function ResumeMenu({ resume }: { resume: ResumeSummary }): ReactNode {
           },
           { label: t('rename'), icon: TextCursorInput, onPress: () => setSheet('rename') },
           { label: t('duplicate'), icon: Copy, onPress: () => duplicate.mutate({ id }) },
+          { label: t('download'), icon: Download, onPress: () => download.mutate() },
           !resume.isDefault && {
             label: t('setDefault'),
             icon: Star,

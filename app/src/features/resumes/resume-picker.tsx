@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { trpc } from '@/api/client';
 import { getItems, PAGING } from '@/api/paging';
+import { ImportCvButton } from '@/features/cv/import-button';
 import { createStringsHook } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { Field } from '@/ui/form/field';
@@ -20,7 +21,7 @@ const useStrings = createStringsHook('resumePicker', {
   label: 'Resume',
   untitled: 'Untitled resume',
   edit: 'Edit {{title}}',
-  empty: 'You need a resume to apply. We will bring you back here when it is ready.',
+  empty: 'You need a resume to apply. Import your CV from a PDF or Word file, or write one.',
   showMore: 'Show more resumes',
 });
 
@@ -83,6 +84,7 @@ export function ResumePicker({
           onPress={() => void query.fetchNextPage()}
         />
       )}
+      <ImportCvButton variant={resumeId ? 'quiet' : 'primary'} onSaved={selectResume} />
       <CreateResumeButton variant={resumeId ? 'quiet' : 'secondary'} />
     </Field>
   );

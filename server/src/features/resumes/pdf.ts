@@ -1,6 +1,7 @@
 import { defineStrings } from '@portal/domain/strings';
 import { fileTypeFromBuffer } from 'file-type';
 import { createError } from '../../errors';
+import { canReadCandidatePdf } from '../candidates/access';
 import type { FilePolicy } from '../files/routes';
 
 const t = defineStrings('resumePdf', {
@@ -26,6 +27,6 @@ export const resumePdfPolicy: FilePolicy = {
       .where('applications.pdfKey', '=', key)
       .where('jobs.companyId', '=', viewer.companyId)
       .executeTakeFirst();
-    return application !== undefined;
+    return application !== undefined || canReadCandidatePdf(ctx, viewer.companyId, key);
   },
 };

@@ -12,6 +12,7 @@ import { rowCount } from '../../db/count';
 import { fetchPageById } from '../../db/paging';
 import { createRouter, seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import { createFromCvProcedure } from '../cv/create-from-cv';
 import { publishSeekerChange } from '../profiles/changes';
 import { addTitleSuffix, createResume, getOwnResume, lockResumes, updateResume } from './save';
 
@@ -60,6 +61,8 @@ export const resumesRouter = createRouter({
     .mutation(({ ctx, input: { requestId, ...fields } }) =>
       runInTransaction(ctx, (ctx) => createResume(ctx, { ...EMPTY_RESUME, ...fields }, requestId)),
     ),
+
+  createFromCv: createFromCvProcedure,
 
   /**
    * Omitted fields keep their values. If another editor has saved since `baseVersion`, the edit is

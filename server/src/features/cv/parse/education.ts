@@ -1,0 +1,80 @@
+import type { EducationEntry } from '@portal/domain/resumes';
+import type { Line } from '../read/document';
+import { parseEducationLine, type EducationLine } from './education-lines';
+import { getQualificationLevel, getSchoolLevel } from './qualifications';
+import { NYSC } from './vocabulary';
+
+const FIELDS = ['school', 'qualification', 'year'] as const;
+const PROFESSIONAL_CREDENTIAL =
+  /\b(?:certified|chartered|licen[cs]e|ICAN|ACCA|CIPM|COREN|TRCN|HSE|PMP)\b/i;
+
+/** True for the NYSC certificate and professional credentials, which CVs list among degrees. */
+export function isCertificationLine({ text }: Line): boolean {
+  return (NYSC.test(text) || PROFESSIONAL_CREDENTIAL.test(text)) && !getQualificationLevel(text);
+}
+
+/** A line starts a new entry when it repeats a field of the current one. */
+function groupLines(lines: EducationLine[]): EducationLine[] {
+  const groups: EducationLine[] = [];
+  for (const line of lines) {
+    const group = groups.at(-1);
+    if (!group || FIELDS.some((field) => group[field] !== undefined && line[field] !== undefined)) {
+      groups.push(line);
+      continue;
+    }
+    group.school ??= line.school;
+    group.qualification ??= line.qualification;
+    group.course ??= line.course;
+    group.unknownName ??= line.unknownName;
+    if (group.year === undefined) group.year = line.year;
+  }
+  return groups.filter((group) => group.school || group.qualification);
+}
+
+function createEntry({
+  school,
+  qualification,
+  course,
+  unknownName = '',
+  year,
+}: EducationLine): EducationEntry {
+  return {
+    school: school ?? unknownName,
+    qualification: [qualification, course].filter(Boolean).join(' ') || unknownName,
+    year: year ?? null,
+  };
+}
+
+/** Joins the lists "Institutions attended" and "Qualifications obtained", by year and by level. */
+function pairSchoolsWithQualifications(entries: EducationEntry[]): EducationEntry[] {
+  const hasSameYear = (school: EducationEntry, award: EducationEntry): boolean =>
+    school.year !== null && school.year === award.year;
+  const hasSameLevel = (school: EducationEntry, award: EducationEntry): boolean =>
+    getSchoolLevel(school.school) === getQualificationLevel(award.qualification);
+
+  const pairedAwards = new Set<EducationEntry>();
+  for (const conditions of [[hasSameYear, hasSameLevel], [hasSameYear], [hasSameLevel]]) {
+    for (const school of entries.filter((entry) => entry.qualification === '')) {
+      const award = entries.find(
+        (entry) =>
+          entry.school === '' &&
+          !pairedAwards.has(entry) &&
+          conditions.every((isMet) => isMet(school, entry)),
+      );
+      if (!award) continue;
+      school.qualification = award.qualification;
+      school.year = award.year ?? school.year;
+      pairedAwards.add(award);
+    }
+  }
+  return entries.filter((entry) => !pairedAwards.has(entry));
+}
+
+/** `sections` holds the lines of each section about education. */
+export function parseEducation(sections: Line[][]): EducationEntry[] {
+  const entries = sections.flatMap((lines) => {
+    const academicLines = lines.filter((line) => !isCertificationLine(line));
+    return groupLines(academicLines.map((line) => parseEducationLine(line.text))).map(createEntry);
+  });
+  return pairSchoolsWithQualifications(entries);
+}

@@ -1,0 +1,87 @@
+import { createWordPattern } from './words';
+
+/** The word that decides a heading's kind. The first kind that matches wins. */
+const KEYWORDS = {
+  referees: 'referees? references? guarantors? kin',
+  education: 'education educational academics? institutions? schools',
+  experience: 'experiences? employment internships? nysc siwes youth positions posts',
+  skills: `skills? skillset competenc(?:e|es|y|ies) expertise proficienc(?:y|ies) strengths abilities
+    attributes qualities capabilities tools technologies`,
+  summary:
+    'summary profile objectives? statement overview about highlights goals? aim vision mission',
+  certifications: `certifications? licen[cs]es? licensure trainings? courses memberships? affiliations?
+    bodies workshops seminars`,
+  qualifications: 'qualifications? certificates?',
+  personal: 'bio biodata contacts? data details information particulars',
+  other: `hobbies hobby interests? languages? awards? honou?rs achievements accomplishments projects
+    publications activities declaration attestation volunteering conferences signature`,
+};
+
+export type SectionKind = keyof typeof KEYWORDS;
+
+const MODIFIERS = `
+  acquired additional and areas? attended background career cognate community computer core corps curricular dates?
+  development digital extra extracurricular field hard held history ict industrial info institutional it job key leadership me my
+  national next notable obtained of other others personal practical previous professional qualifications
+  records? relevant research responsibility s selected service soft software special spoken technical voluntary
+  volunteer with work working years?
+`;
+
+/** Headings whose kind differs from that of their keyword, or that have no keyword. */
+const PHRASES: [RegExp, SectionKind][] = [
+  [
+    /^(?:work|working|career|job|professional) (?:history|background|records?)|^national service$/,
+    'experience',
+  ],
+  [/^industrial training/, 'experience'],
+  [
+    /^(?:professional|other|additional) (?:qualifications?|certificates?|development)/,
+    'certifications',
+  ],
+  [
+    /^(?:additional|other) information|^languages? (?:skills|proficiency)|^leadership positions|of responsibility/,
+    'other',
+  ],
+];
+
+const KIND_PATTERNS = Object.entries(KEYWORDS).map(([kind, words]): [RegExp, SectionKind] => [
+  createWordPattern(words),
+  kind as SectionKind,
+]);
+const HEADING_WORD = createWordPattern(`${Object.values(KEYWORDS).join(' ')} ${MODIFIERS}`);
+const MAX_HEADING_LENGTH = 70;
+
+// Longest first, so that "educational" is not read as "education" and a remainder.
+const UNSPACED_WORD = new RegExp(
+  `${Object.values(KEYWORDS).join(' ')} ${MODIFIERS}`
+    .trim()
+    .split(/\s+/)
+    .sort((first, second) => second.length - first.length)
+    .join('|'),
+  'g',
+);
+
+function splitWords(text: string): string[] {
+  const words: string[] =
+    text
+      .replace(/^(?:\d+(?:\.\d)?|[A-Z]|[IVX]+)[.)]? (?=\S{3})/, '')
+      .toLowerCase()
+      .match(/[\p{L}\d]+/gu) ?? [];
+  // Letter-spaced text, such as "E D U C AT I O N", has lost its word boundaries.
+  const letters = words.join('');
+  if (words.length < 4 || letters.length > 2 * words.length) return words;
+  const knownWords = letters.match(UNSPACED_WORD) ?? [];
+  return knownWords.join('') === letters ? knownWords : words;
+}
+
+/** Returns the kind of section that a keyword in `text` names, whatever its other words are. */
+export function findKeywordKind(text: string): SectionKind | null {
+  const phrase = splitWords(text).join(' ');
+  return [...PHRASES, ...KIND_PATTERNS].find(([pattern]) => pattern.test(phrase))?.[1] ?? null;
+}
+
+/** Returns the kind of section that `text` names, if it consists of heading words only. */
+export function getHeadingKind(text: string): SectionKind | null {
+  if (text.length > MAX_HEADING_LENGTH || /^\p{Ll}.*[.,]$/u.test(text)) return null;
+  return splitWords(text).every((word) => HEADING_WORD.test(word)) ? findKeywordKind(text) : null;
+}

@@ -1,0 +1,139 @@
+import { isLocation, removeLocationSuffix } from './locations';
+import { DEPARTMENT_WORD, ORGANIZATION_WORD, ROLE_WORD } from './vocabulary';
+import {
+  convertCapitals,
+  removeParentheses,
+  splitOutsideParentheses,
+  trimPunctuation,
+} from './words';
+
+export interface JobNames {
+  role: string;
+  employer: string;
+}
+
+/** What stands between a role and an employer on one line, the most reliable first. */
+const SEPARATORS = [
+  / (?:at|@|with|as(?: an?)?) /gi,
+  / ?[–—] ?| - |: /g,
+  /, | \/ /g,
+  / (?=\([^()]+\)$)/g,
+];
+/** Institutions that exist in many towns, so that the town is part of the name. */
+const GENERIC_INSTITUTION =
+  /^(?:federal (?:medical|polytechnic|government|college|university)|general hospital|government|community)/i;
+/** A rank that a department may follow, as in "Lead, Product Design". */
+const RANK_ONLY = /^(?:head|(?:team )?lead|director|vp|vice president)$/i;
+const ROLE_ACRONYM = /^(?:.{2,3}|NYSC|SIWES|HVAC|HSSE|QHSE|CCTV)$/;
+const NYSC_ONLY = /^(?:N\.?Y\.?S\.?C\.?|national youth service(?: corps?)?)$/i;
+
+/** Positive for a likely role and negative for a likely employer. The last word counts double. */
+export function getRoleScore(name: string): number {
+  const mainPart = removeParentheses(name).split(/, | [–—-] /)[0] ?? '';
+  const lastWord = mainPart.split(' ').at(-1) ?? '';
+  if (isDepartment(mainPart)) return 0;
+  return [mainPart, lastWord].reduce(
+    (score, text) =>
+      score +
+      Number(ROLE_WORD.test(text)) -
+      Number(ORGANIZATION_WORD.test(text.replace(/human resources/i, ''))),
+    0,
+  );
+}
+
+function isDepartment(name: string): boolean {
+  return (name.match(/\p{L}+/gu) ?? []).every((word) => DEPARTMENT_WORD.test(word));
+}
+
+function orderNames(first: string, second: string): JobNames {
+  return getRoleScore(second) > getRoleScore(first)
+    ? { role: second, employer: first }
+    : { role: first, employer: second };
+}
+
+function isRoleAndEmployer({ role, employer }: JobNames): boolean {
+  const employerScore = getRoleScore(employer);
+  if (!/\p{Lu}|^\d/u.test(employer) || isDepartment(employer)) return false;
+  if (RANK_ONLY.test(role)) return employerScore < 0;
+  return getRoleScore(role) > 0 && employerScore <= 0;
+}
+
+/** Splits "Cashier, Ojamart Ltd" or "Ojamart Ltd – Cashier". Returns null if `text` is one name. */
+export function splitJobNames(text: string): JobNames | null {
+  const candidates = SEPARATORS.flatMap((separator) => [...text.matchAll(separator)])
+    .filter((match) => !/\([^)]*$/.test(text.slice(0, match.index)))
+    .map((match) =>
+      orderNames(
+        trimPunctuation(text.slice(0, match.index)),
+        trimPunctuation(text.slice(match.index + match[0].length)),
+      ),
+    );
+  return candidates.find(isRoleAndEmployer) ?? null;
+}
+
+function removeAddress(employer: string): string {
+  const [name = '', ...otherParts] = splitOutsideParentheses(removeLocationSuffix(employer), /, /);
+  const addressIndex = otherParts.findIndex((part, index) => {
+    if (index === 0 && GENERIC_INSTITUTION.test(name)) return /\d|state$/i.test(part);
+    return !ORGANIZATION_WORD.test(part) && !/ (?:and|&) /.test(part);
+  });
+  return [name, ...(addressIndex === -1 ? otherParts : otherParts.slice(0, addressIndex))].join(
+    ', ',
+  );
+}
+
+/** A role with no known word is recognised by the employer after it, as in "Usher, Faith Ltd". */
+function classifySingleName(name: string): JobNames {
+  if (getRoleScore(name) > 0) return { role: name, employer: '' };
+  const [, role = '', separator, employer = ''] =
+    /^(.+?)(, | [–—-] | at )(.+ .+)$/.exec(name) ?? [];
+  const isSplit = getRoleScore(role) === 0 && (separator === ' at ' || getRoleScore(employer) < 0);
+  return isSplit ? { role, employer } : { role: '', employer: name };
+}
+
+function chooseNames(names: string[]): JobNames {
+  const [first = '', second] = names;
+  if (second === undefined) return splitJobNames(first) ?? classifySingleName(first);
+  const splitNames = names
+    .map(splitJobNames)
+    .find((pair) => pair && getRoleScore(pair.employer) < 0);
+  if (splitNames) return splitNames;
+  const [role = '', ...otherNames] = names.toSorted(
+    (one, other) => getRoleScore(other) - getRoleScore(one),
+  );
+  const [employer = ''] = otherNames.toSorted(
+    (one, other) => getRoleScore(one) - getRoleScore(other),
+  );
+  return { role, employer };
+}
+
+/** Removes the names that `isRedundant` matches, but only while more than `minCount` remain. */
+function removeRedundant(
+  names: string[],
+  minCount: number,
+  isRedundant: (name: string) => boolean,
+): string[] {
+  const index = names.findLastIndex(isRedundant);
+  if (index === -1 || names.length <= minCount) return names;
+  return removeRedundant(names.toSpliced(index, 1), minCount, isRedundant);
+}
+
+/** Decides which of the `names` above a job's duties is the role and which is the employer. */
+export function resolveJobNames(names: string[], labelled: Partial<JobNames>): JobNames {
+  // "Andela, Lagos" has the form of a location, so one is dropped only if enough names remain.
+  const minCount = labelled.role || labelled.employer || names.some(splitJobNames) ? 1 : 2;
+  const withoutLocations = removeRedundant(names, minCount, isLocation);
+  // A corps member's employer is the place of primary assignment.
+  const candidates = removeRedundant(withoutLocations, minCount, (name) =>
+    NYSC_ONLY.test(removeParentheses(name)),
+  );
+  const chosen = chooseNames(candidates);
+  const role = labelled.role ?? (chosen.role || (labelled.employer ? chosen.employer : ''));
+  const employer = labelled.employer ?? (chosen.employer || (labelled.role ? chosen.role : ''));
+  return { role, employer: removeAddress(employer.replace(/^the /, '')) };
+}
+
+/** Starts `role` with a capital, and converts one that is all capitals to title case. */
+export function formatRole(role: string): string {
+  return convertCapitals(role.charAt(0).toUpperCase() + role.slice(1), ROLE_ACRONYM);
+}

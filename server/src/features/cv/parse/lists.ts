@@ -1,0 +1,48 @@
+import type { Line } from '../read/document';
+import { LIST_MARKER } from '../read/lines';
+import { parseCell } from './labels';
+import { findPeriod, removePeriod } from './periods';
+import { splitCells, splitOutsideParentheses, trimPunctuation } from './words';
+
+const CATEGORY_LABEL = /^[^:,]{2,40}: /;
+const NOT_SKILLS =
+  /^(?:interests?|hobbies)\b|^(?:spoken )?languages?\b.*\b(?:english|fluent|native|hausa|igbo|yoruba|french)\b/i;
+/** The commas in "Ability to plan, organise and lead" do not separate skills. */
+const PHRASE_START = /^(?:ability|able|good|excellent|strong|sound|effective|highly|very|I)\b/i;
+
+/** A name, an issuer and a town. More parts between commas are several certifications. */
+const MAX_CERTIFICATION_PART_COUNT = 3;
+
+function splitSkillList(text: string): string[] {
+  const items = splitOutsideParentheses(text, /[,;](?!\d{3})/);
+  const isPhrase =
+    PHRASE_START.test(text) &&
+    / (?:and|with) /.test(text) &&
+    items.slice(1).every((item) => /^\p{Ll}/u.test(item));
+  return isPhrase ? [text] : items.map((item) => item.replace(/^(?:and|&) /, ''));
+}
+
+export function parseSkills(lines: Line[]): string[] {
+  return lines
+    .filter((line) => !NOT_SKILLS.test(line.text) && !line.text.endsWith(':'))
+    .flatMap((line) => splitCells(line.text))
+    .flatMap((cell) => splitSkillList(cell.replace(LIST_MARKER, '').replace(CATEGORY_LABEL, '')))
+    .filter((skill) => /\p{L}/u.test(skill) && !/^e\.?t\.?c\.?$/i.test(skill));
+}
+
+/** Each line is one certification, with its issuer and date. */
+export function parseCertifications(lines: Line[]): string[] {
+  const certifications: string[] = [];
+  for (const line of lines) {
+    const text = splitCells(line.text)
+      .map((cell) => parseCell(cell).value)
+      .join(', ');
+    const period = findPeriod(text);
+    const isDateOnly = period !== null && trimPunctuation(removePeriod(period)) === '';
+    const isCommaList = period === null && text.split(', ').length > MAX_CERTIFICATION_PART_COUNT;
+    if (isDateOnly && certifications.length > 0)
+      certifications.push(`${certifications.pop()}, ${text}`);
+    else certifications.push(...splitOutsideParentheses(text, isCommaList ? /[,;]/ : /;/));
+  }
+  return certifications;
+}

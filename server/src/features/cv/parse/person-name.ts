@@ -1,0 +1,105 @@
+import type { Line } from '../read/document';
+import { getHeadingKind } from './headings';
+import { getLabelField, parseCell, type LabelField } from './labels';
+import { isLocation } from './locations';
+import { ORGANIZATION_WORD, ROLE_WORD } from './vocabulary';
+import {
+  convertCapitals,
+  isCapitalized,
+  removeParentheses,
+  splitCells,
+  trimPunctuation,
+} from './words';
+
+const DOCUMENT_TITLE =
+  /(?:\bcurr?icull?um vitae?|\bc\.?v\b\.?|\br[eé]sum[eé](?!\p{L}))(?: (?:of|for)\b)?|^of$/giu;
+const HONORIFIC =
+  /^(?:(?:mr|mrs|miss|ms|dr|engr|barr|arc|pharm|prof|chief|alhaji|hajiya|mallam|pastor)\b\.? ?)+/i;
+const POST_NOMINALS = /(?:, ?(?:[A-Z]{2,5}|[BM]\.? ?(?:Sc|Eng|A)\.?|Ph\.?D\.?|Esq\.?))+$/;
+const NAME = /^[\p{L}\p{M}'’.-]+(?:,? [\p{L}\p{M}'’.-]+){0,4}$/u;
+
+function cleanName(text: string): string {
+  const name = trimPunctuation(removeParentheses(text.replace(DOCUMENT_TITLE, ''))).replace(
+    HONORIFIC,
+    '',
+  );
+  // In "BELLO, MUSA" the word after the comma is a first name.
+  return (
+    (/^\S+, \S+$/.test(name) ? name : name.replace(POST_NOMINALS, '')).split(/ [–—-] /)[0] ?? ''
+  );
+}
+
+function isPersonName(text: string): boolean {
+  return (
+    NAME.test(text) &&
+    isCapitalized(text) &&
+    !ROLE_WORD.test(text) &&
+    !ORGANIZATION_WORD.test(text) &&
+    !isLocation(text) &&
+    !getHeadingKind(text) &&
+    !getLabelField(text)
+  );
+}
+
+function findLabelledName(lines: Line[]): string {
+  const cells = lines.flatMap((line) => splitCells(line.text)).map(parseCell);
+  const findValue = (field: LabelField): string =>
+    cells.find((cell) => cell.field === field)?.value ?? '';
+  if (findValue('surname') === '') return findValue('fullName');
+  return [
+    findValue('firstName') || findValue('fullName'),
+    findValue('middleName'),
+    findValue('surname'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns the name in the largest type, or the first name if sizes are equal or unknown. */
+function findProminentName(lines: Line[]): string {
+  const candidates = lines
+    .map((line, index) => ({
+      ...line,
+      index,
+      text: splitCells(line.text).map(cleanName).find(Boolean) ?? '',
+    }))
+    .filter((line) => isPersonName(line.text));
+  // A paragraph that takes its size from a Word style has the size 0.
+  const [first, second] =
+    candidates[0]?.fontSize === 0
+      ? candidates
+      : candidates.toSorted((one, other) => other.fontSize - one.fontSize);
+  if (!first) return '';
+  const isWrapped =
+    second?.index === first.index + 1 &&
+    second.fontSize === first.fontSize &&
+    [first, second].some(({ text }) => !text.includes(' '));
+  return isWrapped ? `${first.text} ${second.text}` : first.text;
+}
+
+/** Returns a name that shares a word with the e-mail address. */
+function findNameByEmail(lines: Line[]): string {
+  const cells = lines.flatMap((line) => splitCells(line.text));
+  const mailbox =
+    /[\w.]+(?=@)/.exec(cells.find((cell) => cell.includes('@')) ?? '')?.[0].toLowerCase() ?? '';
+  const isInMailbox = (word: string): boolean =>
+    word.length > 2 && mailbox.includes(word.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase());
+  return (
+    cells.find(
+      (cell) => cell.includes(' ') && isPersonName(cell) && cell.split(' ').some(isInMailbox),
+    ) ?? ''
+  );
+}
+
+/** Finds the seeker's name. Neither list may include the referees. */
+export function findPersonName(personalLines: Line[], allLines: Line[]): string {
+  const name =
+    cleanName(findLabelledName(personalLines)) ||
+    findProminentName(personalLines) ||
+    findNameByEmail(allLines);
+  return name
+    .replace(',', '')
+    .split(' ')
+    .map((word) => convertCapitals(word))
+    .join(' ');
+}

@@ -1,0 +1,223 @@
+import { cvSchema } from '@portal/domain/cv';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { CV_WITHOUT_SUMMARY } from '../../test/cv-files';
+import { applyLimits } from '../src/features/cv/apply-limits';
+import { buildCvDraft } from '../src/features/cv/draft/build-draft';
+import { parseCv } from '../src/features/cv/parse/parse-cv';
+import { findPeriod } from '../src/features/cv/parse/periods';
+import { createLines } from '../src/features/cv/read/lines';
+import { createGazetteerGeocoder } from '../src/services/geocoder';
+
+const services = {
+  geocoder: createGazetteerGeocoder(),
+  clock: { now: () => new Date('2027-03-01') },
+};
+
+function importLines(...lines) {
+  return buildCvDraft(services, applyLimits(parseCv([createLines(lines.join('\n'))]))).cv;
+}
+
+function importJobs(...lines) {
+  return importLines('WORK EXPERIENCE', ...lines).experience.map(
+    (job) => `${job.role} @ ${job.employer}`,
+  );
+}
+
+describe('periods', () => {
+  test.each([
+    ['Jan. 2019 till date', '2019-01', null],
+    ['June, 2020 – Date', '2020-06', null],
+    ['Since March 2022', '2022-03', null],
+    ['3rd March 2018 to 28th Sept 2019', '2018-03', '2019-09'],
+    ['Jan – Mar 2020', '2020-01', '2020-03'],
+    ['03/2020 - 11/2021', '2020-03', '2021-11'],
+    ['01/02/2020 - 05/06/2021', '2020-02', '2021-06'],
+    ['2020-03 – 2021-11', '2020-03', '2021-11'],
+    ["Feb '19 - Oct '21", '2019-02', '2021-10'],
+    ['2014/2015', '2014-01', '2015-12'],
+    ['2016–18', '2016-01', '2018-12'],
+    ['2019', '2019-01', '2019-12'],
+  ])('"%s" runs from %s to %s', (text, start, end) => {
+    expect(findPeriod(text)).toMatchObject({ start, end });
+  });
+
+  test('a phone number is not a period', () => {
+    expect(findPeriod('08020192020')).toBeNull();
+  });
+});
+
+describe('experience', () => {
+  test.each([
+    [['Cashier, Ojamart Ltd, Ikeja, Lagos\t2019 – 2021']],
+    [['Ojamart Ltd – Cashier (2019 – 2021)']],
+    [['2019 – 2021: Cashier at Ojamart Ltd']],
+    [['Ojamart Ltd', '14 Allen Avenue, Ikeja', 'CASHIER', '2019 – 2021']],
+    [['Company: Ojamart Ltd', 'Post held: Cashier', 'Duration: 2019 – 2021']],
+    [['S/N\tEmployer\tPosition\tFrom\tTo', '1\tOjamart Ltd\tCashier\t2019\t2021']],
+    [['1. I worked as a cashier at Ojamart Ltd from 2019 to 2021.']],
+  ])('%j is one job', (lines) => {
+    expect(importLines('WORK EXPERIENCE', ...lines).experience).toEqual([
+      { role: 'Cashier', employer: 'Ojamart Ltd', start: '2019-01', end: '2021-12', details: '' },
+    ]);
+  });
+
+  test('a department after a rank is part of the role', () => {
+    expect(importJobs('Head, Human Resources', 'Kudiline, Lagos', '2020 – 2022')).toEqual([
+      'Head, Human Resources @ Kudiline',
+    ]);
+  });
+
+  test('several roles share the employer above them', () => {
+    expect(
+      importJobs('Oja Bank Plc', 'Manager\t2020 – 2022', '• Ran the branch', 'Teller\t2018 – 2020'),
+    ).toEqual(['Manager @ Oja Bank Plc', 'Teller @ Oja Bank Plc']);
+  });
+
+  test('a duty that names years does not start a job', () => {
+    expect(
+      importJobs('Teller, Oja Bank\t2018 – 2020', '• Doubled deposits between 2018 and 2019'),
+    ).toHaveLength(1);
+  });
+
+  test("a corps member's employer is the place of primary assignment", () => {
+    expect(
+      importJobs('National Youth Service Corps (NYSC)\t2017/2018', 'Teacher', 'Unity College'),
+    ).toEqual(['Teacher @ Unity College']);
+  });
+
+  test('jobs with no dates are found', () => {
+    expect(importJobs('Driver at Oja Motors', 'Cook at Mama Put Restaurant')).toEqual([
+      'Driver @ Oja Motors',
+      'Cook @ Mama Put Restaurant',
+    ]);
+  });
+
+  test('jobs with no heading are found', () => {
+    expect(importLines('Ada Obi', 'Teller, Oja Bank (2018 – 2020)').experience).toMatchObject([
+      { role: 'Teller', employer: 'Oja Bank' },
+    ]);
+  });
+
+  test('overlapping jobs count once towards the years of experience', () => {
+    expect(
+      importLines('EXPERIENCE', 'Teller, Oja Bank\t2018 – 2020', 'Tutor, Oja School\t2019 – 2021')
+        .yearsExperience,
+    ).toBe(4);
+  });
+});
+
+describe('education', () => {
+  test.each([
+    [['HND Marketing, Kaduna Polytechnic, 2016']],
+    [['Kaduna Polytechnic, Kaduna State\t2014 – 2016', 'HND Marketing']],
+    [['2016', 'HND Marketing', 'Kaduna Polytechnic']],
+    [['Kaduna Polytechnic (HND Marketing)\t2016']],
+    [['Institution: Kaduna Polytechnic', 'Qualification: HND', 'Course: Marketing', 'Year: 2016']],
+  ])('%j is one entry', (lines) => {
+    expect(importLines('EDUCATION', ...lines).education).toEqual([
+      { school: 'Kaduna Polytechnic', qualification: 'HND Marketing', year: 2016 },
+    ]);
+  });
+
+  test('separate lists of institutions and qualifications are paired', () => {
+    const { education } = importLines(
+      'INSTITUTIONS ATTENDED WITH DATES',
+      'Rumfa College, Kano\t2004 – 2010',
+      'Bayero University\t2011 – 2015',
+      'QUALIFICATIONS OBTAINED',
+      'B.Sc. Physics\t2016',
+      'SSCE\t2010',
+    );
+
+    expect(education).toEqual([
+      { school: 'Rumfa College, Kano', qualification: 'SSCE', year: 2010 },
+      { school: 'Bayero University', qualification: 'B.Sc. Physics', year: 2016 },
+    ]);
+  });
+
+  test('the NYSC certificate is a certification', () => {
+    expect(importLines('EDUCATION', 'NYSC Discharge Certificate\t2018')).toMatchObject({
+      education: [],
+      certifications: ['NYSC Discharge Certificate, 2018'],
+    });
+  });
+});
+
+describe('skills', () => {
+  test.each([
+    [
+      'Tools: Microsoft Office (Word, Excel), Sage 50.',
+      ['Microsoft Office (Word, Excel)', 'Sage 50'],
+    ],
+    ['• C++\t• .NET | UI/UX', ['C++', '.NET', 'UI/UX']],
+    ['Ability to plan, organise and lead', ['Ability to plan, organise and lead']],
+    ['Languages: English, Hausa', []],
+  ])('"%s" gives %j', (line, skills) => {
+    expect(importLines('S K I L L S', line).skills).toEqual(skills);
+  });
+});
+
+describe('personal data', () => {
+  test.each([
+    [['CURRICULUM VITAE', 'OF', 'EMEM GRACE OKON']],
+    [['Curriculum Vitae of Mrs. Emem Grace Okon, ACA']],
+    [['BIO-DATA', 'Surname\t:\tOKON', 'Other names\t:\tEmem Grace']],
+    [['Emem Grace', 'Okon']],
+  ])('%j gives the name', (lines) => {
+    expect(importLines(...lines).fullName).toBe('Emem Grace Okon');
+  });
+
+  test('the state is that of the address, not of a road or of origin', () => {
+    expect(
+      importLines('State of origin: Imo', 'Address: 14 Aba Road, Port Harcourt'),
+    ).toMatchObject({ state: 'RI', city: 'Port Harcourt' });
+  });
+
+  test.each([[['State of Origin', 'Enugu State']], [['Address: Springfield, IL']]])(
+    '%j gives no place',
+    (lines) => {
+      expect(importLines(...lines)).toMatchObject({ state: null, city: '' });
+    },
+  );
+
+  test("a referee's name and number are not the seeker's", () => {
+    expect(importLines('REFEREES', 'Name: Emeka Nwosu', 'Phone: 0802 555 0177')).toMatchObject({
+      fullName: '',
+      phone: null,
+    });
+  });
+
+  test('private facts are removed from a summary', () => {
+    expect(
+      importLines('PROFILE', 'I am a careful driver. I was born on 4 June 1990.', 'Religion: Islam')
+        .summary,
+    ).toBe('I am a careful driver.');
+  });
+});
+
+test('any text gives a draft that can be saved', () => {
+  const fragment = fc.oneof(
+    { weight: 5, arbitrary: fc.constantFrom(...CV_WITHOUT_SUMMARY.split(/[\n\t]/)) },
+    fc.constantFrom(
+      '1901',
+      'Dec 2030 - Jan 1999',
+      'Dec – Jan 2020',
+      '20XX',
+      '2021-00',
+      'Officer '.repeat(700),
+      '(',
+      ':',
+    ),
+    fc.string({ unit: 'binary' }),
+  );
+  const line = fc.array(fragment, { maxLength: 2 }).map((cells) => cells.join('\t'));
+
+  fc.assert(
+    fc.property(fc.array(line, { maxLength: 40, size: 'max' }), (lines) => {
+      expect(() =>
+        cvSchema.validateSync({ ...importLines(...lines), fullName: 'Ada' }),
+      ).not.toThrow();
+    }),
+  );
+});
