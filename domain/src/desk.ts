@@ -43,6 +43,7 @@ export const moveApplicantsSchema = object({
     then: (schema) => schema.defined(() => t('selectionRequired')),
   }),
   filter: applicantFilterSchema.optional().default(undefined),
+  excludedIds: createListSchema(idSchema, MAX_SELECTED_COUNT),
   /** Excludes the applications that arrived after the one with this id. */
   upToId: idSchema.optional(),
 });

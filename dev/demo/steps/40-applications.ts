@@ -1,5 +1,7 @@
 import type { Stage } from '@portal/domain/applications';
-import type { Demo } from '../demo';
+import { addMilliseconds, DAY_MS, getLagosDate } from '@portal/domain/dates';
+import { sendDueRejectionsTask } from '@portal/server/features/applications/rejections';
+import type { Demo, DemoJob } from '../demo';
 
 const FINAL_STAGES: Stage[] = [
   'rejected',
@@ -18,6 +20,17 @@ const COVER_NOTES = [
   'Your advert matches what I do every day. I would be glad to come in for an interview at any time.',
 ];
 
+function sendInvitation(demo: Demo, job: DemoJob, id: string): Promise<void> {
+  return job.employer.api.applications.invite({
+    id,
+    date: getLagosDate(addMilliseconds(demo.today, 7 * DAY_MS)),
+    time: '10:30',
+    durationMinutes: 30,
+    address: 'Second floor, 14 Commercial Avenue, opposite the post office',
+    message: 'Ask for Mrs Bello at the front desk. Please bring your certificates.',
+  });
+}
+
 export default async function seedApplications(demo: Demo): Promise<void> {
   const { random } = demo;
   let applicationCount = 0;
@@ -35,8 +48,14 @@ export default async function seedApplications(demo: Demo): Promise<void> {
 
       const stage = FINAL_STAGES[applicationCount++ % FINAL_STAGES.length] ?? 'submitted';
       demo.setAge(job.ageDays * 0.7);
+      if (stage !== 'submitted') await job.employer.api.desk.markViewed({ id });
       if (stage === 'withdrawn') await seeker.api.applications.withdraw({ id });
+      else if (stage === 'interview') await sendInvitation(demo, job, id);
       else await job.employer.api.applications.setStage({ id, stage });
+
+      if (stage !== 'rejected') continue;
+      demo.setAge(job.ageDays * 0.6);
+      await sendDueRejectionsTask.run(demo.ctx, '');
     }
   }
 }

@@ -19,6 +19,7 @@ import { StageBadge } from './stage-badge';
 
 const useStrings = createStringsHook('applicationList', {
   applied: 'Applied {{date}}',
+  noResponse: 'No response',
   jobClosed: 'Job closed',
   emptyTitle: 'No applications yet',
   emptyMessage: 'When you apply for a job, you can follow it here.',
@@ -40,6 +41,7 @@ export function ApplicationCard({
       footer={
         <Row wrap gap={4}>
           <StageBadge stage={application.stage} />
+          {application.hasNoResponse && <Badge label={t('noResponse')} tone="warning" />}
           {application.jobStatus === 'closed' && <Badge label={t('jobClosed')} />}
           <MutedText size="caption" style={{ marginLeft: 'auto' }}>
             {t('applied', { date: formatDate(application.createdAt) })}

@@ -1,10 +1,11 @@
-import { APPLY_REFUSALS, applySchema } from '@portal/domain/applications';
+import { APPLY_REFUSALS } from '@portal/domain/applications';
 import { LIMITS } from '@portal/domain/limits';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { api, type Outputs } from '@/api/client';
 import { invalidateTopics } from '@/api/invalidation';
 import { useDraftForm } from '@/features/drafts/use-draft-form';
+import { requestPushPermission } from '@/features/notices/push';
 import { ResumePicker, useResumeChoice } from '@/features/resumes/resume-picker';
 import { createStringsHook } from '@/i18n';
 import { Banner } from '@/ui/banner';
@@ -16,6 +17,7 @@ import { createSubmitHandler } from '@/ui/form/use-schema-form';
 import { OfflineBanner } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { joinDetails, MutedText } from '@/ui/text';
+import { AnswerField, createApplicationSchema, getAnswerFieldName } from './answer-fields';
 
 const useStrings = createStringsHook('applySheet', {
   title: 'Apply for this job',
@@ -28,8 +30,6 @@ const useStrings = createStringsHook('applySheet', {
   done: 'Done',
 });
 
-const formSchema = applySchema.pick(['coverNote']);
-
 export function ApplySheet({
   job,
   onClose,
@@ -39,18 +39,30 @@ export function ApplySheet({
 }): ReactNode {
   const t = useStrings();
   const choice = useResumeChoice();
-  const { form, discardDraft } = useDraftForm(`application.${job.id}`, formSchema, {
-    coverNote: '',
-  });
+  const { form, discardDraft } = useDraftForm(
+    `application.${job.id}`,
+    createApplicationSchema(job.questions),
+    {
+      coverNote: '',
+    },
+  );
   const [isSent, setIsSent] = useState(false);
   const { isSubmitting } = form.formState;
 
   const submitForm = createSubmitHandler(form, async (values) => {
     if (!choice.resumeId) return;
-    await api['applications.apply'].mutate({ ...values, jobId: job.id, resumeId: choice.resumeId });
+    const answers = job.questions.map((question) => ({
+      questionId: question.id,
+      text: question.text,
+      value: values[getAnswerFieldName(question)] ?? '',
+    }));
+    await api['applications.apply']
+      .mutate({ jobId: job.id, resumeId: choice.resumeId, coverNote: values.coverNote, answers })
+      // A refusal can mean that the job has closed or that its questions have changed.
+      .finally(() => invalidateTopics(['jobs.get', 'favourites']));
     setIsSent(true);
     discardDraft();
-    invalidateTopics(['jobs.get', 'favourites']);
+    requestPushPermission();
   });
 
   if (isSent) {
@@ -103,6 +115,9 @@ export function ApplySheet({
       <OfflineBanner />
       <MutedText>{joinDetails([job.title, job.companyName])}</MutedText>
       <ResumePicker choice={choice} />
+      {job.questions.map((question) => (
+        <AnswerField key={question.id} control={form.control} question={question} />
+      ))}
       <TextField
         control={form.control}
         name="coverNote"

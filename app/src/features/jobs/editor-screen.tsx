@@ -2,11 +2,12 @@ import { getPublishErrors } from '@portal/domain/job-rules';
 import { jobSchema, type JobInput, type JobStatus } from '@portal/domain/jobs';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { api, trpc } from '@/api/client';
 import { guardScreen } from '@/features/auth/guard';
 import { RestoredDraftBanner } from '@/features/drafts/restored-draft-banner';
 import { useDraftForm } from '@/features/drafts/use-draft-form';
+import { requestPushPermission } from '@/features/notices/push';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
 import { FormError } from '@/ui/form/submit';
@@ -15,7 +16,9 @@ import { Row } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
 import { showToast } from '@/ui/toast';
-import { JobFields } from './job-fields';
+
+// Two routes show the fields, so a static import would put them in the app's first download.
+const JobFields = lazy(() => import('./job-fields'));
 
 const useStrings = createStringsHook('jobEditor', {
   newTitle: 'New job',
@@ -56,6 +59,7 @@ function JobEditor({ jobId, status, defaultValues }: JobEditorProps): ReactNode 
     const job = shouldPublish ? await api.jobs.publish.mutate({ id: savedJob.id }) : savedJob;
     if (job.moderation) showToast(t('held'), 'notice');
     else showToast(t(shouldPublish ? 'published' : 'saved'));
+    if (shouldPublish) requestPushPermission();
     router.dismissTo('/employer');
     discardDraft();
   }
@@ -65,7 +69,9 @@ function JobEditor({ jobId, status, defaultValues }: JobEditorProps): ReactNode 
     <>
       <ScreenBody>
         {isRestored && <RestoredDraftBanner onDiscard={discardDraft} />}
-        <JobFields form={form} />
+        <Suspense>
+          <JobFields form={form} />
+        </Suspense>
       </ScreenBody>
       <ScreenFooter>
         <FormError form={form} />

@@ -1,7 +1,9 @@
 import { formatDate } from '@portal/domain/dates';
 import { formatJobLocation, JOB_STATUSES, type JobStatus } from '@portal/domain/jobs';
+import { formatInteger } from '@portal/domain/numbers';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
@@ -10,7 +12,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { trpc, type Outputs } from '@/api/client';
-import { CloseJobSheet } from '@/features/applications/close-job-sheet';
+import { CloseJobSheet } from '@/features/desk/close-job-sheet';
 import { ModerationBanner } from '@/features/trust/moderation-banner';
 import { createStringsHook } from '@/i18n';
 import { ActionMenu } from '@/ui/action-menu';
@@ -29,10 +31,12 @@ const useStrings = createStringsHook('employerJobCard', {
   deadline: 'Deadline {{date}}',
   applicants_one: '1 applicant',
   applicants_other: '{{count}} applicants',
+  unanswered: '{{count}} waiting for your answer',
   views_one: '1 view',
-  views_other: '{{count}} views',
+  views_other: '{{total}} views',
   actions: 'Actions for {{title}}',
   view: 'View advert',
+  statistics: 'Chart',
   edit: 'Edit',
   duplicate: 'Duplicate',
   close: 'Close job',
@@ -78,6 +82,12 @@ function JobMenu({ job, title }: { job: EmployerJob; title: string }): ReactNode
             isAvailableOffline: true,
             onPress: () => router.push(`/employer/jobs/${id}/edit`),
           },
+          job.status !== 'draft' && {
+            label: t('statistics'),
+            icon: ChartColumn,
+            isAvailableOffline: true,
+            onPress: () => router.push(`/employer/jobs/${id}/statistics`),
+          },
           { label: t('duplicate'), icon: Copy, onPress: () => duplicate.mutate({ id }) },
           job.status === 'closed' && {
             label: t('reopen'),
@@ -118,7 +128,9 @@ export function EmployerJobCard({ job }: { job: EmployerJob }): ReactNode {
       </Row>
       <Row gap={4} style={columnStyle}>
         <Icon source={Eye} size={16} />
-        <MutedText>{t('views', { count: job.viewCount })}</MutedText>
+        <MutedText>
+          {t('views', { count: job.viewCount, total: formatInteger(job.viewCount) })}
+        </MutedText>
       </Row>
     </Row>
   );
@@ -145,6 +157,11 @@ export function EmployerJobCard({ job }: { job: EmployerJob }): ReactNode {
               job.deadline && t('deadline', { date: formatDate(job.deadline) }),
             ])}
           </MutedText>
+          {job.unansweredCount > 0 && (
+            <Text size="small" weight="medium" color="warning">
+              {t('unanswered', { count: job.unansweredCount })}
+            </Text>
+          )}
         </Stack>
         {isDesktop && figures}
       </Row>

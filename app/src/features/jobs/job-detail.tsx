@@ -16,6 +16,7 @@ import { trpc, type Outputs } from '@/api/client';
 import { ApplyButton } from '@/features/applications/apply-button';
 import { useAccount } from '@/features/auth/session';
 import { CompanyName } from '@/features/companies/company-name';
+import { ResponseRate } from '@/features/desk/response-rate';
 import { JobLocationCard } from '@/features/places/job-location-card';
 import { FavouriteButton } from '@/features/favourites/favourite-button';
 import { ShareButton } from '@/features/sharing/share-button';
@@ -85,6 +86,7 @@ function JobOverview({ job }: { job: Job }): ReactNode {
         <JobBadges job={job} />
         {job.isOpenToNysc && <Badge label={t('nysc')} />}
       </Row>
+      <ResponseRate responseRate={job.responseRate} />
       <Divider />
       <FactList
         facts={[

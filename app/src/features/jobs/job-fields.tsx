@@ -24,6 +24,7 @@ import { SelectField } from '@/ui/form/select-field';
 import { TextField } from '@/ui/form/text-field';
 import { Card } from '@/ui/layout';
 import { MutedText } from '@/ui/text';
+import { QuestionFields } from './question-fields';
 
 const useStrings = createStringsHook('jobFields', {
   roleSection: 'The job',
@@ -78,7 +79,7 @@ function PayPreview({ control }: { control: Control<JobInput> }): ReactNode {
   );
 }
 
-export function JobFields({ form }: { form: UseFormReturn<JobInput> }): ReactNode {
+export default function JobFields({ form }: { form: UseFormReturn<JobInput> }): ReactNode {
   const t = useStrings();
   const { control } = form;
   const isNationwide = useWatch({ control, name: 'isNationwide' });
@@ -173,6 +174,7 @@ export function JobFields({ form }: { form: UseFormReturn<JobInput> }): ReactNod
         />
         <CheckboxField control={control} name="isOpenToNysc" label={t('isOpenToNysc')} />
       </Card>
+      <QuestionFields control={control} />
     </>
   );
 }

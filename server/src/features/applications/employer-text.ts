@@ -4,7 +4,7 @@ import { createError } from '../../errors';
 import type { LockedApplication } from './queries';
 
 const t = defineStrings('employerText', {
-  warning: 'Be careful. {{explanation}} A genuine employer never asks for this.',
+  warning: 'Be careful with this message. {{explanation}}. Never pay to get a job.',
   jobRemoved: 'This job was removed, so you cannot write to its applicants',
 });
 

@@ -1,12 +1,12 @@
 import { STAGES } from '@portal/domain/applications';
 import { getLagosDate } from '@portal/domain/dates';
 import { MUST_HAVE_STATUSES } from '@portal/domain/fit';
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import { formatAnswer, isMustHave } from '@portal/domain/questions';
 import { formatLocation } from '@portal/domain/states';
 import { defineStrings, type Enumeration } from '@portal/domain/strings';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { sql, type InferResult } from 'kysely';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import type { Context } from '../../context';
 import type { JobRow } from '../jobs/queries';
 import { employerStage, selectApplicants } from './applicants';
@@ -59,12 +59,6 @@ function selectRows(ctx: Context, jobId: string) {
     .orderBy('applications.id');
 }
 
-/** Excel reads unbroken digits as a number and drops the leading zero. Spaces keep them as text. */
-function formatPhone(phone: string): string | undefined {
-  const phoneNumber = parsePhoneNumberFromString(phone);
-  return phoneNumber?.format(phoneNumber.country === 'NG' ? 'NATIONAL' : 'INTERNATIONAL');
-}
-
 function formatEntries(entries: string[][] = []): string {
   return entries.map((parts) => parts.filter(Boolean).join(', ')).join(' | ');
 }
@@ -101,7 +95,8 @@ function defineColumns(job: CsvJob, questionTexts: string[]): Column[] {
   return [
     [t('name'), ({ resume }) => resume?.fullName ?? t('deletedUser')],
     [t('email'), ({ resume }) => resume?.email],
-    [t('phone'), ({ resume }) => resume?.phone && formatPhone(resume.phone)],
+    // Excel reads unbroken digits as a number and drops the leading zero. Spaces keep them as text.
+    [t('phone'), ({ resume }) => resume?.phone && formatPhoneNumber(resume.phone)],
     [t('stage'), ({ stage }) => stageLabels.get(stage)],
     [t('applied'), ({ createdAt }) => getLagosDate(createdAt)],
     [t('location'), ({ resume }) => resume && formatLocation(resume)],

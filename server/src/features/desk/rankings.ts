@@ -3,6 +3,7 @@ import type { ResumeSnapshot } from '@portal/domain/applications';
 import { createFitScorer, FIT_FIELDS } from '@portal/domain/fit-scoring';
 import { formatLocation } from '@portal/domain/states';
 import { sql, type NotNull, type Selectable } from 'kysely';
+import { splitIntoBatches } from '../../batches';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/any-of';
 import { formatTermVector } from '../../db/text-search';
@@ -68,10 +69,8 @@ export async function updateRankings(ctx: Context, previous: JobRow, job: JobRow
     .orderBy('id')
     .forShare('applications')
     .execute();
-  for (let offset = 0; offset < applications.length; offset += BATCH_SIZE) {
-    const fits = applications
-      .slice(offset, offset + BATCH_SIZE)
-      .map((application) => ({ id: application.id, ...scoreFit(application) }));
+  for (const batch of splitIntoBatches(applications, BATCH_SIZE)) {
+    const fits = batch.map((application) => ({ id: application.id, ...scoreFit(application) }));
     await sql`
       update applicant_rankings
       set fit_score = "fitScore", must_have_status = "mustHaveStatus", fit_reasons = "fitReasons"

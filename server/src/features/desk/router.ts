@@ -52,11 +52,13 @@ export const deskRouter = createRouter({
 
   moveApplicants: companyProcedure
     .input(validateInput(moveApplicantsSchema))
-    .mutation(({ ctx, input: { jobId, ids, filter, upToId, ...move } }) =>
+    .mutation(({ ctx, input: { jobId, ids, filter, excludedIds, upToId, ...move } }) =>
       runInTransaction(ctx, async (ctx) => {
         await getOwnJob(ctx, jobId);
         let selection = selectApplicants(ctx, jobId, filter).select('applications.id');
         if (ids) selection = selection.where(isAnyOf('applications.id', ids));
+        if (excludedIds)
+          selection = selection.where((eb) => eb.not(isAnyOf('applications.id', excludedIds)));
         if (upToId) selection = selection.where('applications.id', '<=', upToId);
         const applicants = await lockApplicants(ctx, sql`applications.id in ${selection}`);
         return moveApplicants(ctx, applicants, move);

@@ -1,6 +1,5 @@
 import type { Stage } from '@portal/domain/applications';
 import type { ApplicantFilter } from '@portal/domain/desk';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { rowCount } from '../../db/count';
 import { fullNameColumn } from '../applications/queries';

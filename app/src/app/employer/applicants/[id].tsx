@@ -1,1 +1,1 @@
-export { ApplicantScreen as default } from '@/features/applications/applicant-screen';
+export { ApplicantScreen as default } from '@/features/desk/applicant-screen';

@@ -1,1 +1,1 @@
-export { ApplicantsScreen as default } from '@/features/applications/applicants-screen';
+export { DeskScreen as default } from '@/features/desk/desk-screen';
