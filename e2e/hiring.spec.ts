@@ -97,7 +97,7 @@ for (const viewport of [PHONE, DESKTOP]) {
     await employerPage.getByRole('link', { name: 'Adaeze Okafor' }).click();
     await expect(getVisibleText(employerPage, 'I can start next week.')).toBeVisible();
     await expectNoAxeViolations(employerPage);
-    await chooseOption(employerPage, 'Change stage', 'Shortlisted');
+    await clickButton(employerPage, 'Shortlist');
     await clickButton(employerPage, 'Move');
 
     await expect(getVisibleText(seekerPage, 'Shortlisted')).toBeVisible();

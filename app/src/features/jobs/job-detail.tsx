@@ -1,14 +1,8 @@
 import { INDUSTRIES, SIZE_BANDS } from '@portal/domain/companies';
-import { formatDate, MINUTE_MS } from '@portal/domain/dates';
-import { DISCIPLINES } from '@portal/domain/disciplines';
-import {
-  EXPERIENCE_LEVELS,
-  formatJobLocation,
-  QUALIFICATIONS,
-  WORK_MODES,
-} from '@portal/domain/jobs';
+import { MINUTE_MS } from '@portal/domain/dates';
+import { getJobFacts } from '@portal/domain/job-facts';
+import { formatJobLocation } from '@portal/domain/jobs';
 import { formatSalary, hasSalary } from '@portal/domain/salary';
-import { STATES } from '@portal/domain/states';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -37,13 +31,6 @@ import { Heading, joinDetails, MutedText, Text } from '@/ui/text';
 import { JobBadges } from './job-card';
 
 const useStrings = createStringsHook('jobDetail', {
-  discipline: 'Discipline',
-  level: 'Experience',
-  workMode: 'Work mode',
-  qualification: 'Minimum qualification',
-  posted: 'Posted',
-  deadline: 'Deadline',
-  otherStates: 'Also open in',
   nysc: 'Open to NYSC corps members',
   description: 'About the job',
   requirements: 'Requirements',
@@ -88,23 +75,7 @@ function JobOverview({ job }: { job: Job }): ReactNode {
       </Row>
       <ResponseRate responseRate={job.responseRate} />
       <Divider />
-      <FactList
-        facts={[
-          [t('discipline'), job.discipline && DISCIPLINES.getLabel(job.discipline)],
-          [t('level'), EXPERIENCE_LEVELS.getLabel(job.experienceLevel)],
-          [t('workMode'), WORK_MODES.getLabel(job.workMode)],
-          [
-            t('qualification'),
-            job.minQualification && QUALIFICATIONS.getLabel(job.minQualification),
-          ],
-          [t('posted'), job.publishedAt && formatDate(job.publishedAt)],
-          [t('deadline'), job.deadline && formatDate(job.deadline)],
-          [
-            t('otherStates'),
-            job.isNationwide ? null : job.otherStates.map(STATES.getLabel).join(', '),
-          ],
-        ]}
-      />
+      <FactList facts={getJobFacts(job)} />
     </Card>
   );
 }

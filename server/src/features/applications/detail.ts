@@ -48,6 +48,7 @@ export async function getApplicationDetail(ctx: ViewerContext, id: string) {
     events: events.map((event) => ({ ...event, warning: findWarning(event.message) })),
     interview: interview && {
       ...interview,
+      isUpcoming: new Date(interview.startsAt) > ctx.clock.now(),
       warning: findWarning(interview.address, interview.message),
     },
   };

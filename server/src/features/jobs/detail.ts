@@ -7,12 +7,15 @@ import type { RequestContext } from '../../trpc';
 import { invalidateForUsers } from '../live/events';
 import { applicantCountColumn, selectJobCards, viewCountColumn } from './queries';
 
+const CRAWLER_USER_AGENT = /bot\b\/|crawler|spider|^WhatsApp\/|facebookexternalhit/i;
+
 /** Counts one view a viewer a day. The hash differs by job and day, so it cannot track a person. */
 async function recordJobView(
   ctx: RequestContext,
   jobId: string,
   ownerUserId: string | null,
 ): Promise<void> {
+  if (CRAWLER_USER_AGENT.test(ctx.userAgent)) return;
   const day = getLagosDate(ctx.clock.now());
   const identity = (await ctx.getViewer())?.userId ?? `${ctx.ipAddress}:${ctx.userAgent}`;
   const viewerHash = createKeyedHash(ctx, 'jobView', `${jobId}:${day}:${identity}`).slice(0, 16);
