@@ -85,3 +85,18 @@ export function getClearingChanges(names: FilterName[]): SearchFilter {
   );
   return Object.fromEntries(fields.map((field) => [field, undefined]));
 }
+
+/** Removes empty fields and sorts the disciplines, so that equal searches have equal values. */
+export function normaliseFilter(filter: SearchFilter): SearchFilter {
+  const disciplines = DISCIPLINES.values.filter((value) => filter.disciplines?.includes(value));
+  const entries = Object.entries({ ...filter, disciplines: disciplines.length > 0 && disciplines });
+  return Object.fromEntries(entries.filter(([, value]) => value || value === 0));
+}
+
+/** Returns the path of the app's search screen for `criteria`. */
+export function getSearchPath(criteria: SearchCriteria): string {
+  const parameters = Object.entries(normaliseFilter(criteria)).map(
+    ([name, value]) => `${name}=${encodeURIComponent(String(value))}`,
+  );
+  return `/search?${parameters.join('&')}`;
+}

@@ -1,14 +1,14 @@
+import { foldText } from './fold-text';
 import { STATES } from './states';
 import { COMPLETE_WORDS, FILLER_WORDS, STOP_WORDS, SYNONYM_GROUPS } from './terms-vocabulary';
+
+export { foldText };
 
 const MAX_TERM_LENGTH = 40;
 const MIN_PREFIX_LENGTH = 2;
 const MAX_PHRASE_WORD_COUNT = 4;
 /** Longer text is prose, in which "it" is a pronoun unless it is in capitals. */
 const MAX_LABEL_LENGTH = 60;
-
-// Unicode decomposition leaves Hausa's hooked letters unchanged.
-const HOOKED_LETTERS: Record<string, string> = { ɓ: 'b', ɗ: 'd', ƙ: 'k', ƴ: 'y' };
 
 // In order: C++, C#, .NET, short forms such as M&E, and any run of letters and digits.
 const WORD = /c\+\+|[cf]#|(?<=^|[^\p{L}\p{N}]|asp|vb)\.net\b|[a-z]{1,2}&[a-z]\b|[\p{L}\p{N}]+/gu;
@@ -29,15 +29,6 @@ export interface KeywordPart {
   alternatives: string[][];
   /** Set on a last word that may be half-typed. Any term that starts with it also matches. */
   prefix?: string;
-}
-
-/** Removes case, tone marks, dots under letters, Hausa's hooks and apostrophes. */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’ʼ]/gu, '')
-    .replace(/[ɓɗƙƴ]/g, (letter) => HOOKED_LETTERS[letter] ?? letter);
 }
 
 function splitTokens(text: string): Token[] {

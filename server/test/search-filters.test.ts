@@ -10,7 +10,7 @@ import { startSearchServer } from './support/search';
 const { server, employer, insertJobs, searchJobs, findTitles } = await startSearchServer();
 
 const NOW = server.clock.now();
-const WORDS = ['welder', 'senior', 'marine', 'night'];
+const WORDS = ['welder', 'crane', 'marine', 'night'];
 const CENTRE = { lat: 6.6, lng: 3.35 };
 
 const stateArbitrary = fc.constantFrom('LA', 'KN', 'RI');

@@ -62,7 +62,7 @@ export function matchesFacets(ctx: Context, filter: SearchFilter): Condition {
 }
 
 /** A half-typed word matches in the summary only: descriptions have a word for almost any prefix. */
-function matchesParts(parts: KeywordPart[]): Condition {
+export function matchesParts(parts: KeywordPart[]): Condition {
   if (parts.length === 0) return sql`true`;
   const hasWholeWords = hasTerms('all_terms', parts);
   if (!parts.at(-1)?.prefix) return hasWholeWords;

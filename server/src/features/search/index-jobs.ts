@@ -1,7 +1,8 @@
 import { DISCIPLINES } from '@portal/domain/disciplines';
 import { EXPERIENCE_LEVELS, JOB_TYPES, QUALIFICATIONS, WORK_MODES } from '@portal/domain/jobs';
-import { STATES } from '@portal/domain/states';
-import { sql } from 'kysely';
+import { STATES, type StateCode } from '@portal/domain/states';
+import { sql, type NotNull } from 'kysely';
+import { splitIntoBatches } from '../../batches';
 import type { Context } from '../../context';
 import { formatTermVector } from '../../db/text-search';
 import { isJobListed, type JobRow } from '../jobs/queries';
@@ -9,7 +10,7 @@ import { updateKnownWords } from './known-words';
 
 const JOBS_PER_STATEMENT = 250;
 
-type IndexedJob = JobRow & { companyName: string };
+type IndexedJob = JobRow & { state: StateCode; companyName: string };
 
 /** Groups a job's texts by how strongly a match in them shows that it is the job a seeker means. */
 function getJobTexts(
@@ -17,12 +18,11 @@ function getJobTexts(
   job: IndexedJob,
 ): Record<'title' | 'city' | 'primary' | 'summary' | 'all', string[]> {
   const title = [job.title];
-  const city = [job.city];
-  const states = job.state ? [job.state, ...job.otherStates] : job.otherStates;
+  const city = [job.city, ...ctx.geocoder.getAreaNames(job)];
   const primary = [
     ...title,
     ...city,
-    ...states.map(STATES.getLabel),
+    ...[job.state, ...job.otherStates].map(STATES.getLabel),
     JOB_TYPES.getLabel(job.jobType),
     WORK_MODES.getLabel(job.workMode),
     job.isOpenToNysc ? 'NYSC' : '',
@@ -57,6 +57,8 @@ async function indexBatch(ctx: Context, jobIds: string[]): Promise<void> {
     .select('companies.name as companyName')
     .where(sql<boolean>`jobs.id = any(${jobIds})`)
     .where(isJobListed(ctx))
+    .where('jobs.state', 'is not', null)
+    .$narrowType<{ state: NotNull }>()
     .execute();
   if (jobs.length === 0 && !deleted.numAffectedRows) return;
 
@@ -69,7 +71,7 @@ async function indexBatch(ctx: Context, jobIds: string[]): Promise<void> {
     summary_terms: formatTermVector(texts.summary),
     all_terms: formatTermVector(texts.all),
   }));
-  // Five decimals are about a metre, and let a map answer name a point exactly in few bytes.
+  // Pins are rounded to 1/2000 of a degree (55 m), so that the jobs of one building are one stack.
   await sql`
     insert into job_search (
       job_id, published_at, indexed_at, deadline, lat, lng, discipline, job_type, work_mode,
@@ -77,8 +79,8 @@ async function indexBatch(ctx: Context, jobIds: string[]): Promise<void> {
       title_terms, city_terms, primary_terms, summary_terms, all_terms)
     select
       jobs.id, published_at, ${ctx.clock.now()}, coalesce(deadline, 'infinity'),
-      case when work_mode <> 'remote' then round(lat::numeric, 5) end,
-      case when work_mode <> 'remote' then round(lng::numeric, 5) end,
+      case when work_mode <> 'remote' then round(lat * 2000) / 2000 end,
+      case when work_mode <> 'remote' then round(lng * 2000) / 2000 end,
       discipline, job_type, work_mode, experience_level, min_qualification,
       greatest(salary_min_ngn, salary_max_ngn), is_open_to_nysc, is_verified,
       case when is_nationwide then enum_range(null::state_code) else jobs.state || other_states end,
@@ -94,7 +96,5 @@ async function indexBatch(ctx: Context, jobIds: string[]): Promise<void> {
 
 /** Brings the search rows of `jobIds` up to date. Call it in the transaction that changed them. */
 export async function indexJobs(ctx: Context, jobIds: string[]): Promise<void> {
-  for (let offset = 0; offset < jobIds.length; offset += JOBS_PER_STATEMENT) {
-    await indexBatch(ctx, jobIds.slice(offset, offset + JOBS_PER_STATEMENT));
-  }
+  for (const batch of splitIntoBatches(jobIds, JOBS_PER_STATEMENT)) await indexBatch(ctx, batch);
 }

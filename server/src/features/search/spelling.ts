@@ -1,6 +1,7 @@
-import { foldText, isVocabularyWord, parseKeyword } from '@portal/domain/terms';
+import { foldText } from '@portal/domain/fold-text';
+import { isVocabularyWord, parseKeyword, type KeywordPart } from '@portal/domain/terms';
 import type { Context } from '../../context';
-import { countJobs, hasTerms, matchesFilter } from './conditions';
+import { countJobs, hasTerms, matchesParts } from './conditions';
 import { getEditDistance } from './edit-distance';
 import { CORRECTABLE_WORD, findSimilarWords } from './known-words';
 
@@ -15,7 +16,7 @@ const MAX_CANDIDATE_COUNT = 5;
 
 /** Returns the number of edits from `word` to `candidate`, or Infinity if it is no likely typo. */
 function getTypoDistance(word: string, candidate: string, isWordInUse: boolean): number {
-  const distance = getEditDistance(word, candidate);
+  const distance = word.replace('f', 'ph') === candidate ? 1 : getEditDistance(word, candidate);
   const isLong = word.length >= LONG_WORD_LENGTH;
   if (isWordInUse) return isLong && distance === 1 && !word.startsWith(candidate) ? 1 : Infinity;
   if (isLong ? distance <= 2 : distance === 1 && word[0] === candidate[0]) return distance;
@@ -25,13 +26,10 @@ function getTypoDistance(word: string, candidate: string, isWordInUse: boolean):
 async function findCorrection(
   ctx: Context,
   word: string,
-  isLastWord: boolean,
+  part: KeywordPart,
 ): Promise<string | undefined> {
-  const usesWord = isLastWord
-    ? matchesFilter(ctx, { keyword: word })
-    : hasTerms('all_terms', parseKeyword(word));
   const [[jobCount = 0], similarWords] = await Promise.all([
-    countJobs(ctx, [usesWord], COMMON_WORD_JOB_COUNT),
+    countJobs(ctx, [matchesParts([part])], COMMON_WORD_JOB_COUNT),
     findSimilarWords(ctx, word),
   ]);
   if (jobCount > MAX_TYPO_JOB_COUNT) return undefined;
@@ -57,18 +55,21 @@ async function findCorrection(
 /** Returns `keyword` without its typos, or undefined if it has none or is in quotation marks. */
 export async function correctKeyword(ctx: Context, keyword = ''): Promise<string | undefined> {
   if (/["“]/.test(keyword)) return undefined;
-  const words = parseKeyword(keyword).flatMap((part) => part.words);
-  const checkedWords = [...new Set(words)]
-    .filter((word) => CORRECTABLE_WORD.test(word) && !isVocabularyWord(word))
-    .filter((word) => ctx.geocoder.getPlacesByName(word).length === 0)
+  const checkedWords = parseKeyword(keyword)
+    .flatMap((part) => part.words.map((word) => ({ word, part })))
+    .filter(({ word }) => CORRECTABLE_WORD.test(word) && !isVocabularyWord(word))
+    .filter(({ word }) => ctx.geocoder.getPlacesByName(word).length === 0)
     .slice(0, MAX_CHECKED_WORD_COUNT);
-  const corrections = await Promise.all(
-    checkedWords.map((word) => findCorrection(ctx, word, word === words.at(-1))),
+  const corrections = new Map(
+    await Promise.all(
+      checkedWords.map(
+        async ({ word, part }) => [word, await findCorrection(ctx, word, part)] as const,
+      ),
+    ),
   );
-  if (corrections.every((correction) => correction === undefined)) return undefined;
   const correctedKeyword = keyword.replace(
     /[\p{L}\p{M}\p{N}'’]+/gu,
-    (typedWord) => corrections[checkedWords.indexOf(foldText(typedWord))] ?? typedWord,
+    (typedWord) => corrections.get(foldText(typedWord)) ?? typedWord,
   );
   return correctedKeyword === keyword ? undefined : correctedKeyword;
 }

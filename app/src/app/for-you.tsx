@@ -1,0 +1,1 @@
+export { ForYouScreen as default } from '@/features/alerts/for-you-screen';
