@@ -48,10 +48,13 @@ export function MapView({
   onPress,
 }: MapViewProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
+  const shownAreaRef = useRef(focus);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) mapRef.current?.animateToRegion(convertToRegion(focus));
+    if (!isReady || shownAreaRef.current === focus) return;
+    shownAreaRef.current = focus;
+    mapRef.current?.animateToRegion(convertToRegion(focus));
   }, [isReady, focus]);
 
   async function reportBounds(): Promise<void> {

@@ -14,7 +14,7 @@ export interface Geocoder {
   getPlacesByName: (name: string) => Place[];
   /** Returns the names and aliases of the address's locality and of those that contain it. */
   getAreaNames: (streetAddress: StreetAddress) => string[];
-  /** Returns every place but the states, the more prominent first. */
+  /** Returns every place but the states. */
   listLocalities: () => Place[];
 }
 

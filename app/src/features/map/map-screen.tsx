@@ -42,7 +42,7 @@ export function MapScreen(): ReactNode {
   const [filter, setFilter] = useUrlState(searchFilterSchema);
   const [focus, setFocus] = useMapFocus(filter);
   const [bounds, setBounds] = useState<Bounds>();
-  const [selectedPoint, setSelectedPoint] = useState<Cluster | null>(null);
+  const [selection, setSelection] = useState<{ stack: Cluster; filterKey: string } | null>(null);
   const query = useQuery(
     trpc.search.map.queryOptions(bounds ? { ...filter, ...bounds } : skipToken, {
       placeholderData: keepPreviousData,
@@ -51,19 +51,19 @@ export function MapScreen(): ReactNode {
     }),
   );
   const clusters = query.data?.clusters;
-  const selectedStack = clusters?.find(
-    (cluster) => cluster.isStack && isSamePoint(cluster, selectedPoint),
-  );
+  // A stack's count holds only for the filter that it was opened with.
+  const filterKey = JSON.stringify(filter);
+  const selectedStack = selection?.filterKey === filterKey ? selection.stack : null;
 
   function openCluster(cluster: Cluster): void {
-    setSelectedPoint(cluster.isStack ? cluster : null);
+    setSelection(cluster.isStack ? { stack: cluster, filterKey } : null);
     if (!cluster.isStack && bounds)
       setFocus({ ...cluster, radiusKm: getInscribedArea(bounds).radiusKm / CLUSTER_ZOOM_FACTOR });
   }
 
   function createMarker(cluster: Cluster): MapMarker {
     const { lat, lng, count, isStack } = cluster;
-    const isSelected = cluster === selectedStack;
+    const isSelected = isSamePoint(cluster, selectedStack);
     return {
       key: [lat, lng, count, isStack, isSelected].join(),
       lat,
@@ -89,7 +89,7 @@ export function MapScreen(): ReactNode {
           focus={focus}
           markers={clusters?.map(createMarker)}
           onBoundsChange={setBounds}
-          onPress={() => setSelectedPoint(null)}
+          onPress={() => setSelection(null)}
         />
         <View style={styles.overlay}>
           <View style={styles.controls}>
@@ -104,11 +104,7 @@ export function MapScreen(): ReactNode {
             )}
           </View>
           {selectedStack && (
-            <StackPanel
-              stack={selectedStack}
-              filter={filter}
-              onClose={() => setSelectedPoint(null)}
-            />
+            <StackPanel stack={selectedStack} filter={filter} onClose={() => setSelection(null)} />
           )}
         </View>
       </View>

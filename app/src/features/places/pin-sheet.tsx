@@ -24,6 +24,11 @@ const useStrings = createStringsHook('pinSheet', {
 
 const MAP_HEIGHT_SHARE = 0.45;
 
+/** Five decimal places are about a metre. */
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(5));
+}
+
 interface PinSheetProps {
   /** The area to show first. Without one, the map starts at the main city of `state`. */
   initialArea: Area | null | undefined;
@@ -42,7 +47,8 @@ export function PinSheet({ initialArea, state, onConfirm, onClose }: PinSheetPro
   );
 
   function confirmPin(): void {
-    if (visibleArea) onConfirm({ lat: visibleArea.lat, lng: visibleArea.lng });
+    if (visibleArea)
+      onConfirm({ lat: roundDegrees(visibleArea.lat), lng: roundDegrees(visibleArea.lng) });
     onClose();
   }
 

@@ -1,5 +1,10 @@
-.leaflet-container.leaflet-container {
-  font-family: system-ui, sans-serif;
+.leaflet-container .leaflet-pane,
+.leaflet-container .leaflet-control-attribution {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
+}
+
+.leaflet-container .leaflet-control-attribution a {
+  color: inherit;
 }
 
 .leaflet-container .leaflet-control-zoom.leaflet-bar a {

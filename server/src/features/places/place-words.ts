@@ -1,4 +1,4 @@
-import { foldText } from '@portal/domain/terms';
+import { foldText } from '@portal/domain/fold-text';
 
 const NUMERALS = new Map(
   [
