@@ -52,28 +52,30 @@ function OpenJob({ job, publicUrl }: { job: Job; publicUrl: string }): ReactNode
           <JobText job={job} />
         </div>
       </article>
-      <div className="stack">
-        <a className="button secondary" href={getWhatsAppUrl(formatShareMessage(job, publicUrl))}>
-          {t('share')}
-        </a>
-        <CompanyLink job={job} />
-        <div className="banner media">
-          <Icon name="shield" />
-          <div>
-            <p>{t('safety')}</p>
-            <a className="link" href={`/jobs/${job.id}`}>
-              {t('report')}
-            </a>
+      <div className="side">
+        <div className="stack">
+          <a className="button secondary" href={getWhatsAppUrl(formatShareMessage(job, publicUrl))}>
+            {t('share')}
+          </a>
+          <CompanyLink job={job} />
+          <div className="banner media">
+            <Icon name="shield" />
+            <div>
+              <p>{t('safety')}</p>
+              <a className="link" href={`/jobs/${job.id}`}>
+                {t('report')}
+              </a>
+            </div>
           </div>
         </div>
-      </div>
-      <div className="card actions">
-        <a className="button" href={getActionPath('apply')}>
-          {t('apply')}
-        </a>
-        <a className="button secondary" href={getActionPath('save')}>
-          {t('save')}
-        </a>
+        <div className="card actions">
+          <a className="button" href={getActionPath('apply')}>
+            {t('apply')}
+          </a>
+          <a className="button secondary" href={getActionPath('save')}>
+            {t('save')}
+          </a>
+        </div>
       </div>
     </div>
   );

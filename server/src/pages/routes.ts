@@ -12,6 +12,7 @@ import { renderDocument, type LightPage } from './document';
 import { createErrorPage } from './error-page';
 import { loadHomePage } from './home-page';
 import { loadJobPage } from './job-page';
+import { loadListPage } from './list-page';
 
 function loadPage(ctx: RequestContext, { pathname, searchParams }: URL): Promise<LightPage> {
   const address = parsePagePath(pathname);
@@ -24,7 +25,7 @@ function loadPage(ctx: RequestContext, { pathname, searchParams }: URL): Promise
     case 'company':
       return loadCompanyPage(ctx, address.id, query);
     case 'list':
-      return loadHomePage(ctx);
+      return loadListPage(ctx, { ...address.filter, ...query });
   }
 }
 

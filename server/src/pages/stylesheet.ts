@@ -61,7 +61,7 @@ const LAYOUT = `
 
 const COMPONENTS = `
   .on-brand { background: var(--brand); color: var(--onBrand); }
-  .logo { gap: 4px; margin: 0 auto 0 -6px; font-weight: 700; }
+  .logo { gap: 8px; margin-right: auto; font-weight: 700; }
   .muted { color: var(--textMuted); }
   .muted, .small { ${declareFont('small')} }
   .link { color: var(--primary); font-weight: 500; cursor: pointer; }
@@ -104,9 +104,14 @@ const COMPONENTS = `
   .search label { display: grid; gap: 4px; font-weight: 500; ${declareFont('small')} }
   .search > :first-child, .search > :nth-child(4) { grid-column: 1 / -1; }
   .search input, .search select {
-    width: 100%; min-height: ${MIN_TARGET_SIZE}px; padding: 0 8px; font-weight: 400; ${declareFont('body')}
+    width: 100%; min-height: ${MIN_TARGET_SIZE}px; padding: 0 12px; font-weight: 400; ${declareFont('body')}
     border: 1px solid var(--borderStrong); border-radius: ${RADII.control}px;
     background: var(--surface); color: inherit;
+  }
+  .search select {
+    appearance: none; padding-right: 28px; text-overflow: ellipsis;
+    background: var(--surface) conic-gradient(from -45deg at bottom, currentColor 90deg, transparent 0)
+      right 12px center / 10px 5px no-repeat;
   }
   ::placeholder { color: var(--textMuted); }
   .job { display: flex; flex-direction: column; gap: 8px; }
@@ -129,6 +134,7 @@ const PAGES = `
   .prose * + h2 { margin-top: 12px; }
   .prose ul, .prose ol { padding-left: 1.75em; }
   .prose li + li { margin-top: 4px; }
+  .side { display: contents; }
   .actions { position: sticky; bottom: 0; display: flex; gap: 8px; margin: 0 -16px; padding: 12px 16px; border-width: 1px 0; border-radius: 0; }
   .actions :first-child { flex: 1; }
 `;
@@ -153,10 +159,10 @@ const WIDE_SCREENS = `
     .hero p { margin: 4px 0 8px; ${declareFont('heading')} }
     .halves { grid-template-columns: 1fr 1fr; gap: 48px; }
     .employers { padding: 40px; }
-    .detail { grid-template: auto 1fr / 1fr 340px; gap: 12px 24px; }
-    .detail article { grid-row: 1 / 3; }
+    .detail { grid-template-columns: 1fr 340px; gap: 24px; align-items: start; }
+    .side { position: sticky; top: 16px; display: grid; gap: 12px; }
     .detail article .card, .overview { padding: 24px; }
-    .actions { position: static; grid-area: 1 / 2; margin: 0; padding: 16px; border-width: 1px; border-radius: ${RADII.card}px; }
+    .actions { position: static; order: -1; margin: 0; padding: 16px; border-width: 1px; border-radius: ${RADII.card}px; }
   }
 `;
 

@@ -1,0 +1,1 @@
+export { OperatorArticlesScreen as default } from '@/features/prep/operator-list-screen';
