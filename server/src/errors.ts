@@ -15,6 +15,12 @@ export class FieldValidationError extends TRPCError {
   }
 }
 
+/** tRPC wraps an error that an input parser throws, so the cause is searched too. */
+export function findFieldErrors(error: Error): FieldErrors | undefined {
+  return [error, error.cause].find((candidate) => candidate instanceof FieldValidationError)
+    ?.fieldErrors;
+}
+
 /** Creates a refusal. Users see `message`; clients branch on `code`. */
 export function createError(code: TRPC_ERROR_CODE_KEY, message: string): TRPCError {
   return new TRPCError({ code, message });

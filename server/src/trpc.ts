@@ -2,7 +2,7 @@ import type { Role } from '@portal/domain/auth';
 import { defineStrings } from '@portal/domain/strings';
 import { initTRPC } from '@trpc/server';
 import type { Context } from './context';
-import { createError, FieldValidationError, getInternalErrorMessage } from './errors';
+import { createError, findFieldErrors, getInternalErrorMessage } from './errors';
 import type { Viewer } from './features/auth/sessions';
 
 const t = defineStrings('permissions', {
@@ -30,7 +30,7 @@ const trpc = initTRPC.context<RequestContext>().create({
     message: error.code === 'INTERNAL_SERVER_ERROR' ? getInternalErrorMessage() : shape.message,
     data: {
       ...shape.data,
-      fieldErrors: error instanceof FieldValidationError ? error.fieldErrors : undefined,
+      fieldErrors: findFieldErrors(error),
     },
   }),
 });

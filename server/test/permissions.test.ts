@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createPermissionFixture } from './support/permission-fixture';
 import { callProcedure, PROCEDURES } from './support/raw-call';
 import { startTestServer } from './support/test-server';
@@ -33,6 +33,23 @@ test.each(names.filter((name) => !entries[name].allow.includes('guest')))(
     )) {
       expect(await getStatus(name, callerName), callerName).toBeOneOf(REFUSAL_STATUSES);
     }
+  },
+);
+
+test.each(names.filter((name) => !entries[name].allow.includes('suspended')))(
+  '%s refuses its allowed caller while suspended',
+  async (name) => {
+    const [callerName] = entries[name].allow;
+    const setSuspension = (suspensionReason) =>
+      server.db
+        .updateTable('users')
+        .set({ suspensionReason })
+        .where('id', '=', callers[callerName].id)
+        .execute();
+    await setSuspension('Fraud');
+    onTestFinished(() => setSuspension(null));
+
+    expect(await getStatus(name, callerName)).toBeOneOf(REFUSAL_STATUSES);
   },
 );
 

@@ -13,7 +13,7 @@ export function FactList({
       {facts
         .filter(([, value]) => value)
         .map(([label, value]) => (
-          <Stack key={label} style={{ width: '50%', paddingRight: 8 }}>
+          <Stack key={label} style={{ minWidth: '50%', maxWidth: '100%', paddingRight: 8 }}>
             <MutedText size="caption">{label}</MutedText>
             <Text size="small" weight="medium" selectable>
               {value}

@@ -1,7 +1,7 @@
 import { COMPANY, createEmail } from '../../../test/builders';
-import { EMPLOYERS, EVERYONE, SEEKERS, USERS } from '../support/callers';
+import { EMPLOYERS, EVERYONE, SEEKERS, SESSIONS, USERS } from '../support/callers';
 
-export default async function createEntries({ server, guest }) {
+export default async function createEntries({ server, guest, employer, job }) {
   const email = createEmail();
   await guest.api.auth.sendCode.mutate({ email });
   return {
@@ -9,8 +9,13 @@ export default async function createEntries({ server, guest }) {
     'auth.sendCode': { allow: EVERYONE, input: { email: createEmail() } },
     'auth.verifyCode': { allow: EVERYONE, input: { email, code: server.smtp.getCode(email) } },
     'auth.chooseRole': { allow: USERS, input: { role: 'seeker' } },
-    'auth.signOut': { allow: ['otherSeeker', ...USERS], order: 100 },
-    'auth.signOutEverywhere': { allow: ['roleless', ...USERS], order: 100 },
+    'auth.signOut': { allow: ['otherSeeker', ...SESSIONS], order: 100 },
+    'auth.signOutEverywhere': { allow: ['roleless', ...SESSIONS], order: 100 },
+    'account.delete': { allow: ['otherEmployer', ...SESSIONS], order: 100 },
+    'GET /api/account/export': {
+      allow: SESSIONS,
+      request: (client) => client.fetch('/api/account/export'),
+    },
     'profiles.mine': { allow: SEEKERS },
     'profiles.save': {
       allow: SEEKERS,
@@ -23,6 +28,17 @@ export default async function createEntries({ server, guest }) {
     },
     'companies.mine': { allow: EMPLOYERS },
     'companies.save': { allow: EMPLOYERS, input: { ...COMPANY, website: 'example.com' } },
+    'companies.list': { allow: EVERYONE, input: { name: 'foods' } },
+    'companies.get': { allow: EVERYONE, input: { id: employer.companyId } },
+    'favourites.jobIds': { allow: SEEKERS },
+    'favourites.list': { allow: SEEKERS },
+    'favourites.set': { allow: SEEKERS, input: { jobId: job.id, isFavourite: true } },
+    'notices.muted': { allow: SESSIONS },
+    'notices.setPreference': {
+      allow: SESSIONS,
+      input: { category: 'messages', channel: 'mail', isEnabled: false },
+    },
+    'notices.registerDevice': { allow: USERS, input: { token: 'ExponentPushToken[device]' } },
     'notices.list': { allow: USERS },
     'notices.unreadCount': { allow: USERS },
     'notices.markRead': { allow: USERS, input: { upToId: '1' } },

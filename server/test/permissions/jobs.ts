@@ -7,7 +7,7 @@ export default async function createEntries({ employer, job }) {
   return {
     'jobs.feed': { allow: EVERYONE, input: { state: 'LA' } },
     'jobs.feedChanges': { allow: EVERYONE, input: { jobIds: [job.id] } },
-    'jobs.get': ownerOnly,
+    'jobs.get': { allow: ['employer', 'suspended'], input: { id } },
     'jobs.mine': { allow: EMPLOYERS },
     'jobs.create': {
       allow: EMPLOYERS,

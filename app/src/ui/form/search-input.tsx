@@ -15,7 +15,7 @@ export function SearchInput(props: TextInputProps): ReactNode {
         autoCorrect={false}
         maxLength={LIMITS.lineLength}
         {...props}
-        style={[styles.input, props.style]}
+        style={[{ paddingLeft: 40 }, props.style]}
       />
       <View style={styles.icon}>
         <Icon source={Search} />
@@ -25,7 +25,6 @@ export function SearchInput(props: TextInputProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  input: { paddingStart: 40 },
   icon: {
     position: 'absolute',
     left: 12,
