@@ -71,6 +71,10 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await createDatabase(name);
   return {
     url: replaceDatabaseName(getDevelopmentDatabaseUrl(), name),
-    drop: () => runAdminStatement(`drop database if exists ${name} with (force)`),
+    // FORCE may not end an autovacuum worker without superuser rights; a plain DROP cancels it.
+    drop: () =>
+      runAdminStatement(`drop database ${name} with (force)`).catch(() =>
+        runAdminStatement(`drop database ${name}`),
+      ),
   };
 }

@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 export interface TestSmtpServer {
   url: string;
   /** How the server treats each recipient from now on. */
-  mode: 'accept' | 'reject' | 'hang';
+  mode: 'accept' | 'delay' | 'reject' | 'hang';
   /** The recipient of every delivery attempt, accepted or not. */
   attempts: string[];
   getMessages: (recipient: string) => ParsedMail[];
@@ -25,6 +25,7 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
     onRcptTo({ address }, _session, callback) {
       smtp.attempts.push(address);
       if (smtp.mode === 'accept') callback();
+      if (smtp.mode === 'delay') setTimeout(callback, 2_000);
       if (smtp.mode === 'reject')
         callback(Object.assign(new Error('Try again later'), { responseCode: 451 }));
     },

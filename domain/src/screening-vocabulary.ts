@@ -12,13 +12,13 @@ export const AMOUNT = `(?:[₦$£] ?\\d[\\d,.]*[\\dk]|#\\d[\\d,.]*(?:[05]0|k)\\b
 export const ROUND_NUMBER = String.raw`\b\d{0,3},?\d[05]0\b`;
 
 export const FEE = buildWordPattern(`
-  fees?(?!-), levy, dues, a (?:\\w+ )?token, refundable, (?:proof|evidence|receipt) of (?:payment|transfer),
-  (?:registration|application|processing|form|agent|agency|caution|security|training|medical|admin\\w*) (?:charges?|deposit|money)`);
+  fee(?!-), fees (?:apply|must|of|is), levy, dues, a (?:\\w+ )?token, refundable, (?:proof|evidence|receipt) of (?:payment|transfer),
+  (?:registration|application|processing|form|agent|agency|caution|security|training|medical|admin\\w*) (?:fees|charges?|deposit|money)`);
 
 /** Things that scammers sell to applicants. */
 export const GOODS = buildWordPattern(`
   forms?, registration, training, medicals?, tests?, uniforms?, kits?, boots?, pack(?:age)?,
-  materials?, handbook, past questions, cards?, certificate, slot, visa, money, cash,
+  materials?, handbook, past questions, cards?, certificate, slot, visa, money, cash, fees,
   small (?:sum|amount|something)`);
 
 export const PAY = buildWordPattern(`

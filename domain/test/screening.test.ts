@@ -26,6 +26,7 @@ const GENUINE_SENTENCES = [
   'Verify each customer’s BVN',
   'Send your CV to 0803 000 5000 before 2027',
   'Knowledge of ISO 31000 is an advantage',
+  'We write software that schools use for fees and results',
 ];
 
 test.each(DEMANDS)('%j is a demand', (text) => {

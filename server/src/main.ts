@@ -37,6 +37,10 @@ await runEntryPoint(async () => {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     pushSender: createExpoPushSender(environment.EXPO_ACCESS_TOKEN),
   });
+  // pg-boss does not await the query that settles a batch, which rejects during a database outage.
+  process.on('unhandledRejection', (error) =>
+    server.context.logger.error({ err: error }, 'unhandled rejection'),
+  );
   await serveWebApp(server.app, WEB_APP_DIRECTORY);
   await server.context.tasks.startWorkers(server.context);
   await server.app.listen({ host: environment.HOST, port: environment.PORT });

@@ -77,7 +77,7 @@ const environmentSchema = object({
   IOS_APP_ID: string().trim(),
   ANDROID_APP_ID: string().trim(),
   ANDROID_CERTIFICATE_FINGERPRINTS: listSchema,
-  LOG_LEVEL: string().oneOf(['error', 'warn', 'info']).default('info'),
+  LOG_LEVEL: string().oneOf(['fatal', 'error', 'warn', 'info']).default('info'),
 });
 
 export type Environment = InferType<typeof environmentSchema>;

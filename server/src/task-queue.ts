@@ -34,6 +34,19 @@ type Payload = { id: string } | null;
 const BATCH_SIZE = 20;
 const QUEUE_OPTIONS = { retryLimit: 3, retryDelay: 15, retryBackoff: true, expireInSeconds: 120 };
 
+/** Holds a lock, because pg-boss deadlocks when two servers create queues at the same time. */
+async function createQueues(boss: PgBoss, pool: Pool, tasks: Task[]): Promise<void> {
+  const lockClient = await pool.connect();
+  try {
+    await lockClient.query("select pg_advisory_lock(hashtext('create-queues'))");
+    await boss.start();
+    for (const { name } of tasks) await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
+  } finally {
+    // Destroying the connection releases its lock.
+    lockClient.release(true);
+  }
+}
+
 export async function createTaskQueue(
   pool: Pool,
   tasks: Task[],
@@ -42,10 +55,11 @@ export async function createTaskQueue(
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
     maintenanceIntervalSeconds: 30,
+    // At the default of 30, two checks can be a minute apart and miss a task's minute.
+    cronMonitorIntervalSeconds: 10,
   });
   boss.on('error', (error) => logger.error({ err: error }, 'task queue error'));
-  await boss.start();
-  for (const { name } of tasks) await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
+  await createQueues(boss, pool, tasks);
 
   // Each run is settled separately, so that one failure does not retry its whole batch.
   async function runBatch(ctx: Context, task: Task, batch: PgBoss.Job<Payload>[]): Promise<void> {

@@ -53,7 +53,11 @@ export function Touchable({ href, style, onPress, onSelect, ...props }: Touchabl
   if (!href || props.disabled)
     return <FeedbackPressable {...props} onPress={onPress} baseStyle={style} />;
   return (
-    <Link href={href} asChild>
+    <Link
+      href={href}
+      asChild
+      target={typeof href === 'string' && href.startsWith('http') ? '_blank' : undefined}
+    >
       <FeedbackPressable {...props} onPress={handleLinkPress} baseStyle={style} />
     </Link>
   );

@@ -20,6 +20,7 @@ function selectAccountData({ db }: Context, userId: string): Sections {
       .selectFrom('reports')
       .select(['target', 'targetId', 'reason', 'details', 'createdAt'])
       .where('reporterUserId', '=', userId),
+    checklistTicks: db.selectFrom('prepTicks').selectAll().where('userId', '=', userId),
     mutedNotices: db
       .selectFrom('mutedNotices')
       .select(['category', 'channel'])
@@ -53,6 +54,10 @@ function selectSeekerData({ db }: Context, seekerId: string): Sections {
     favourites: db
       .selectFrom('favourites')
       .select(['jobId', 'createdAt'])
+      .where('seekerId', '=', seekerId),
+    jobAlerts: db
+      .selectFrom('jobAlerts')
+      .select(['criteria', 'frequency', 'createdAt'])
       .where('seekerId', '=', seekerId),
     receivedMessages: db
       .selectFrom('messages')
