@@ -74,6 +74,8 @@ describe('findPlaces', () => {
     ['Surulere, Oyo', 'Surulere, Oyo'],
     ['Obi, Nasarawa', 'Obi, Nasarawa'],
     ['Nasarawa, Kano', 'Nasarawa, Kano'],
+    ['Ring Road, Benin City', 'Benin City, Edo'],
+    ['Edo State, Nigeria', 'Edo State'],
     ['14B Admiralty Way, Lekki Phase 1', 'Lekki Phase 1, Lagos'],
     ['Plot 7, Aminu Kano Crescent, Wuse II', 'Wuse 2, Abuja'],
     ['Km 3 Aba Road, PH', 'Port Harcourt, Rivers'],

@@ -95,16 +95,25 @@ export function locateAddress(
   return rankLocalities(mentions)[0] ?? getLocality(gazetteer, city, state) ?? null;
 }
 
-/** Returns the localities that free text names, in `state` or the states that fit the most names. */
+/**
+ * Returns the places that free text names, in `state` or else in the states that fit the most
+ * names. An address ends with its largest place, so the state of a later name comes first.
+ */
 export function findPlacesInText(gazetteer: Gazetteer, text: string, state?: StateCode): Place[] {
-  const places = findMentions(gazetteer, text, state).flat();
-  const mentionsByState = [...new Set(places.map((place) => place.state))].map((state) =>
-    findMentions(gazetteer, text, state).filter((mention) =>
-      mention.some((place) => places.includes(place)),
-    ),
+  const mentions = findMentions(gazetteer, text, state);
+  const states = new Set(
+    mentions.toReversed().flatMap((mention) => mention.map((place) => place.state)),
+  );
+  const mentionsByState = [...states].map((state) =>
+    mentions
+      .map((mention) => mention.filter((place) => place.state === state))
+      .filter((mention) => mention.length > 0),
   );
   const maxMentionCount = Math.max(...mentionsByState.map((mentions) => mentions.length));
   return mentionsByState
     .filter((mentions) => mentions.length === maxMentionCount)
-    .flatMap(rankLocalities);
+    .flatMap((mentions) => [
+      ...rankLocalities(mentions),
+      ...mentions.flat().filter(({ kind }) => kind === 'state'),
+    ]);
 }
