@@ -120,13 +120,14 @@ describe('a job page', () => {
 test.each(['held_by_screening', 'held_for_review', 'removed'])(
   'a job that is %s is on no page and in no sitemap',
   async (moderation) => {
-    const job = await publishJob(employer, { title: 'Moderated Clerk' });
+    const owner = await createEmployer(server);
+    const job = await publishJob(owner, { title: 'Moderated Clerk' });
     await server.db.updateTable('jobs').set({ moderation }).where('id', '=', job.id).execute();
     await publishJobChanges(server.context, [job.id]);
 
-    for (const path of ['/', '/vacancies', '/vacancies?keyword=clerk', companyPath])
+    for (const path of ['/', '/vacancies', '/vacancies?keyword=clerk', `/vacancies/companies/${owner.companyId}`])
       expect((await fetchPage(guest, path)).jobTitles, path).not.toContain(job.title);
-    for (const client of [guest, employer])
+    for (const client of [guest, owner])
       expect((await fetchPage(client, getJobPagePath(job))).status).toBe(404);
     expect(await fetchSitemapUrls(guest)).not.toContain(server.url + getJobPagePath(job));
   },
