@@ -4,9 +4,9 @@ import { extractCv } from '@portal/server/features/cv/extract-cv';
 import type { ParsedCv } from '@portal/server/features/cv/parse/parse-cv';
 
 interface Truth {
-  contact: { full_name: string };
-  experience: { title: string; company: string; dates: string }[];
-  education: { institution: string }[];
+  fullName: string;
+  experience: { role: string; employer: string; start: string | null; end: string | null }[];
+  education: { school: string }[];
   skills: string[];
 }
 
@@ -18,8 +18,6 @@ export interface FieldResult {
   isCorrect: boolean;
 }
 
-const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-
 function normalizeText(text: string): string {
   return text
     .normalize('NFC')
@@ -27,28 +25,16 @@ function normalizeText(text: string): string {
     .replace(/[^\p{L}\p{M}\p{N}+#]/gu, '');
 }
 
-/** Reads a truth file's dates without the product's parser. A year alone spans January to December. */
-function parseTruthDates(dates: string): string {
-  const matches = [...dates.matchAll(/(?:([a-z]{3})[a-z]*\.?,? |\b(\d{1,2})\/)?(\d{4})/gi)];
-  const isOngoing = /present|date|current|now/i.test(dates);
-  return [matches[0], isOngoing ? undefined : matches.at(-1)]
-    .map((match, index) => {
-      if (!match) return null;
-      const [, monthName = '', monthNumber, year] = match;
-      const month =
-        MONTH_NAMES.indexOf(monthName.toLowerCase()) + 1 ||
-        Number(monthNumber) ||
-        (index === 0 ? 1 : 12);
-      return `${year}-${String(month).padStart(2, '0')}`;
-    })
-    .join(' to ');
+/** A year with no month starts in January and ends in December. */
+function formatDates({ start, end }: { start: string | null; end: string | null }): string {
+  return [start?.padEnd(7, '-01'), end?.padEnd(7, '-12')].join(' to ');
 }
 
-function compareWithTruth(fileName: string, truth: Truth, cv: ParsedCv | null): FieldResult[] {
+function compareWithTruth(fileName: string, truth: Truth, cv: ParsedCv): FieldResult[] {
   const compareField = (
     kind: FieldResult['kind'],
     expected: string,
-    candidates: (string | undefined)[] = [],
+    candidates: (string | undefined)[],
   ): FieldResult => ({
     fileName,
     kind,
@@ -59,21 +45,19 @@ function compareWithTruth(fileName: string, truth: Truth, cv: ParsedCv | null): 
     ),
   });
   return [
-    compareField('name', truth.contact.full_name, [cv?.fullName]),
-    ...truth.experience.flatMap(({ title, company, dates }, index) => {
-      const entry = cv?.experience[index];
+    compareField('name', truth.fullName, [cv.fullName]),
+    ...truth.experience.flatMap((job, index) => {
+      const entry = cv.experience[index];
       return [
-        compareField('role', title, [entry?.role]),
-        compareField('employer', company, [entry?.employer]),
-        compareField('dates', parseTruthDates(dates), [
-          entry && [entry.start, entry.end].join(' to '),
-        ]),
+        compareField('role', job.role, [entry?.role]),
+        compareField('employer', job.employer, [entry?.employer]),
+        compareField('dates', formatDates(job), [entry && formatDates(entry)]),
       ];
     }),
-    ...truth.education.map(({ institution }, index) =>
-      compareField('school', institution, [cv?.education[index]?.school]),
+    ...truth.education.map(({ school }, index) =>
+      compareField('school', school, [cv.education[index]?.school]),
     ),
-    ...truth.skills.map((skill) => compareField('skill', skill, cv?.skills)),
+    ...truth.skills.map((skill) => compareField('skill', skill, cv.skills)),
   ];
 }
 
@@ -88,7 +72,7 @@ export async function scoreCvs(directory: string): Promise<FieldResult[]> {
     const truthName = fileName.replace(/\.\w+$/, '.truth.json');
     if (!fileNames.includes(truthName)) continue;
     const truth = JSON.parse(await readFile(join(directory, truthName), 'utf8')) as Truth;
-    const cv = await extractCv(await readFile(join(directory, fileName))).catch(() => null);
+    const cv = await extractCv(await readFile(join(directory, fileName)));
     results.push(...compareWithTruth(fileName, truth, cv));
   }
   return results;

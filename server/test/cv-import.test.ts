@@ -42,7 +42,7 @@ describe('a CV with no summary', async () => {
   test('gets a summary from its own facts', () => {
     expect(draft.isSummaryDrafted).toBe(true);
     expect(draft.cv.summary).toBe(
-      'Accounts Officer with 7 years of work experience, most recently at Ojamart Stores Ltd. B.Sc. Accounting from University of Ilorin, Ilorin. Key skills: Excel, Bookkeeping, Payroll, Sage 50.',
+      'Accounts Officer with 7 years of work experience, most recently at Ojamart Stores Ltd. B.Sc. Accounting from University of Ilorin. Key skills: Excel, Bookkeeping, Payroll, Sage 50.',
     );
   });
 

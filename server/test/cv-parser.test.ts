@@ -131,9 +131,17 @@ describe('education', () => {
     );
 
     expect(education).toEqual([
-      { school: 'Rumfa College, Kano', qualification: 'SSCE', year: 2010 },
+      { school: 'Rumfa College', qualification: 'SSCE', year: 2010 },
       { school: 'Bayero University', qualification: 'B.Sc. Physics', year: 2016 },
     ]);
+  });
+
+  test.each([
+    ['University of Nigeria, Nsukka, Enugu State', 'University of Nigeria'],
+    ['Federal Polytechnic, Ilaro, Ogun State', 'Federal Polytechnic, Ilaro'],
+    ['University of California, Berkeley', 'University of California, Berkeley'],
+  ])('"%s" is named "%s"', (line, school) => {
+    expect(importLines('EDUCATION', line).education).toMatchObject([{ school }]);
   });
 
   test('the NYSC certificate is a certification', () => {
@@ -153,6 +161,8 @@ describe('skills', () => {
     ['• C++\t• .NET | UI/UX', ['C++', '.NET', 'UI/UX']],
     ['Ability to plan, organise and lead', ['Ability to plan, organise and lead']],
     ['Languages: English, Hausa', []],
+    ['Word, Excel and Sage', ['Word', 'Excel', 'Sage']],
+    ['Welding, Health and Safety', ['Welding', 'Health and Safety']],
   ])('"%s" gives %j', (line, skills) => {
     expect(importLines('S K I L L S', line).skills).toEqual(skills);
   });
@@ -164,6 +174,8 @@ describe('personal data', () => {
     [['Curriculum Vitae of Mrs. Emem Grace Okon, ACA']],
     [['BIO-DATA', 'Surname\t:\tOKON', 'Other names\t:\tEmem Grace']],
     [['Emem Grace', 'Okon']],
+    [['OKON, EMEM GRACE']],
+    [['OKON Emem Grace, RN']],
   ])('%j gives the name', (lines) => {
     expect(importLines(...lines).fullName).toBe('Emem Grace Okon');
   });
@@ -187,6 +199,13 @@ describe('personal data', () => {
       phone: null,
     });
   });
+
+  test.each(['Status: Single', 'Born 8th Dec. 1991', 'Female, Married, Muslim', 'Religion\tIslam'])(
+    '"%s" is removed from any section',
+    (line) => {
+      expect(importLines('SKILLS', 'Excel', line).skills).toEqual(['Excel']);
+    },
+  );
 
   test('private facts are removed from a summary', () => {
     expect(

@@ -49,6 +49,13 @@ export function ImportCvButton({ variant = 'primary', onSaved }: ImportCvButtonP
     setOpenImport(draft.read());
   }
 
+  function resumeReview(): void {
+    const storedImport = draft.read();
+    setOpenImport(storedImport);
+    // The button on another screen may have saved it.
+    setIsUnsaved(storedImport !== null);
+  }
+
   function closeReview(): void {
     setOpenImport(null);
     setIsUnsaved(draft.read() !== null);
@@ -68,11 +75,7 @@ export function ImportCvButton({ variant = 'primary', onSaved }: ImportCvButtonP
     <Stack gap={8}>
       {isUnsaved && (
         <Banner message={t('unsaved')}>
-          <Button
-            label={t('review')}
-            variant="secondary"
-            onPress={() => setOpenImport(draft.read())}
-          />
+          <Button label={t('review')} variant="secondary" onPress={resumeReview} />
         </Banner>
       )}
       <UploadButton

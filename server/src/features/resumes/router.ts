@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   createIntegerSchema,
   idInputSchema,
@@ -75,6 +76,7 @@ export const resumesRouter = createRouter({
         await lockResumes(ctx);
         const current = await getOwnResume(ctx, id);
         const edited = { ...current, ...fields };
+        if (isDeepStrictEqual(edited, current)) return current;
         const hasConflict =
           baseVersion && baseVersion !== current.version && editorId !== current.editorId;
         return hasConflict

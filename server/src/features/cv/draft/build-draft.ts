@@ -14,7 +14,8 @@ function findResidence(geocoder: Geocoder, address: string): Pick<Cv, 'state' | 
   const state = region?.kind === 'state' ? region.state : undefined;
   if (state && parts.length <= 2 && !/^(?:no|plot|\d)|street|road/i.test(address))
     return { state, city: parts.at(-2) ?? '' };
-  const [place] = address === '' ? [] : geocoder.findPlaces(address, state);
+  // `findPlaces` would complete a single word, such as "UK" to Ukwa.
+  const [place] = address.includes(' ') ? geocoder.findPlaces(address, state) : [region];
   return {
     state: place?.state ?? state ?? null,
     city: place && place.kind !== 'state' ? place.name : '',

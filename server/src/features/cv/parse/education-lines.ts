@@ -1,6 +1,6 @@
 import type { EducationEntry } from '@portal/domain/resumes';
 import { getLabelField, parseCell } from './labels';
-import { isLocation, removeLocationSuffix } from './locations';
+import { isLocation, removeAddress } from './locations';
 import { findPeriod, removePeriod } from './periods';
 import { getQualificationLevel } from './qualifications';
 import { SCHOOL_WORD } from './vocabulary';
@@ -19,7 +19,6 @@ export interface EducationLine extends Partial<EducationEntry> {
 const PART_BOUNDARY = /(?=(?:[,:;] | ?[–—] | - | (?:at|from) )(?![^()]*\)))|(?= \([^()]*\)$)/;
 const NOTE =
   /^(?:[\w ]*(?:course ?work|courses|project|thesis|dissertation|gpa|subjects|activities)\b[\w ]*:|(?:first|second|third) class|(?:upper|lower) credit|distinction|best |president|member|graduated)/i;
-const REGION_SUFFIX = /(?:, (?:[\p{L} -]+ State|Nigeria|FCT))+$|, [\p{L} ]+, [A-Z]{2}$/u;
 const MAX_NAME_WORD_COUNT = 14;
 
 function classifyName(text: string): NameField | null {
@@ -67,7 +66,7 @@ export function parseEducationLine(text: string): EducationLine {
   }
   return {
     ...line,
-    school: line.school && removeLocationSuffix(cleanName(line.school)).replace(REGION_SUFFIX, ''),
+    school: line.school && removeAddress(cleanName(line.school)),
     qualification: line.qualification && cleanName(line.qualification),
     // A course that is still running has a period and no year.
     year: period ? Number(period.end?.slice(0, 4)) || null : undefined,

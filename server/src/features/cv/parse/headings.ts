@@ -34,6 +34,7 @@ const PHRASES: [RegExp, SectionKind][] = [
     'experience',
   ],
   [/^industrial training/, 'experience'],
+  [/^personal(?: info)?$/, 'personal'],
   [
     /^(?:professional|other|additional) (?:qualifications?|certificates?|development)/,
     'certifications',

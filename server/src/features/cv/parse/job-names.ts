@@ -1,11 +1,6 @@
-import { isLocation, removeLocationSuffix } from './locations';
+import { isLocation, removeAddress } from './locations';
 import { DEPARTMENT_WORD, ORGANIZATION_WORD, ROLE_WORD } from './vocabulary';
-import {
-  convertCapitals,
-  removeParentheses,
-  splitOutsideParentheses,
-  trimPunctuation,
-} from './words';
+import { convertCapitals, removeParentheses, trimPunctuation } from './words';
 
 export interface JobNames {
   role: string;
@@ -19,9 +14,6 @@ const SEPARATORS = [
   /, | \/ /g,
   / (?=\([^()]+\)$)/g,
 ];
-/** Institutions that exist in many towns, so that the town is part of the name. */
-const GENERIC_INSTITUTION =
-  /^(?:federal (?:medical|polytechnic|government|college|university)|general hospital|government|community)/i;
 /** A rank that a department may follow, as in "Lead, Product Design". */
 const RANK_ONLY = /^(?:head|(?:team )?lead|director|vp|vice president)$/i;
 const ROLE_ACRONYM = /^(?:.{2,3}|NYSC|SIWES|HVAC|HSSE|QHSE|CCTV)$/;
@@ -69,17 +61,6 @@ export function splitJobNames(text: string): JobNames | null {
       ),
     );
   return candidates.find(isRoleAndEmployer) ?? null;
-}
-
-function removeAddress(employer: string): string {
-  const [name = '', ...otherParts] = splitOutsideParentheses(removeLocationSuffix(employer), /, /);
-  const addressIndex = otherParts.findIndex((part, index) => {
-    if (index === 0 && GENERIC_INSTITUTION.test(name)) return /\d|state$/i.test(part);
-    return !ORGANIZATION_WORD.test(part) && !/ (?:and|&) /.test(part);
-  });
-  return [name, ...(addressIndex === -1 ? otherParts : otherParts.slice(0, addressIndex))].join(
-    ', ',
-  );
 }
 
 /** A role with no known word is recognised by the employer after it, as in "Usher, Faith Ltd". */

@@ -2,7 +2,7 @@ import type { Line } from '../read/document';
 
 const LABELS = {
   private:
-    /date of birth|birth ?(?:date|day)|d ?o ?b|born|age|place of birth|sex|gender|religion|denomination|marital(?: status)?|(?:state|place|town|l ?g ?a) of origin.*|state l ?g ?a|origin|l ?g ?a|local gov(?:t|ernment)(?: area)?(?: of origin)?|home ?town|tribe|nationality|next of kin.*|.* of next of kin|(?:no|number) of children|maiden name|genotype|blood group|height|weight|nin|bvn|health status|permanent (?:home )?address/,
+    /date of birth|birth ?(?:date|day)|d ?o ?b|born|age|place of birth|sex|gender|religion|denomination|marital(?: status)?|status|faith|kin s .*|(?:state|place|town|l ?g ?a) of origin.*|state l ?g ?a|origin|l ?g ?a|local gov(?:t|ernment)(?: area)?(?: of origin)?|home ?town|tribe|nationality|next of kin.*|.* of next of kin|(?:no|number) of children|maiden name|genotype|blood group|height|weight|nin|bvn|health status|permanent (?:home )?address/,
   fullName: /(?:full )?names?|names? in full/,
   surname: /surname|last name|family name/,
   firstName: /first ?name|given names?|forenames?/,

@@ -10,6 +10,9 @@ const NOT_SKILLS =
 /** The commas in "Ability to plan, organise and lead" do not separate skills. */
 const PHRASE_START = /^(?:ability|able|good|excellent|strong|sound|effective|highly|very|I)\b/i;
 
+const COMPOUND_SKILL =
+  / and (?:safety|evaluation|gas|development|beverage|marketing|loss|control|benefits|supply)\b/i;
+
 /** A name, an issuer and a town. More parts between commas are several certifications. */
 const MAX_CERTIFICATION_PART_COUNT = 3;
 
@@ -19,7 +22,14 @@ function splitSkillList(text: string): string[] {
     PHRASE_START.test(text) &&
     / (?:and|with) /.test(text) &&
     items.slice(1).every((item) => /^\p{Ll}/u.test(item));
-  return isPhrase ? [text] : items.map((item) => item.replace(/^(?:and|&) /, ''));
+  if (isPhrase || items.length < 2) return [text];
+  const lastItem = (items.pop() ?? '').replace(/^(?:and|&) /, '');
+  return [
+    ...items,
+    ...(COMPOUND_SKILL.test(lastItem)
+      ? [lastItem]
+      : splitOutsideParentheses(lastItem, / and (?=\p{Lu})/u)),
+  ];
 }
 
 export function parseSkills(lines: Line[]): string[] {

@@ -1,13 +1,26 @@
+import { readGazetteerEntries } from '../../places/gazetteer';
+import { createPlaceKey } from '../../places/place-words';
 import { ORGANIZATION_WORD, PLACE_WORD, ROLE_WORD } from './vocabulary';
-import { countWords, removeParentheses } from './words';
+import { countWords, removeParentheses, splitOutsideParentheses } from './words';
 
 export const STREET_ADDRESS =
   /^(?:no\.? ?|plot |km |block |flat )?\d+\w?,? .*\b(?:street|str?|road|rd|avenue|close|crescent|way|expressway|lane|drive|estate|layout)\b/i;
 
 const CITY_AND_REGION = /^\p{L}+(?: \p{L}+)?, \p{L}+(?: \p{L}+)?$/u;
+const CITY_AND_STATE_CODE = /, [\p{L} ]+, [A-Z]{2}$/u;
 const ALL_PLACE_WORDS = new RegExp(PLACE_WORD.source, 'giu');
 
+/** Institutions that exist in many towns, so that the town is part of the name. */
+const GENERIC_INSTITUTION =
+  /^(?:(?:the|federal|general|government|community|medical|centre|hospital|polytechnic|university|college|of|education|technology|agriculture|day|girls|science|technical|primary|secondary|school) ?)+$/i;
+const NIGERIAN_PLACE_KEYS = new Set(
+  readGazetteerEntries().flatMap(({ name, aliases = [] }) =>
+    [name, ...aliases].map(createPlaceKey),
+  ),
+);
+
 function isPlaceName(text: string): boolean {
+  if (NIGERIAN_PLACE_KEYS.has(createPlaceKey(text))) return true;
   return PLACE_WORD.test(text) && !/\p{L}/u.test(text.replace(ALL_PLACE_WORDS, ''));
 }
 
@@ -22,10 +35,32 @@ export function isLocation(text: string): boolean {
 }
 
 /** Removes a location that follows `name` after a dash or in parentheses. */
-export function removeLocationSuffix(name: string): string {
+function removeLocationSuffix(name: string): string {
   const [, prefix, afterDash, inParentheses] =
     /^(.+)(?: [–—-] (.+)| \(([^()]+)\))$/.exec(name) ?? [];
   const suffix = afterDash ?? inParentheses ?? '';
   const isCityAndRegion = CITY_AND_REGION.test(suffix) && !ORGANIZATION_WORD.test(suffix);
   return prefix && (isCityAndRegion || isLocation(suffix)) ? prefix : name;
+}
+
+/** True if the town after `name` tells it from others, as in "University of California, Berkeley". */
+function isCampus(name: string, town: string): boolean {
+  if (/\d|state$/i.test(town)) return false;
+  return GENERIC_INSTITUTION.test(name) || (/university/i.test(name) && !isPlaceName(town));
+}
+
+/** Removes the address that follows the name of an employer or a school. */
+export function removeAddress(text: string): string {
+  const [name = '', ...otherParts] = splitOutsideParentheses(
+    removeLocationSuffix(text).replace(CITY_AND_STATE_CODE, ''),
+    /, /,
+  );
+  const addressIndex = otherParts.findIndex(
+    (part, index) =>
+      !ORGANIZATION_WORD.test(part) &&
+      !/ (?:and|&) /.test(part) &&
+      !(index === 0 && isCampus(name, part)),
+  );
+  const nameParts = addressIndex === -1 ? otherParts : otherParts.slice(0, addressIndex);
+  return [name, ...nameParts].join(', ');
 }

@@ -6,6 +6,7 @@ import { ORGANIZATION_WORD, ROLE_WORD } from './vocabulary';
 import {
   convertCapitals,
   isCapitalized,
+  isUpperCase,
   removeParentheses,
   splitCells,
   trimPunctuation,
@@ -91,15 +92,23 @@ function findNameByEmail(lines: Line[]): string {
   );
 }
 
+/** A surname is marked by a comma after it, or by being the only word in capitals. */
+function putSurnameLast(name: string): string[] {
+  const [firstWord = '', ...otherWords] = name.split(' ');
+  const isOnlyCapitals =
+    isUpperCase(firstWord) && /^\p{L}{3}/u.test(firstWord) && !isUpperCase(otherWords.join(' '));
+  return firstWord.endsWith(',') || isOnlyCapitals
+    ? [...otherWords, firstWord.replace(',', '')]
+    : [firstWord, ...otherWords];
+}
+
 /** Finds the seeker's name. Neither list may include the referees. */
 export function findPersonName(personalLines: Line[], allLines: Line[]): string {
   const name =
     cleanName(findLabelledName(personalLines)) ||
     findProminentName(personalLines) ||
     findNameByEmail(allLines);
-  return name
-    .replace(',', '')
-    .split(' ')
+  return putSurnameLast(name)
     .map((word) => convertCapitals(word))
     .join(' ');
 }

@@ -55,10 +55,7 @@ const STATE_NAMES = STATES.values.map((state) =>
   STATES.getLabel(state).replace(' (FCT)', '').replace(' ', '[\\s-]'),
 );
 
-/** States, the largest cities, and the other words that end a place. */
+/** States, and the other words that end a place. */
 export const PLACE_WORD = createWordPattern(`
   ${STATE_NAMES.join(' ')} state nigeria fct remote hybrid on-?site usa uk ghana
-  aba abakaliki abeokuta akure apapa asaba awka benin\\scity calabar ibadan ikeja ikoyi ikorodu ilorin jos lafia
-  lekki lokoja maiduguri makurdi minna nnewi onitsha osogbo owerri port[\\s-]harcourt surulere umuahia uyo
-  victoria\\sisland warri yaba yenagoa yola zaria
 `);

@@ -8,6 +8,7 @@ import { findColumns, type Column } from './pdf-columns';
 const MAX_LINE_HEIGHT = 1.8;
 /** The usual space, in points, between a cell's text and the next cell's. */
 const CELL_PADDING = 12;
+const MAX_LIST_ITEM_LENGTH = 60;
 const UNFINISHED_ENDING = /(?:[,&/–-]|\b(?:and|of|in|for|the|to|with)|\([^)]*)$/;
 const LABEL_START = /^\p{Lu}[\p{L} /&]{1,28}:/u;
 const LIGATURE = /[\ufb00-\ufb06]/g;
@@ -37,11 +38,20 @@ function isDirectlyBelow(previous: TextRun, run: TextRun): boolean {
   );
 }
 
+/** In a narrow column, any two short items of a list look like one wrapped line. */
+function isListItem({ text }: Paragraph, sectionKind: SectionKind | null): boolean {
+  if (sectionKind === 'skills') return !/.[,|•·]/.test(text);
+  return (
+    (sectionKind === 'personal' || sectionKind === 'certifications') &&
+    text.length <= MAX_LIST_ITEM_LENGTH
+  );
+}
+
 function isContinuation(
   paragraph: Paragraph,
   run: TextRun,
   column: Column,
-  isInList: boolean,
+  sectionKind: SectionKind | null,
 ): boolean {
   const { lastRun } = paragraph;
   if (!isDirectlyBelow(lastRun, run) || LABEL_START.test(run.text)) return false;
@@ -58,8 +68,7 @@ function isContinuation(
   const isMidSentence =
     /^\p{Ll}+\b(?![.@]\w)/u.test(run.text) || UNFINISHED_ENDING.test(paragraph.text);
   if (isMidSentence) return remainingWidth < firstWordWidth + 4 * run.fontSize;
-  // In a narrow list, any two items look like one wrapped line unless the second is indented.
-  if (isInList && run.left <= paragraph.left + 1 && !/.[,|•·]/.test(paragraph.text)) return false;
+  if (isListItem(paragraph, sectionKind) && run.left <= paragraph.left + 1) return false;
   return hasSameFont && remainingWidth < firstWordWidth && !DUTY_START.test(run.text);
 }
 
@@ -69,8 +78,7 @@ function buildParagraphs(column: Column): Paragraph[] {
   for (const run of column.runs) {
     const paragraph = paragraphs.at(-1);
     sectionKind = getHeadingKind(run.text) ?? sectionKind;
-    const isInList = sectionKind === 'skills' || sectionKind === 'personal';
-    if (paragraph && isContinuation(paragraph, run, column, isInList)) {
+    if (paragraph && isContinuation(paragraph, run, column, sectionKind)) {
       paragraph.text += (/\S[-/]$/.test(paragraph.text) ? '' : ' ') + run.text;
       paragraph.right = Math.max(paragraph.right, run.right);
       paragraph.lastRun = run;
