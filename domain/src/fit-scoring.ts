@@ -131,9 +131,9 @@ export function createFitScorer(job: FitJob): (applicant: Applicant) => Fit {
     const fitReasons = [
       ...mustHaveReasons,
       checkRole(titleParts, resume),
-      checkSkills(advertTerms, resume),
       checkExperience(job, resume),
       checkLocation(job, resume),
+      checkSkills(advertTerms, resume),
     ].filter((reason) => reason !== undefined);
     const fitScore = fitReasons.reduce(
       (sum, reason) => sum + getPoints(reason),

@@ -5,9 +5,9 @@ const t = defineStrings('fit', {
   skillsMissed: 'No listed skill is in the advert',
   role: 'Similar role: {{detail}}',
   roleMissed: 'No similar role',
-  experience: 'Enough experience for the level',
+  experience: 'Enough experience',
   experienceMissed: 'Less experience than the level needs',
-  location: 'Lives in a state where the job is',
+  location: 'Lives in the job’s state',
   locationMissed: 'Lives in another state',
 });
 

@@ -12,7 +12,7 @@ import { ResumeView } from '@/features/resumes/resume-view';
 import { createStringsHook } from '@/i18n';
 import { Avatar } from '@/ui/avatar';
 import { DownloadButton } from '@/ui/download-button';
-import { FactList } from '@/ui/fact-list';
+import { FieldRow } from '@/ui/form/field';
 import { Card, Row, Stack } from '@/ui/layout';
 import { ScreenBody } from '@/ui/screen';
 import { Heading, joinDetails, MutedText, Text } from '@/ui/text';
@@ -23,8 +23,6 @@ import { NoteCard } from './note-card';
 const useStrings = createStringsHook('applicantDetail', {
   deletedUser: 'Deleted user',
   contact: 'Contact',
-  email: 'E-mail',
-  phone: 'Phone',
   pdf: 'Attached PDF',
   coverNote: 'Cover note',
 });
@@ -73,13 +71,11 @@ export default function ApplicantDetail({ application }: { application: Applicat
           <>
             <ResumeView resume={snapshot} />
             <Card title={t('contact')} gap={12}>
-              <FactList
-                facts={[
-                  [t('email'), snapshot.email],
-                  [t('phone'), snapshot.phone],
-                ]}
-              />
-              <Row wrap>
+              <Stack>
+                <Text selectable>{snapshot.email}</Text>
+                {snapshot.phone !== null && <Text selectable>{snapshot.phone}</Text>}
+              </Stack>
+              <FieldRow minWidth={180}>
                 <MessageButton applicationId={id} />
                 {snapshot.pdfKey ? (
                   <DownloadButton
@@ -89,7 +85,7 @@ export default function ApplicantDetail({ application }: { application: Applicat
                   />
                 ) : null}
                 <ExportPdfButton source="application" id={id} name={name} />
-              </Row>
+              </FieldRow>
             </Card>
             <NoteCard applicationId={id} savedText={application.note ?? ''} />
           </>

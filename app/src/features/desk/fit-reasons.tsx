@@ -5,33 +5,45 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { createStringsHook } from '@/i18n';
+import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Divider, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 const useStrings = createStringsHook('fitReasons', {
-  met: ' · must-have met',
-  missed: ' · must-have missed',
+  met: 'Must-have met',
+  missed: 'Must-have missed',
 });
 
-/** `isMet` is undefined for an answer that is not a must-have. */
-function ReasonRow({
-  isMet,
-  children,
+const RESULT_STYLES = {
+  met: { source: CircleCheck, color: 'primary' },
+  missed: { source: CircleX, color: 'warning' },
+} as const;
+
+/** `reason` is undefined for a question that is not a must-have. */
+function AnswerRow({
+  answer,
+  reason,
 }: {
-  isMet: boolean | undefined;
-  children: ReactNode;
+  answer: Answer;
+  reason: FitReason | undefined;
 }): ReactNode {
-  const resultIcon = isMet ? (
-    <Icon source={CircleCheck} color="primary" />
-  ) : (
-    <Icon source={CircleX} color="warning" />
-  );
+  const t = useStrings();
+  const result = reason?.isMet ? 'met' : 'missed';
   return (
     <Row align="flex-start">
-      {isMet === undefined ? <Icon source={Minus} color="borderStrong" /> : resultIcon}
+      {reason ? (
+        <Stack accessible role="img" aria-label={t(result)}>
+          <Icon {...RESULT_STYLES[result]} />
+        </Stack>
+      ) : (
+        <Icon source={Minus} color="borderStrong" />
+      )}
       <Text fill size="small" selectable>
-        {children}
+        {answer.text}{' '}
+        <Text size="small" weight="bold">
+          {formatAnswer(answer)}
+        </Text>
       </Text>
     </Row>
   );
@@ -49,31 +61,26 @@ export function FitReasons({
   return (
     <Stack gap={8}>
       <Divider />
-      {answers.map((answer) => {
-        const isMet = reasons.find(
-          (reason) => reason.kind === 'mustHave' && reason.questionId === answer.questionId,
-        )?.isMet;
-        return (
-          <ReasonRow key={answer.questionId} isMet={isMet}>
-            {answer.text}{' '}
-            <Text size="small" weight="bold">
-              {formatAnswer(answer)}
-            </Text>
-            {isMet !== undefined && (
-              <Text size="small" color={isMet ? 'primary' : 'warning'}>
-                {t(isMet ? 'met' : 'missed')}
-              </Text>
-            )}
-          </ReasonRow>
-        );
-      })}
-      {reasons
-        .filter((reason) => reason.kind !== 'mustHave')
-        .map((reason) => (
-          <ReasonRow key={reason.kind} isMet={reason.isMet}>
-            {formatResumeReason(reason)}
-          </ReasonRow>
-        ))}
+      {answers.map((answer) => (
+        <AnswerRow
+          key={answer.questionId}
+          answer={answer}
+          reason={reasons.find(
+            (reason) => reason.kind === 'mustHave' && reason.questionId === answer.questionId,
+          )}
+        />
+      ))}
+      <Row wrap gap={4}>
+        {reasons
+          .filter((reason) => reason.kind !== 'mustHave')
+          .map((reason) => (
+            <Badge
+              key={reason.kind}
+              label={formatResumeReason(reason)}
+              tone={reason.isMet ? 'success' : 'neutral'}
+            />
+          ))}
+      </Row>
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { RADII } from '@portal/domain/design-tokens';
 import { formatInteger } from '@portal/domain/numbers';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { trpc } from '@/api/client';
@@ -54,7 +54,7 @@ function PendingRejection({
   );
   const canUndo = seconds > 0 && !undo.isSuccess;
   const undoBatch = (): void => undo.mutate({ jobId, batchId });
-  useShortcuts([{ key: 'u', onPress: undoBatch }], hasShortcut && canUndo && !undo.isPending);
+  useShortcuts([{ key: 'u', onPress: undoBatch }], hasShortcut && canUndo);
 
   if (!canUndo) return null;
   return (
@@ -93,11 +93,22 @@ function PendingRejection({
 
 /** Shows the job's latest rejection while it can be undone. Undoing it reveals the previous one. */
 export function UndoBar({
+  jobId,
+  hasShortcut,
   summaryQuery,
-  ...props
 }: UndoProps & { summaryQuery: SummaryQuery }): ReactNode {
+  // Until a new rejection is saved and fetched, the key would undo the previous one.
+  const isCurrent = useIsMutating() === 0 && !summaryQuery.isFetching;
   const batch = summaryQuery.data?.rejectionBatches[0];
   if (!batch) return null;
   const endTime = summaryQuery.dataUpdatedAt + batch.remainingMs;
-  return <PendingRejection key={batch.batchId} {...props} batch={batch} endTime={endTime} />;
+  return (
+    <PendingRejection
+      key={batch.batchId}
+      jobId={jobId}
+      hasShortcut={hasShortcut && isCurrent}
+      batch={batch}
+      endTime={endTime}
+    />
+  );
 }

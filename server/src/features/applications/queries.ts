@@ -51,9 +51,14 @@ export function isOwnApplication({ userId }: Viewer, id: string): Expression<Sql
     and (applications.seeker_id = ${userId} or companies.owner_user_id = ${userId})`;
 }
 
-/** Locks in order of id, so that two bulk moves cannot deadlock. */
+/** Locks the users first, as account deletion does, then the applications by id. This avoids deadlocks. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
-export function lockApplications(ctx: Context, condition: Expression<SqlBool>) {
+export async function lockApplications(ctx: Context, condition: Expression<SqlBool>) {
+  const userIds = selectApplications(ctx)
+    .clearSelect()
+    .select(sql<string>`unnest(array[applications.seeker_id, companies.owner_user_id])`.as('id'))
+    .where(condition);
+  await sql`select from users where id = any(array${userIds}) for key share`.execute(ctx.db);
   return selectApplications(ctx)
     .select(['applications.seekerId', 'companies.ownerUserId', 'jobs.moderation', fullNameColumn])
     .where(condition)
