@@ -82,12 +82,15 @@ await runEntryPoint(async () => {
 
   // execa ends both subprocesses when this process exits.
   const subprocesses = [
-    execa('tsx', ['watch', '--clear-screen=false', 'dev/server.ts'], {
-      preferLocal: true,
-      stdio: ['ignore', 'inherit', 'inherit'],
-      reject: false,
-      env: { PORT: String(serverPort), PUBLIC_URL: publicUrl },
-    }),
+    execa(
+      process.execPath,
+      ['--import=tsx', '--watch', '--watch-preserve-output', 'dev/server.ts'],
+      {
+        stdio: ['ignore', 'inherit', 'inherit'],
+        reject: false,
+        env: { PORT: String(serverPort), PUBLIC_URL: publicUrl },
+      },
+    ),
     runExpo(['start', isLan ? '--lan' : '--localhost', '--port', String(metroPort)], {
       stdio: ['ignore', 'ignore', 'inherit'],
       reject: false,

@@ -17,7 +17,7 @@ async function saveJobInApp() {
 
 test('Acceptance check 7: Closed job', async () => {
   const { employer, job } = await saveJobInApp();
-  relaunchApp('/favourites');
+  await relaunchApp('/favourites');
   await screen.findByText(job.title);
 
   await employer.api.jobs.close.mutate({ id: job.id });
@@ -35,7 +35,7 @@ test('Acceptance check 12: Offline', async () => {
   await saveJobInApp();
 
   setAirplaneMode(true);
-  relaunchApp('/favourites');
+  await relaunchApp('/favourites');
   await pressControl('link', /Junior Accountant/);
   await pressControl('button', 'Apply');
 

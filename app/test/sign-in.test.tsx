@@ -10,7 +10,7 @@ test('a guest who taps the heart returns to the saved job, even if the app is ki
   await pressControl('button', 'Send code');
   await screen.findByLabelText('6-digit code');
 
-  relaunchApp('/');
+  await relaunchApp('/');
   await fillField('6-digit code', server.smtp.getCode(email));
 
   expect(
@@ -22,7 +22,7 @@ test('a job being typed survives a restart', async () => {
   await launchApp('/employer/jobs/new', await createEmployer(server));
   await fillField('Job title', 'Night Watchman');
 
-  relaunchApp('/employer/jobs/new');
+  await relaunchApp('/employer/jobs/new');
 
   expect(await screen.findByDisplayValue('Night Watchman')).toBeOnTheScreen();
 });

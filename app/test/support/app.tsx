@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot } from 'expo-router';
@@ -10,25 +10,25 @@ import { setAirplaneMode } from './network';
 export const server = globalThis.testServer;
 
 /** Ends the app as the system does: memory is lost and storage stays. */
-function killApp() {
-  cleanup();
+async function killApp() {
+  await cleanupAsync();
   queryClient.clear();
   onlineManager.setOnline(true);
 }
 
-export function relaunchApp(path) {
-  killApp();
+export async function relaunchApp(path) {
+  await killApp();
   // Not `renderRouter`, whose fake timers would discard the timers that the app sets at launch.
   render(<ExpoRoot context={getMockContext('./src/app')} location={path} />);
 }
 
 /** Starts a new install of the phone app at `path`, signed in as `user` if given. */
 export async function launchApp(path, user?) {
-  killApp();
+  await killApp();
   setAirplaneMode(false);
   await saveSessionToken(user?.token ?? null);
   for (const key of storage.listKeys()) storage.removeItem(key);
-  relaunchApp(path);
+  await relaunchApp(path);
 }
 
 export async function pressControl(role, name) {

@@ -25,6 +25,11 @@ export async function createHttpApp(ctx: Context): Promise<FastifyInstance> {
     routerOptions: { maxParamLength: 2_000 },
   });
   app.setErrorHandler(handleHttpError);
+  // A keep-alive connection whose request ends during shutdown would hold the server open.
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+    done();
+  });
 
   registerObservability(app, ctx);
   await registerSecurity(app, ctx.settings);

@@ -71,8 +71,9 @@ export const saveCompanyProcedure = employerProcedure
           .deleteFrom('verificationRequests')
           .where('companyId', '=', company.id)
           .execute();
-        await publishCompanyChange(ctx, company.id);
       }
+      if (hasNewIdentity || company.logoKey !== previous.logoKey)
+        await publishCompanyChange(ctx, company.id);
       if (previous?.isVerified && !isVerified) {
         await notify(ctx, [
           {
