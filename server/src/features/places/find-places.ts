@@ -27,12 +27,12 @@ function findByName(names: PlaceName[], key: string): Place[] {
   ].map((name) => name.place);
 }
 
+/** Only names of a similar length and with the same first letter are compared, for speed. */
 function findByMisspelledName(names: PlaceName[], key: string): Place[] {
   if (key.length < MIN_CORRECTED_KEY_LENGTH) return [];
   return names
-    .filter(
-      (name) => Math.abs(name.key.length - key.length) <= 1 && getEditDistance(name.key, key) <= 1,
-    )
+    .filter((name) => name.key[0] === key[0] && Math.abs(name.key.length - key.length) <= 1)
+    .filter((name) => getEditDistance(name.key, key) <= 1)
     .map((name) => name.place);
 }
 
