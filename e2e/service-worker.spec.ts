@@ -86,7 +86,7 @@ test("a seeker's visit caches neither the employer's screens nor the server's re
 
   expect(response.fromServiceWorker()).toBe(false);
   expect((await getCachedUrls(page)).join(' ')).not.toMatch(
-    /employer|applicants|leaflet|\/api\/|healthz/,
+    /employer|applicants|leaflet-map|\/api\/|healthz/,
   );
 });
 

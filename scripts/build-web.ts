@@ -21,21 +21,34 @@ const OFFLINE_MODULES = [
   'app/start',
   'app/menu',
   'app/search',
+  'features/search/filter-sheet',
   'app/favourites',
   'app/messages',
   'app/dashboard',
   'app/resumes/[id]',
 ];
 
+const STYLESHEET_TAG = /<link rel="stylesheet"[^>]*>/g;
+
 function getOutputPath(relativePath: string): string {
   return path.join(WEB_APP_DIRECTORY, relativePath);
 }
 
-/** Adds scripts to the shell, before its entry chunk. Returns every hashed file that it loads. */
-async function addShellScripts(scriptPaths: string[]): Promise<string[]> {
+function addScriptsBeforeEntry(html: string, scriptPaths: string[]): string {
   const tags = scriptPaths.map((scriptPath) => `<script src="${scriptPath}" defer></script>`);
+  return html.replace(/(?=<script src="[^"]*\/entry-)/, tags.join(''));
+}
+
+/** Only the map uses the stylesheets, and in the head they delay the splash by a round trip. */
+function moveStylesheetsToBody(html: string): string {
+  const tags = html.match(STYLESHEET_TAG) ?? [];
+  return html.replace(STYLESHEET_TAG, '').replace('</body>', `${tags.join('')}</body>`);
+}
+
+/** Rewrites the exported shell, and returns the paths of the hashed files that it loads. */
+async function rewriteShell(scriptPaths: string[]): Promise<string[]> {
   const exportedShell = await readFile(getOutputPath(SHELL_PATH), 'utf8');
-  const shell = exportedShell.replace(/(?=<script src="[^"]*\/entry-)/, tags.join(''));
+  const shell = moveStylesheetsToBody(addScriptsBeforeEntry(exportedShell, scriptPaths));
   await writeFile(getOutputPath(SHELL_PATH), shell);
   return shell.match(/\/_expo\/static\/[^"]+/g) ?? [];
 }
@@ -72,7 +85,7 @@ export async function buildWeb(): Promise<void> {
   await rm(getOutputPath('metadata.json'), { force: true });
 
   const chunks = await extractChunks();
-  const shellPaths = await addShellScripts(findChunkPaths(chunks, SHELL_MODULES));
+  const shellPaths = await rewriteShell(findChunkPaths(chunks, SHELL_MODULES));
   const prefetchPaths = new Set([...shellPaths, ...findChunkPaths(chunks, PREFETCH_MODULES)]);
   const offlinePaths = new Set([...prefetchPaths, ...findChunkPaths(chunks, OFFLINE_MODULES)]);
   await writeFile(getOutputPath(PREFETCH_LIST_FILE_NAME), JSON.stringify([...prefetchPaths]));

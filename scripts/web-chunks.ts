@@ -35,9 +35,12 @@ function getModuleName(source: string): string {
   return source.replace(/^\/app\/src\/|\(\w+\)\/|(\.web)?\.tsx?$/g, '');
 }
 
-/** Returns the URL paths of the chunks that hold any of `moduleNames`. */
+/** Returns the URL paths of the chunks that hold `moduleNames`. */
 export function findChunkPaths(chunks: Chunk[], moduleNames: string[]): string[] {
-  return chunks
-    .filter(({ sources }) => sources.some((source) => moduleNames.includes(getModuleName(source))))
-    .map((chunk) => chunk.path);
+  return moduleNames.flatMap((moduleName) => {
+    const matches = chunks.filter(({ sources }) => sources.map(getModuleName).includes(moduleName));
+    if (matches.length === 0)
+      throw new Error(`No chunk holds the module "${moduleName}". Update scripts/build-web.ts.`);
+    return matches.map((chunk) => chunk.path);
+  });
 }
