@@ -20,7 +20,7 @@ test("a guest's tick survives a restart", async () => {
   await launchApp(ARTICLE_PATH);
   await pressControl('checkbox', FIRST_ITEM);
 
-  relaunchApp('/prep');
+  await relaunchApp('/prep');
 
   expect(await screen.findByText('1 of 5 done')).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ test("a guest's ticks carry over to their account", async () => {
   await launchApp(ARTICLE_PATH);
   await pressControl('checkbox', FIRST_ITEM);
   await saveSessionToken(seeker.token);
-  relaunchApp('/prep');
+  await relaunchApp('/prep');
   await screen.findByText(/^Profile \d+% complete$/);
 
   await pressControl('link', /How to spot a job scam/);

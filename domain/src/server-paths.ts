@@ -9,3 +9,8 @@ const SERVER_PATH =
 export function isServerPath(pathname: string): boolean {
   return SERVER_PATH.test(pathname);
 }
+
+/** Returns whether `pathname` is a file of the web build whose name holds a hash of its content. */
+export function isAssetPath(pathname: string): boolean {
+  return /^\/(_expo|assets)\//.test(pathname);
+}

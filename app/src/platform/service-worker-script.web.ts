@@ -1,13 +1,12 @@
 /// <reference lib="webworker" />
 // The service worker's entry point. scripts/build-web.ts bundles it and defines the constants.
-import { isServerPath, SHELL_PATH } from '@portal/domain/server-paths';
+import { isAssetPath, isServerPath, SHELL_PATH } from '@portal/domain/server-paths';
 
 declare const self: ServiceWorkerGlobalScope;
 declare const BUILD_ID: string;
 declare const PRECACHE_PATHS: string[];
 
 const CACHE_NAME = `app-${BUILD_ID}`;
-const HASHED_FILE_PATH = /^\/(_expo|assets)\//;
 
 async function precacheFiles(): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
@@ -35,7 +34,7 @@ async function getPrecachedFile(path: string, request: Request): Promise<Respons
   return (await caches.match(path, { cacheName: CACHE_NAME })) ?? fetch(request);
 }
 
-async function getHashedFile(event: FetchEvent): Promise<Response> {
+async function getAsset(event: FetchEvent): Promise<Response> {
   return (await caches.match(event.request)) ?? fetchAndCache(event);
 }
 
@@ -47,7 +46,7 @@ function routeRequest(event: FetchEvent): Promise<Response> | undefined {
   // The home page is the address that users type, so offline it leads to the cached app.
   if (pathname === '/') return fetch(request).catch(() => Response.redirect('/start'));
   if (isServerPath(pathname)) return undefined;
-  if (HASHED_FILE_PATH.test(pathname)) return getHashedFile(event);
+  if (isAssetPath(pathname)) return getAsset(event);
   // An outdated tab requests the shell before it reloads, and the reload must get that copy.
   if (pathname === SHELL_PATH) return fetchAndCache(event);
   if (PRECACHE_PATHS.includes(pathname)) return getPrecachedFile(pathname, request);

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { isAssetPath, isServerPath, SHELL_PATH } from '@portal/domain/server-paths';
 import type { FastifyInstance } from 'fastify';
 import { createNotFoundError } from '../errors';
 import { StartupError } from '../settings';
@@ -42,10 +43,10 @@ export async function serveWebApp(app: FastifyInstance, directory: string): Prom
   });
 
   app.setNotFoundHandler((request, reply) => {
+    const [pathname = ''] = request.url.split('?');
     const isScreen =
-      ['GET', 'HEAD'].includes(request.method) &&
-      !/^\/(api|_expo|assets|\.well-known)\//.test(request.url);
+      ['GET', 'HEAD'].includes(request.method) && !isServerPath(pathname) && !isAssetPath(pathname);
     if (!isScreen) throw createNotFoundError('address');
-    return reply.sendFile('index.html');
+    return reply.sendFile(SHELL_PATH);
   });
 }

@@ -26,7 +26,7 @@ const t = defineStrings('companyPage', {
 
 type Company = NonNullable<Awaited<ReturnType<typeof getCompany>>>;
 
-const parseQuery = validateInput(pageInputSchema);
+const queryParser = validateInput(pageInputSchema);
 
 function CompanyOverview({ company }: { company: Company }): ReactNode {
   return (
@@ -57,7 +57,7 @@ function CompanyOverview({ company }: { company: Company }): ReactNode {
 }
 
 export async function loadCompanyPage(ctx: Context, id: string, query: object): Promise<LightPage> {
-  const { cursor } = parseQuery(query);
+  const { cursor } = queryParser.parse(query);
   const [company, { items, nextCursor }] = await Promise.all([
     getCompany(ctx, id),
     fetchFeedPage(ctx, { companyId: id, cursor }),

@@ -30,7 +30,7 @@ const t = defineStrings('listPage', {
   noJobs: 'No open job matches. Try fewer words, or another state or discipline.',
 });
 
-const parseQuery = validateInput(
+const queryParser = validateInput(
   feedFilterSchema
     .pick(['state', 'discipline'])
     .concat(pageInputSchema)
@@ -45,7 +45,7 @@ function formatTitle({ state, discipline }: ListFilter, keyword: string | undefi
 
 /** Loads search results, or the list of a state or discipline. */
 export async function loadListPage(ctx: Context, query: object): Promise<LightPage> {
-  const { keyword, cursor, ...filter } = parseQuery(query);
+  const { keyword, cursor, ...filter } = queryParser.parse(query);
   const { items, nextCursor, count, correctedKeyword, droppedFilters } = await searchJobs(ctx, {
     keyword,
     cursor,

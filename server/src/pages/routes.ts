@@ -59,7 +59,7 @@ export function registerPageRoutes(app: FastifyInstance, ctx: Context): void {
       if (!page.path || [page.path, PAGES_ROOT].includes(url.pathname))
         return sendPage(reply, page);
       // A title can change back, so a browser that cached this redirect could loop.
-      return reply.header('cache-control', 'no-cache').redirect(page.path, 301);
+      return reply.header('cache-control', 'no-cache').redirect(page.path + url.search, 301);
     });
   }
 
