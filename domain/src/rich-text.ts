@@ -8,14 +8,15 @@ export type TextBlock =
   | { type: 'listItem'; marker: string; spans: TextSpan[] };
 
 // U+F000 to U+F0FF are the Symbol and Wingdings bullets that Word leaves in pasted text.
-const BULLET = /^(?:[•·●○◦▪■□‣➢➤►❖\uf000-\uf0ff]\s*|\\?[-*+–—](?:\s+|$)|\\?-(?=\p{L})|o\t)/u;
+const SYMBOL_FONT_BULLET = /[\uf000-\uf0ff]/g;
+const BULLET = /^(?:[•·●○◦▪■□‣➢➤►❖]\s*|\\?[-*+–—>](?:\s+|$)|\\?-(?=\p{L})|o\t)/u;
 const NUMBER = /^(\d{1,3})\\?([.)])\s+/;
 const HEADING = /^#{1,6}(?:\s+(?!\d[\d,]{3})|$)/;
 const RULE = /^(?:[-=_*]\s?){3,}$/;
 const ESCAPE = /\\([!-/:-@[-`{-~])/g;
-// Markdown's **bold**, or WhatsApp's *bold*, whose asterisks must be at word boundaries.
+// Markdown's **bold**, closed or not, or WhatsApp's *bold*, whose asterisks are at word boundaries.
 const BOLD =
-  /\*{2,3}([^*]+)\*{2,3}|(?<![\p{L}\p{N}*\\])\*([^*\s](?:[^*]*[^*\s\\])?)\*(?![\p{L}\p{N}*])/gu;
+  /\*{2,}([^*]*)(?:\*+|$)|(?<![\p{L}\p{N}*\\])\*([^*\s](?:[^*]*[^*\s\\])?)\*(?![\p{L}\p{N}*])/gu;
 
 function parseSpans(line: string): TextSpan[] {
   const spans: TextSpan[] = [];
@@ -64,7 +65,7 @@ export function parseRichText(text: string): TextBlock[] {
   const blocks: TextBlock[] = [];
   let openParagraph: TextBlock | null = null;
   for (const rawLine of text.split('\n')) {
-    const line = rawLine.trim();
+    const line = rawLine.replace(SYMBOL_FONT_BULLET, '•').trim();
     const block = parseLine(RULE.test(line) ? '' : line);
     if (block.spans.length === 0) {
       openParagraph = null;

@@ -27,6 +27,7 @@ test.each([
 test.each([
   ['WhatsApp bold', '*Duties:* selling', ['paragraph [Duties:] selling']],
   ['Markdown bold', 'Join **Ojamart** today', ['paragraph Join [Ojamart] today']],
+  ['unclosed bold', '**Duties:', ['paragraph [Duties:]']],
   ['arithmetic', 'Shifts of 2*8*5 hours', ['paragraph Shifts of 2*8*5 hours']],
   ['line breaks', 'One\nTwo\n\nThree', ['paragraph One\nTwo', 'paragraph Three']],
   ['list numbers', '3. Sell\n4) Report', ['3. Sell', '4) Report']],

@@ -70,7 +70,8 @@ export function Screen({
   usePageTitle(pageTitle);
   return (
     <KeyboardAvoidingView
-      role={isFocused ? 'main' : undefined}
+      role="main"
+      aria-hidden={!isFocused}
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}
     >

@@ -2,7 +2,7 @@ import { defineStrings } from '@portal/domain/strings';
 import { renderMail } from '../../mail-template';
 import type { Task } from '../../task-queue';
 import { shouldDeliverOn } from './preferences';
-import { getUnsubscribeUrl } from './unsubscribe';
+import { getUnsubscribeUrl } from './unsubscribe-url';
 
 const t = defineStrings('noticeMail', {
   open: 'Open in the app',

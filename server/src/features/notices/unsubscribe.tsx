@@ -5,8 +5,9 @@ import type { FastifyInstance } from 'fastify';
 import { renderToStaticMarkup } from 'react-dom/server';
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../errors';
-import { createKeyedHash, isSameSecret } from '../../keyed-hash';
+import { isSameSecret } from '../../keyed-hash';
 import { setPreference } from './preferences';
+import { signSubscription, type Subscription } from './unsubscribe-url';
 
 const t = defineStrings('unsubscribe', {
   question: 'Stop e-mail about “{{category}}”?',
@@ -14,19 +15,6 @@ const t = defineStrings('unsubscribe', {
   done: 'You will get no more e-mail about “{{category}}”',
   settings: 'Notification settings',
 });
-
-interface Subscription {
-  userId: string;
-  category: OptionalCategory;
-}
-
-function signSubscription(ctx: Context, { userId, category }: Subscription): string {
-  return createKeyedHash(ctx, 'unsubscribe', `${userId}:${category}`);
-}
-
-export function getUnsubscribeUrl(ctx: Context, subscription: Subscription): string {
-  return `${ctx.settings.publicUrl}/api/unsubscribe/${subscription.userId}/${subscription.category}/${signSubscription(ctx, subscription)}`;
-}
 
 function renderPage(category: OptionalCategory, isDone: boolean): string {
   const colors = COLORS.light;
