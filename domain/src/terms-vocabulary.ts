@@ -98,6 +98,38 @@ nasarawa, nassarawa
   .split('\n')
   .map((line) => line.split(', '));
 
+/** A keyword that names a field also finds those who work in it, but not the reverse. */
+export const OCCUPATIONS_BY_FIELD = new Map(
+  Object.entries({
+    accounting: 'accountant',
+    analysis: 'analyst',
+    architecture: 'architect',
+    audit: 'auditor',
+    baking: 'baker',
+    cleaning: 'cleaner',
+    cooking: 'cook',
+    creation: 'creator',
+    design: 'designer',
+    driving: 'driver',
+    editing: 'editor',
+    engineering: 'engineer',
+    farming: 'farm',
+    management: 'manager',
+    marketing: 'marketer',
+    nursing: 'nurse',
+    pharmacy: 'pharmacist',
+    photography: 'photographer',
+    plumbing: 'plumber',
+    programming: 'programmer',
+    recruitment: 'recruiter',
+    surveying: 'surveyor',
+    tailoring: 'tailor',
+    teaching: 'teacher',
+    welding: 'welder',
+    writing: 'writer',
+  }),
+);
+
 /** Words that are neither indexed nor searched. */
 export const STOP_WORDS = new Set('a an and as at for in of or the to with'.split(' '));
 
@@ -111,5 +143,5 @@ export const FILLER_WORDS = new Set(
 /** Words that are never read as half-typed: "Excel" is not the start of "excellent". */
 export const COMPLETE_WORDS = new Set(
   `excel java word sage sap rust swift scala access pos art bar bus car van spa tax law gas oil
-  male media product`.split(/\s+/),
+  ngo male media product`.split(/\s+/),
 );

@@ -1,8 +1,12 @@
 import { foldText } from './fold-text';
 import { STATES } from './states';
-import { COMPLETE_WORDS, FILLER_WORDS, STOP_WORDS, SYNONYM_GROUPS } from './terms-vocabulary';
-
-export { foldText };
+import {
+  COMPLETE_WORDS,
+  FILLER_WORDS,
+  OCCUPATIONS_BY_FIELD,
+  STOP_WORDS,
+  SYNONYM_GROUPS,
+} from './terms-vocabulary';
 
 const MAX_TERM_LENGTH = 40;
 const MIN_PREFIX_LENGTH = 2;
@@ -61,9 +65,11 @@ export function extractWords(text: string): string[] {
 
 /** Removes a plural ending only. A full stemmer would make "accountant" equal "account". */
 export function getStem(word: string): string {
-  if (word.length <= 3) return word;
-  return word
-    .slice(0, MAX_TERM_LENGTH)
+  // Truncated by code point, because PostgreSQL rejects half of a surrogate pair.
+  const truncatedWord =
+    word.length > MAX_TERM_LENGTH ? [...word].slice(0, MAX_TERM_LENGTH).join('') : word;
+  if (word.length <= 3 || !/(s|men)$/.test(truncatedWord)) return truncatedWord;
+  return truncatedWord
     .replace(/(?<=..)ies$/, 'y')
     .replace(/wives$/, 'wife')
     .replace(/(?<=..)men$/, 'man')
@@ -92,7 +98,9 @@ export function getTerm(word: string): string {
 
 /** True for a word that the vocabulary lists, which is therefore neither a typo nor half-typed. */
 export function isVocabularyWord(word: string): boolean {
-  return COMPLETE_WORDS.has(word) || TERMS_BY_STEM.has(getStem(word));
+  return (
+    COMPLETE_WORDS.has(word) || OCCUPATIONS_BY_FIELD.has(word) || TERMS_BY_STEM.has(getStem(word))
+  );
 }
 
 /** Returns the phrases and the compound that start at `tokens[start]`, longest first. */
@@ -162,6 +170,8 @@ export function parseKeyword(keyword: string): KeywordPart[] {
         nextIndex === tokens.length && word.length >= MIN_PREFIX_LENGTH && !isVocabularyWord(word);
       const prefix = mayBeHalfTyped ? getStem(word) : undefined;
       const part = { words: [word], alternatives: [[getTerm(word)]], prefix };
+      const occupation = OCCUPATIONS_BY_FIELD.get(word);
+      if (occupation) part.alternatives.push([getTerm(occupation)]);
       allowClosedCompound(parts.at(-1), part);
       parts.push(part);
     }

@@ -6,6 +6,7 @@ create table job_search (
   job_id bigint primary key references jobs on delete cascade,
   published_at timestamptz(3) not null,
   indexed_at timestamptz not null,
+  index_version integer not null,
   -- 'infinity' for a job with no deadline.
   deadline date not null,
   -- Null for a remote job.
@@ -26,7 +27,9 @@ create table job_search (
   -- Each of these three holds the terms of the one before it, and more.
   primary_terms tsvector not null,
   summary_terms tsvector not null,
-  all_terms tsvector not null
+  all_terms tsvector not null,
+  -- The job's card, so that a search needs no join.
+  card json not null
 );
 
 -- The included columns let the commonest counts and the map read an index alone.
@@ -36,6 +39,7 @@ create index on job_search (discipline, job_type) include (deadline);
 create index on job_search (job_type) include (deadline);
 create index on job_search (work_mode) include (deadline);
 create index on job_search (highest_salary_ngn) include (deadline);
+create index on job_search (index_version);
 
 -- With fastupdate, every search would also scan a list of pending entries.
 create index on job_search using gin (states) with (fastupdate = off);

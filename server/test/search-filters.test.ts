@@ -74,7 +74,10 @@ const FILTER_PREDICATES = {
 
 function scanJobs(jobs, filter, words, sort) {
   const hasWords = (text) => words.every((word) => text.includes(word));
-  const getTier = (job) => (sort === 'newest' || hasWords(job.title) ? 0 : 1);
+  const getTier = ({ title }) => {
+    if (sort === 'newest' || hasWords(title)) return 0;
+    return words.some((word) => title.includes(word)) ? 1 : 2;
+  };
   const matchesFilter = (job) =>
     Object.entries(filter).every(
       ([name, value]) => FILTER_PREDICATES[name]?.(job, value) ?? job[name] === value,

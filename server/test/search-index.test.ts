@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { COMPANY, createEmployer, JOB, publishJob } from '../../test/builders';
+import { reindexJobsTask } from '../src/features/search/index-jobs';
 import { startSearchServer } from './support/search';
 
 const { server, employer, searchJobs, findTitles } = await startSearchServer();
@@ -53,9 +54,24 @@ test('a word stays known until the last job that uses it closes', async () => {
 });
 
 test('a description that is one word of the greatest length is indexed', async () => {
-  const description = 'ẹ'.repeat(30_000);
+  const description = 'ẹ𠀀'.repeat(10_000);
 
   await publishJob(employer, { description });
 
   expect(await findTitles({ keyword: description.slice(0, 250) })).toEqual([JOB.title]);
+});
+
+test('a search returns the same card as the feed', async () => {
+  await publishJob(employer);
+
+  expect((await searchJobs({})).items).toEqual((await server.guest.api.jobs.feed.query({})).items);
+});
+
+test('a row of an earlier index version is rewritten', async () => {
+  await publishJob(employer, { city: 'Yaba' });
+  await server.db.updateTable('jobSearch').set({ indexVersion: 0, cityTerms: '' }).execute();
+
+  await server.runTask(reindexJobsTask);
+
+  expect(await findTitles({ city: 'Yaba' })).toEqual([JOB.title]);
 });

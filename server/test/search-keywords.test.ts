@@ -18,6 +18,9 @@ describe('matching', () => {
     ['Excel', 'Excel Trainer', 'Excellent Cleaner'],
     ['java', 'Java Developer', 'JavaScript Developer'],
     ['accountant', 'Accountant', 'Account Manager'],
+    ['site engineer', 'Site Engineer', 'Network Engineer'],
+    ['data entry', 'Data Entry Clerk', 'Data Analyst'],
+    ['nursing jobs', 'Staff Nurse', 'Nursery Teacher'],
     ['secretaries', 'Secretary', 'Security Guard'],
     ['nurse', 'Nurses', 'Cashier'],
     ['senior accou', 'Senior Accountant', 'Junior Accountant'],
@@ -109,6 +112,15 @@ describe('order', () => {
     ]);
   });
 
+  test('a job with one word in its title ranks above one with both in its description', async () => {
+    await insertJobs(
+      { title: 'Driver', description: describeJob('The depot is in Ojota.') },
+      { title: 'Clerk', description: describeJob('You will pay each driver in Ojota.') },
+    );
+
+    expect(await findTitles({ keyword: 'driver ojota' })).toEqual(['Driver', 'Clerk']);
+  });
+
   test('"newest" ignores where the keyword matched', async () => {
     await insertJobs(...jobs);
 
@@ -156,6 +168,12 @@ describe('typos', () => {
     await insertJobs('Lafiya Driver');
 
     expect(await findTitles({ keyword: 'driver lafia' })).toEqual([]);
+  });
+
+  test('a known phrase with no jobs is not corrected', async () => {
+    await insertJobs('Park Time Keeper');
+
+    expect(await findTitles({ keyword: 'part time' })).toEqual([]);
   });
 
   test('a keyword in quotation marks is not corrected', async () => {

@@ -2,24 +2,29 @@ import { extractTerms, parseKeyword, type KeywordPart } from '@portal/domain/ter
 import { sql, type RawBuilder } from 'kysely';
 
 // Keeps a vector of the longest terms under PostgreSQL's limit of 1 MB.
-const MAX_TERM_COUNT = 8_000;
+const MAX_TERM_COUNT = 6_000;
 
 /** A term has no quote or backslash, so it needs no escaping. */
 function quoteTerm(term: string): string {
   return `'${term}'`;
 }
 
+export function formatTerms(terms: string[]): string {
+  return [...new Set(terms)].slice(0, MAX_TERM_COUNT).map(quoteTerm).join(' ');
+}
+
 /** Returns the value for a tsvector column that indexes `texts`. PostgreSQL's parser is not used. */
 export function formatTermVector(texts: (string | null | undefined)[]): string {
-  const terms = new Set(texts.flatMap((text) => extractTerms(text ?? '')));
-  return [...terms].slice(0, MAX_TERM_COUNT).map(quoteTerm).join(' ');
+  return formatTerms(texts.flatMap((text) => extractTerms(text ?? '')));
 }
 
 /** Returns the text of a tsquery that requires every one of `parts`. */
 export function formatTermQuery(parts: KeywordPart[]): string {
   return parts
     .map(({ alternatives, prefix }) => {
-      const operands = alternatives.map((terms) => terms.map(quoteTerm).join(' & '));
+      const operands = alternatives
+        .filter((terms) => terms.join() !== prefix)
+        .map((terms) => terms.map(quoteTerm).join(' & '));
       if (prefix) operands.push(`${quoteTerm(prefix)}:*`);
       return `(${operands.join(' | ')})`;
     })

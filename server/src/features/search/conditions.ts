@@ -5,11 +5,10 @@ import { parseKeyword, type KeywordPart } from '@portal/domain/terms';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { formatTermQuery } from '../../db/text-search';
+import type { TermColumn } from './job-terms';
 
 /** A condition on the `job_search` table. */
 export type Condition = RawBuilder<boolean>;
-
-type TermColumn = `${'title' | 'city' | 'primary' | 'summary' | 'all'}_terms`;
 
 /** The condition that `column` has every part, the last of which may be half-typed. */
 export function hasTermsOrPrefix(column: TermColumn, parts: KeywordPart[]): Condition {
@@ -77,19 +76,21 @@ export function matchesFilter(ctx: Context, filter: SearchFilter): Condition {
 export function buildTiers(keyword = ''): Condition[] {
   const parts = parseKeyword(keyword);
   if (parts.length === 0) return [matchesParts(parts)];
+  const isInSummary = hasTermsOrPrefix('summary_terms', parts);
+  const anyPart = { words: [], alternatives: parts.flatMap((part) => part.alternatives) };
+  const isPartlyInTitle: Condition = sql`(${isInSummary}
+    or ${hasTerms('title_terms', [anyPart])} and ${hasTerms('all_terms', parts)})`;
   return [
     hasTerms('primary_terms', parts),
     ...(parts.at(-1)?.prefix ? [hasTermsOrPrefix('primary_terms', parts)] : []),
-    hasTermsOrPrefix('summary_terms', parts),
+    isInSummary,
+    ...(parts.length > 1 ? [isPartlyInTitle] : []),
     matchesParts(parts),
   ];
 }
 
 /** A subquery that counts the jobs that meet `condition`, up to `maxCount`. */
-export function buildCount(
-  condition: Condition,
-  maxCount = MAX_EXACT_COUNT + 1,
-): RawBuilder<number> {
+function buildCount(condition: Condition, maxCount = MAX_EXACT_COUNT + 1): RawBuilder<number> {
   return sql`(select count(*)::integer
     from (select from job_search where ${condition} limit ${sql.lit(maxCount)}) as matches)`;
 }

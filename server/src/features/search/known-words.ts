@@ -56,7 +56,7 @@ function getTranspositions(word: string): string[] {
 /** Returns the other known words that look like `word`, most similar first. */
 export async function findSimilarWords(ctx: Context, word: string): Promise<string[]> {
   const { rows } = await sql<{ word: string }>`
-    select word from search_words
+    select * from search_words
     where (word % ${word} or word = any(${getTranspositions(word)})) and word <> ${word}
     order by similarity(word, ${word}) desc, word`.execute(ctx.db);
   return rows.map((row) => row.word);

@@ -1,18 +1,18 @@
 import { PAGE_SIZE } from '@portal/domain/limits';
-import { MAX_EXACT_COUNT, type SearchCriteria } from '@portal/domain/search';
+import type { SearchCriteria } from '@portal/domain/search';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { createPage, type Page } from '../../db/paging';
-import { isJobListed, selectJobCards, type JobCard } from '../jobs/queries';
+import { createCursorError, createPage, type Page } from '../../db/paging';
+import type { JobCard } from '../jobs/queries';
 import { buildTiers, countJobs, matchesFacets, type Condition } from './conditions';
 import { formatCursor, type SearchCursor } from './cursor';
 
-type RankedJob = JobCard & { tierIndex: number };
+const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
 
-interface RankedQuery {
-  facets: Condition;
-  tiers: Condition[];
-  cursor?: SearchCursor;
+interface RankedRow {
+  /** JSON text. Kysely would walk a parsed value to rename its keys. */
+  card: string;
+  tierIndex: number;
 }
 
 export interface RankedPage extends Page<JobCard> {
@@ -20,37 +20,39 @@ export interface RankedPage extends Page<JobCard> {
   count?: number;
 }
 
-/** Fetches a page's worth of the tiers from `firstIndex` to `lastIndex`, each newest first. */
-function fetchTiers(
+/**
+ * Fetches a page's rows without ranking every match. PostgreSQL runs these limited branches in
+ * order and stops at the outer limit; an outer ORDER BY would make it run them all.
+ */
+async function fetchRows(
   ctx: Context,
-  { facets, tiers, cursor }: RankedQuery,
-  firstIndex: number,
-  lastIndex: number,
-): Promise<RankedJob[]> {
-  const conditions = [facets, tiers[lastIndex]];
-  if (firstIndex > 0) conditions.push(sql`not ${tiers[firstIndex - 1]}`);
-  if (cursor?.tierIndex === firstIndex)
-    conditions.push(sql`(published_at, job_id) < (${cursor.publishedAt}, ${cursor.jobId})`);
+  facets: Condition,
+  tiers: Condition[],
+  cursor: SearchCursor | undefined,
+): Promise<RankedRow[]> {
+  const branches = tiers
+    .map((tier, index) => {
+      const conditions = [facets, tier];
+      if (index > 0) conditions.push(sql`not ${tiers[index - 1]}`);
+      if (index === cursor?.tierIndex)
+        conditions.push(sql`(published_at, job_id) < (${cursor.publishedAt}, ${cursor.jobId})`);
+      return sql`(
+        select card::text, ${sql.lit(index)} as tier_index from job_search
+        where ${sql.join(conditions, sql` and `)}
+        order by published_at desc, job_id desc
+        limit ${ROW_LIMIT})`;
+    })
+    .slice(cursor?.tierIndex);
+  if (branches.length === 0) throw createCursorError();
+  const { rows } = await sql<RankedRow>`
+    select * from (${sql.join(branches, sql` union all `)}) as tiers
+    limit ${ROW_LIMIT}`.execute(ctx.db);
+  return rows;
+}
 
-  const cases = tiers
-    .slice(firstIndex, lastIndex)
-    .map((tier, offset) => sql`when ${tier} then ${sql.lit(firstIndex + offset)}`);
-  const tierIndex =
-    cases.length > 0
-      ? sql`case ${sql.join(cases, sql` `)} else ${sql.lit(lastIndex)} end`
-      : sql.lit(lastIndex);
-  const page = sql<{ jobId: string; tierIndex: number }>`(
-    select job_id, ${tierIndex} as tier_index from job_search
-    where ${sql.join(conditions, sql` and `)}
-    order by tier_index, published_at desc, job_id desc
-    limit ${sql.lit(PAGE_SIZE + 1)})`;
-
-  return selectJobCards(ctx)
-    .innerJoin(page.as('page'), 'page.jobId', 'jobs.id')
-    .select('page.tierIndex')
-    .where(isJobListed(ctx))
-    .orderBy(sql`page.tier_index, jobs.published_at desc, jobs.id desc`)
-    .execute();
+function parseCard(row: RankedRow): JobCard & { publishedAt: Date } {
+  const card = JSON.parse(row.card) as Omit<JobCard, 'publishedAt'> & { publishedAt: string };
+  return { ...card, publishedAt: new Date(card.publishedAt) };
 }
 
 interface PageOptions {
@@ -61,10 +63,7 @@ interface PageOptions {
   scope?: Condition;
 }
 
-/**
- * Fetches one page of matches. No query ranks every match of a common word: the best tier usually
- * fills the page, and PostgreSQL can read one tier newest first and stop early.
- */
+/** Fetches one page of matches, by tier and then newest first. */
 export async function fetchRankedPage(
   ctx: Context,
   criteria: SearchCriteria,
@@ -73,24 +72,13 @@ export async function fetchRankedPage(
   const allTiers = buildTiers(correctedKeyword ?? criteria.keyword);
   const tiers = criteria.sort === 'newest' ? allTiers.slice(-1) : allTiers;
   const facets: Condition = sql`${matchesFacets(ctx, criteria)} and ${scope}`;
-  const query = { facets, tiers, cursor };
-  const lastIndex = tiers.length - 1;
-
-  let fetchedIndex = Math.min(cursor?.tierIndex ?? 0, lastIndex);
-  const [rows, [count]] = await Promise.all([
-    fetchTiers(ctx, query, fetchedIndex, fetchedIndex),
-    cursor ? [] : countJobs(ctx, [sql`${facets} and ${tiers[lastIndex]}`]),
+  const [[count], rows] = await Promise.all([
+    cursor ? [] : countJobs(ctx, [sql`${facets} and ${tiers.at(-1)}`]),
+    fetchRows(ctx, facets, tiers, cursor),
   ]);
-  // Few matches are cheaper to rank in one query than tier by tier.
-  const hasFewMatches = count !== undefined && count <= MAX_EXACT_COUNT;
-  while (rows.length <= PAGE_SIZE && rows.length !== count && fetchedIndex < lastIndex) {
-    const firstIndex = fetchedIndex + 1;
-    fetchedIndex = hasFewMatches ? lastIndex : firstIndex;
-    rows.push(...(await fetchTiers(ctx, query, firstIndex, fetchedIndex)));
-  }
-
-  const { items, nextCursor } = createPage(rows, ({ tierIndex, publishedAt, id }) =>
-    formatCursor({ tierIndex, publishedAt: publishedAt as Date, jobId: id, correctedKeyword }),
-  );
-  return { items, nextCursor, count };
+  const { items, nextCursor } = createPage(rows, (lastRow) => {
+    const { publishedAt, id: jobId } = parseCard(lastRow);
+    return formatCursor({ tierIndex: lastRow.tierIndex, publishedAt, jobId, correctedKeyword });
+  });
+  return { items: items.map(parseCard), nextCursor, count };
 }

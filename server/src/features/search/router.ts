@@ -1,8 +1,7 @@
 import { lineSchema } from '@portal/domain/fields';
 import { LIMITS } from '@portal/domain/limits';
-import { searchCriteriaSchema, searchFilterSchema, type SearchFilter } from '@portal/domain/search';
+import { searchCriteriaSchema, searchFilterSchema } from '@portal/domain/search';
 import { number, object } from 'yup';
-import type { Context } from '../../context';
 import { createRouter, guestProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { fetchClusters } from './clusters';
@@ -10,7 +9,7 @@ import { isInBounds } from './conditions';
 import { parseCursor } from './cursor';
 import { fetchRankedPage } from './ranking';
 import { createSearchContext, searchJobs } from './search-jobs';
-import { correctKeyword } from './spelling';
+import { correctKeyword, MAX_TYPO_JOB_COUNT } from './spelling';
 import { fetchSuggestions } from './suggestions';
 
 // A search cursor can hold a corrected keyword.
@@ -32,10 +31,6 @@ const pointSchema = searchFilterSchema.shape({
   cursor: cursorSchema,
 });
 
-async function correctFilter(ctx: Context, filter: SearchFilter): Promise<SearchFilter> {
-  return { ...filter, keyword: (await correctKeyword(ctx, filter.keyword)) ?? filter.keyword };
-}
-
 export const searchRouter = createRouter({
   jobs: guestProcedure
     .input(validateInput(searchCriteriaSchema.shape({ cursor: cursorSchema })))
@@ -47,8 +42,15 @@ export const searchRouter = createRouter({
 
   map: guestProcedure.input(validateInput(mapSchema)).query(async ({ ctx, input }) => {
     const searchContext = createSearchContext(ctx);
-    const filter = await correctFilter(searchContext, input);
-    return { clusters: await fetchClusters(searchContext, filter, input) };
+    const clusters = await fetchClusters(searchContext, input, input);
+    const jobCount = clusters.reduce((total, { count }) => total + count, 0);
+    const keyword =
+      jobCount <= MAX_TYPO_JOB_COUNT && (await correctKeyword(searchContext, input.keyword));
+    return {
+      clusters: keyword
+        ? await fetchClusters(searchContext, { ...input, keyword }, input)
+        : clusters,
+    };
   }),
 
   /** Lists the jobs of a cluster that is a stack. */
@@ -56,7 +58,8 @@ export const searchRouter = createRouter({
     .input(validateInput(pointSchema))
     .query(async ({ ctx, input: { lat, lng, cursor, ...filter } }) => {
       const searchContext = createSearchContext(ctx);
-      return fetchRankedPage(searchContext, await correctFilter(searchContext, filter), {
+      return fetchRankedPage(searchContext, filter, {
+        correctedKeyword: cursor ? undefined : await correctKeyword(searchContext, filter.keyword),
         cursor: cursor ? parseCursor(cursor) : undefined,
         scope: isInBounds({ south: lat, west: lng, north: lat, east: lng }),
       });

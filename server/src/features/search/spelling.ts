@@ -18,22 +18,19 @@ const MAX_CANDIDATE_COUNT = 5;
 function getTypoDistance(word: string, candidate: string, isWordInUse: boolean): number {
   const distance = word.replace('f', 'ph') === candidate ? 1 : getEditDistance(word, candidate);
   const isLong = word.length >= LONG_WORD_LENGTH;
-  if (isWordInUse) return isLong && distance === 1 && !word.startsWith(candidate) ? 1 : Infinity;
+  if (isWordInUse) return distance === 1 && !word.startsWith(candidate) ? 1 : Infinity;
   if (isLong ? distance <= 2 : distance === 1 && word[0] === candidate[0]) return distance;
   return candidate.startsWith(word) ? 2 : Infinity;
 }
 
+/** `jobCount` is the number of jobs that use `word`. */
 async function findCorrection(
   ctx: Context,
   word: string,
-  part: KeywordPart,
+  jobCount: number,
 ): Promise<string | undefined> {
-  const [[jobCount = 0], similarWords] = await Promise.all([
-    countJobs(ctx, [matchesParts([part])], COMMON_WORD_JOB_COUNT),
-    findSimilarWords(ctx, word),
-  ]);
-  if (jobCount > MAX_TYPO_JOB_COUNT) return undefined;
-
+  if (jobCount > (word.length >= LONG_WORD_LENGTH ? MAX_TYPO_JOB_COUNT : 0)) return undefined;
+  const similarWords = await findSimilarWords(ctx, word);
   const distances = similarWords.map((candidate) => getTypoDistance(word, candidate, jobCount > 0));
   const minDistance = Math.min(...distances);
   if (minDistance === Infinity) return undefined;
@@ -56,17 +53,21 @@ async function findCorrection(
 export async function correctKeyword(ctx: Context, keyword = ''): Promise<string | undefined> {
   if (/["“]/.test(keyword)) return undefined;
   const checkedWords = parseKeyword(keyword)
+    .filter((part) => part.words.length === 1)
     .flatMap((part) => part.words.map((word) => ({ word, part })))
     .filter(({ word }) => CORRECTABLE_WORD.test(word) && !isVocabularyWord(word))
     .filter(({ word }) => ctx.geocoder.getPlacesByName(word).length === 0)
     .slice(0, MAX_CHECKED_WORD_COUNT);
-  const corrections = new Map(
-    await Promise.all(
-      checkedWords.map(
-        async ({ word, part }) => [word, await findCorrection(ctx, word, part)] as const,
-      ),
-    ),
+  if (checkedWords.length === 0) return undefined;
+
+  const jobCounts = await countJobs(
+    ctx,
+    checkedWords.map(({ part }) => matchesParts([part])),
+    MAX_TYPO_JOB_COUNT + 1,
   );
+  const corrections = new Map<string, string | undefined>();
+  for (const [index, { word }] of checkedWords.entries())
+    corrections.set(word, await findCorrection(ctx, word, jobCounts[index] ?? 0));
   const correctedKeyword = keyword.replace(
     /[\p{L}\p{M}\p{N}'’]+/gu,
     (typedWord) => corrections.get(foldText(typedWord)) ?? typedWord,

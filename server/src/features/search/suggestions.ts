@@ -1,7 +1,6 @@
 import { parseKeyword } from '@portal/domain/terms';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { isJobListed } from '../jobs/queries';
 import { hasTermsOrPrefix, matchesFacets } from './conditions';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -20,16 +19,16 @@ export async function fetchSuggestions(ctx: Context, keyword: string): Promise<s
   const { rows } = await sql<{ suggestion: string }>`
     select mode() within group (order by text) as suggestion
     from (
-      select job_id, ${isInTitle} as is_in_title from job_search
+      select card->>'title' as title, card->>'city' as city, ${isInTitle} as is_in_title
+      from job_search
       where ${matchesFacets(ctx, {})} and ${hasTermsOrPrefix('primary_terms', parts)}
         and (${isInTitle} or ${hasTermsOrPrefix('city_terms', [lastPart])})
       limit ${sql.lit(SAMPLED_JOB_COUNT)}
     ) as matches
-    join jobs on jobs.id = matches.job_id
     cross join lateral (
       select case when is_in_title then title else title || ', ' || city end as text
     ) as suggestions
-    where ${isJobListed(ctx)} and length(text) <= ${sql.lit(MAX_SUGGESTION_LENGTH)}
+    where length(text) <= ${sql.lit(MAX_SUGGESTION_LENGTH)}
     group by lower(text)
     order by bool_or(is_in_title) desc, count(*) desc, lower(text)
     limit ${sql.lit(MAX_SUGGESTION_COUNT)}`.execute(ctx.db);
