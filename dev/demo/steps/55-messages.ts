@@ -1,7 +1,8 @@
 import type { ThreadKey } from '@portal/domain/messages';
 import type { Demo, DemoSeeker, DemoUser } from '../demo';
 
-const MESSAGE_INTERVAL_DAYS = 0.03;
+const FIRST_MESSAGE_AGE_DAYS = 1.3;
+const MESSAGE_INTERVAL_DAYS = 0.08;
 
 // In each dialogue the employer writes first and the sides alternate.
 const APPLICATION_DIALOGUES = [
@@ -31,7 +32,9 @@ async function sendDialogue(
   firstKey: ThreadKey,
   bodies: string[],
 ): Promise<string> {
-  const startAgeDays = 0.15 + demo.random.nextFraction();
+  // Threads are listed in sending order, so each dialogue is dated after the previous one.
+  const earlierMessages = await demo.ctx.db.selectFrom('messages').select('id').execute();
+  const startAgeDays = FIRST_MESSAGE_AGE_DAYS - earlierMessages.length * MESSAGE_INTERVAL_DAYS;
   let previous: { id: string; conversationId: string } | undefined;
   for (const [index, body] of bodies.entries()) {
     const { api } = index % 2 === 0 ? employer : seeker;

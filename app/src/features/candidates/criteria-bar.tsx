@@ -10,19 +10,19 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { createStringsHook } from '@/i18n';
 import { Badge } from '@/ui/badge';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Chip, ChipBar, FilterChip } from '@/ui/chip';
-import { Checkbox } from '@/ui/form/checkbox';
 import { FieldRow } from '@/ui/form/field';
-import { SelectField } from '@/ui/form/select-field';
 import { TagsField } from '@/ui/form/tags-field';
 import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
 import { Row } from '@/ui/layout';
+import { OptionSheet } from '@/ui/option-sheet';
 import { Sheet } from '@/ui/sheet';
 
 const useStrings = createStringsHook('criteriaBar', {
-  title: 'Filter candidates',
+  title: 'Experience and skills',
   state: 'State',
   disciplines: 'Disciplines',
   experience: 'Experience',
@@ -33,33 +33,27 @@ const useStrings = createStringsHook('criteriaBar', {
   skillsPlaceholder: 'For example, Excel',
   skillsHint: 'A candidate must have all of these.',
   openToWork: 'Open to work only',
-  openToWorkHint: 'Always on. You only see people who chose to be found.',
+  openToWorkHint: '“Open to work only” is always on. You see only people who chose to be found.',
   clear: 'Clear',
   submit: 'Show candidates',
 });
 
-export const EMPTY_FILTERS = {
-  state: null,
-  disciplines: [],
-  expMin: null,
-  expMax: null,
-  skills: [],
-};
+const EMPTY_VALUES = { expMin: null, expMax: null, skills: [] };
 
-const filtersSchema = candidateCriteriaSchema.omit(['keyword']);
+const experienceSchema = candidateCriteriaSchema.pick(['expMin', 'expMax', 'skills']);
 
 interface CriteriaProps {
   criteria: CandidateCriteria;
   onChange: (changes: CandidateCriteria) => void;
 }
 
-function FiltersSheet({
+function ExperienceSheet({
   criteria,
   onChange,
   onClose,
 }: CriteriaProps & { onClose: () => void }): ReactNode {
   const t = useStrings();
-  const form = useSchemaForm(filtersSchema, { ...EMPTY_FILTERS, ...criteria });
+  const form = useSchemaForm(experienceSchema, { ...EMPTY_VALUES, ...criteria });
   const { control } = form;
 
   function applyFilters(filters: CandidateCriteria): void {
@@ -76,31 +70,12 @@ function FiltersSheet({
           <Button
             label={t('clear')}
             variant="secondary"
-            onPress={() => applyFilters(EMPTY_FILTERS)}
+            onPress={() => applyFilters(EMPTY_VALUES)}
           />
           <Button label={t('submit')} fill onPress={createSubmitHandler(form, applyFilters)} />
         </Row>
       }
     >
-      <FieldRow>
-        <SelectField
-          control={control}
-          name="state"
-          label={t('state')}
-          placeholder={t('any')}
-          options={STATES.getOptions()}
-          isOptional
-        />
-        <SelectField
-          control={control}
-          name="disciplines"
-          label={t('disciplines')}
-          placeholder={t('any')}
-          options={DISCIPLINES.getOptions()}
-          isMultiple
-          isOptional
-        />
-      </FieldRow>
       <FieldRow minWidth={120}>
         {(['expMin', 'expMax'] as const).map((name) => (
           <TextField
@@ -120,13 +95,7 @@ function FiltersSheet({
         hint={t('skillsHint')}
         placeholder={t('skillsPlaceholder')}
       />
-      <Checkbox
-        label={t('openToWork')}
-        hint={t('openToWorkHint')}
-        isChecked
-        disabled
-        onChange={() => undefined}
-      />
+      <Banner tone="success" icon={Lock} message={t('openToWorkHint')} />
     </Sheet>
   );
 }
@@ -138,13 +107,14 @@ function summarizeLabels([firstLabel = '', ...otherLabels]: string[]): string {
 
 export function CriteriaBar({ criteria, onChange }: CriteriaProps): ReactNode {
   const t = useStrings();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openChip, setOpenChip] = useState<'disciplines' | 'experience' | 'skills'>();
   const { disciplines = [], skills = [] } = criteria;
   const chips = [
-    { label: t('disciplines'), summary: summarizeLabels(disciplines.map(DISCIPLINES.getLabel)) },
-    { label: t('experience'), summary: formatExperienceRange(criteria) },
-    { label: t('skills'), summary: summarizeLabels(skills) },
-  ];
+    { name: 'disciplines', summary: summarizeLabels(disciplines.map(DISCIPLINES.getLabel)) },
+    { name: 'experience', summary: formatExperienceRange(criteria) },
+    { name: 'skills', summary: summarizeLabels(skills) },
+  ] as const;
+  const closeSheet = (): void => setOpenChip(undefined);
   return (
     <>
       <ChipBar>
@@ -154,24 +124,31 @@ export function CriteriaBar({ criteria, onChange }: CriteriaProps): ReactNode {
           value={criteria.state ?? undefined}
           onChange={(state) => onChange({ state })}
         />
-        {chips.map(({ label, summary }) => (
+        {chips.map(({ name, summary }) => (
           <Chip
-            key={label}
-            label={summary || label}
-            aria-label={summary ? `${label}: ${summary}` : label}
+            key={name}
+            label={summary || t(name)}
+            aria-label={summary ? `${t(name)}: ${summary}` : t(name)}
             isSelected={summary !== ''}
             trailingIcon={ChevronDown}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => setOpenChip(name)}
           />
         ))}
         <Badge label={t('openToWork')} tone="success" icon={Lock} />
       </ChipBar>
-      {isSheetOpen && (
-        <FiltersSheet
-          criteria={criteria}
-          onChange={onChange}
-          onClose={() => setIsSheetOpen(false)}
+      {openChip === 'disciplines' && (
+        <OptionSheet
+          title={t('disciplines')}
+          options={DISCIPLINES.getOptions()}
+          values={disciplines}
+          isMultiple
+          isClearable
+          onChange={(values) => onChange({ disciplines: values })}
+          onClose={closeSheet}
         />
+      )}
+      {(openChip === 'experience' || openChip === 'skills') && (
+        <ExperienceSheet criteria={criteria} onChange={onChange} onClose={closeSheet} />
       )}
     </>
   );

@@ -19,7 +19,7 @@ import { PagedList } from '@/ui/paged-list';
 import { SplitView } from '@/ui/split-view';
 import { useIsDesktop } from '@/ui/theme';
 import { CandidateCard } from './candidate-card';
-import { CriteriaBar, EMPTY_FILTERS } from './criteria-bar';
+import { CriteriaBar } from './criteria-bar';
 import { LazyCandidateDetail } from './lazy-candidate-detail';
 import { useCriteria } from './use-criteria';
 
@@ -35,6 +35,15 @@ const useStrings = createStringsHook('candidateSearch', {
   selectTitle: 'Choose a candidate',
   selectMessage: 'Their resume will show here. They can see which companies opened it.',
 });
+
+const EMPTY_CRITERIA = {
+  keyword: '',
+  state: null,
+  disciplines: [],
+  expMin: null,
+  expMax: null,
+  skills: [],
+};
 
 function selectCandidate(seekerId: string): void {
   router.setParams({ candidate: seekerId });
@@ -106,10 +115,7 @@ export const CandidateSearchScreen = guardScreen('employer', function CandidateS
               message={t(criteriaLabel === '' ? 'emptyMessage' : 'emptyFilteredMessage')}
             >
               {criteriaLabel !== '' && (
-                <Button
-                  label={t('clear')}
-                  onPress={() => submitCriteria({ ...EMPTY_FILTERS, keyword: '' })}
-                />
+                <Button label={t('clear')} onPress={() => submitCriteria(EMPTY_CRITERIA)} />
               )}
             </EmptyState>
           }

@@ -4,6 +4,7 @@ import { STATES } from '@portal/domain/states';
 import { extractTerms } from '@portal/domain/terms';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/any-of';
 import { formatTermVector } from '../../db/text-search';
 import type { CandidateIndex, Resumes, SeekerProfiles } from '../../db/types';
 
@@ -58,7 +59,8 @@ export async function indexSeekers(ctx: Context, seekerIds: string[]): Promise<v
     .selectFrom('seekerProfiles')
     .innerJoin('resumes', 'resumes.id', 'seekerProfiles.defaultResumeId')
     .selectAll()
-    .where(sql<boolean>`user_id = any(${seekerIds}) and open_to_work and is_complete`)
+    .where(isAnyOf('userId', seekerIds))
+    .where((eb) => eb.and({ openToWork: true, isComplete: true }))
     .execute();
   const rows = sources.map(buildIndexRow);
 

@@ -11,6 +11,7 @@ import { runInTransaction, type Context } from '../../context';
 import { createError } from '../../errors';
 import { userProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import { postponeNoResponse } from '../applications/reminders';
 import { consumeDailyLimit } from '../candidates/daily-limits';
 import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
@@ -71,6 +72,8 @@ export async function deliverMessage(
     .where('id', '=', conversationId)
     .execute();
 
+  if (thread.applicationId && thread.viewerRole === 'employer')
+    await postponeNoResponse(ctx, thread.applicationId);
   if (isFirstUnread) {
     await notify(ctx, [
       {

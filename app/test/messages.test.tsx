@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+import { applyToJob, createEmployer, createSeeker, publishJob } from '../../test/builders';
+import { createOutreach, OUTREACH_BODY } from '../../test/candidate-builders';
+import { fillField, launchApp, pressControl, relaunchApp, server } from './support/app';
+import { setAirplaneMode } from './support/network';
+
+async function launchThread() {
+  const { seeker, conversationId } = await createOutreach(server);
+  const path = `/messages/${conversationId}`;
+  await launchApp(path, seeker);
+  await screen.findByText(OUTREACH_BODY);
+  return path;
+}
+
+test('a seeker starts a thread from an application', async () => {
+  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
+  const application = await applyToJob(seeker, (await publishJob(employer)).id);
+  await launchApp(`/applications/${application.id}`, seeker);
+
+  await pressControl('link', 'Message');
+  await fillField('Your message', 'Is there any news?');
+  await pressControl('button', 'Send');
+
+  expect(await screen.findByText('Is there any news?')).toBeOnTheScreen();
+});
+
+test('a message being typed survives a restart', async () => {
+  const path = await launchThread();
+  await fillField('Your message', 'Yes, I am');
+
+  await relaunchApp(path);
+
+  expect(await screen.findByDisplayValue('Yes, I am')).toBeOnTheScreen();
+});
+
+test('Send is disabled while offline', async () => {
+  await launchThread();
+  await fillField('Your message', 'Yes, I am');
+
+  setAirplaneMode(true);
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
