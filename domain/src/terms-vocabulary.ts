@@ -40,6 +40,8 @@ backend, back end
 fullstack, full stack
 devops, dev ops
 helpdesk, help desk
+dataentry, data entry
+socialmedia, social media
 cybersecurity, cyber security
 software developer, software engineer, programmer
 .net, dotnet, dot net

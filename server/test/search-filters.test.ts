@@ -148,12 +148,12 @@ test('paging neither repeats nor skips a job while others are published', async 
 });
 
 test('with over 1,000 matches the count stops, and an old title still ranks first', async () => {
-  await insertJobs('Welder', ...Array(1_010).fill({ title: 'Fitter', description: 'welder' }));
+  await insertJobs('Argon Welder', ...Array(1_010).fill({ title: 'Fitter', description: 'argon' }));
 
-  const { count, items } = await searchJobs({ keyword: 'welder' });
+  const { count, items } = await searchJobs({ keyword: 'argon' });
 
   expect(count).toBe(1_001);
-  expect(items.map(({ title }) => title)).toEqual(['Welder', ...Array(19).fill('Fitter')]);
+  expect(items.map(({ title }) => title)).toEqual(['Argon Welder', ...Array(19).fill('Fitter')]);
 });
 
 test('a job leaves the results at midnight in Lagos after its deadline', async () => {

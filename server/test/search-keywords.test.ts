@@ -74,6 +74,19 @@ describe('matching', () => {
     expect(await findTitles({ keyword })).toEqual(['Local Driver']);
   });
 
+  test.each([
+    ['python', true],
+    ['python developer', true],
+    ['nurse', false],
+    ['loan officer', false],
+    ['"nurse"', true],
+  ])('a description can match a skill but not an occupation: %s', async (keyword, isFound) => {
+    const description = describeJob('You will write Python for an app that gives nurses a loan.');
+    await insertJobs({ title: 'Developer and Support Officer', description });
+
+    expect(await findTitles({ keyword })).toHaveLength(isFound ? 1 : 0);
+  });
+
   test('no keyword causes an error, whatever its punctuation', async () => {
     await insertJobs('Driver');
     const unit = fc.oneof(
@@ -93,20 +106,20 @@ describe('matching', () => {
 
 describe('order', () => {
   const jobs = [
-    { title: 'Older Sales Lead' },
-    { title: 'Newer Sales Lead' },
-    { title: 'Salesforce Admin' },
-    { title: 'Agent', discipline: 'sales' },
-    { title: 'Clerk', description: describeJob('You will record the sales.') },
+    { title: 'Older Data Lead' },
+    { title: 'Newer Data Lead' },
+    { title: 'Database Admin' },
+    { title: 'Agent', discipline: 'data' },
+    { title: 'Clerk', description: describeJob('You will record the data.') },
   ];
 
   test('relevance ranks titles, then prefixes, then disciplines, then descriptions', async () => {
     await insertJobs(...jobs);
 
-    expect(await findTitles({ keyword: 'sales' })).toEqual([
-      'Newer Sales Lead',
-      'Older Sales Lead',
-      'Salesforce Admin',
+    expect(await findTitles({ keyword: 'data' })).toEqual([
+      'Newer Data Lead',
+      'Older Data Lead',
+      'Database Admin',
       'Agent',
       'Clerk',
     ]);
@@ -114,17 +127,17 @@ describe('order', () => {
 
   test('a job with one word in its title ranks above one with both in its description', async () => {
     await insertJobs(
-      { title: 'Driver', description: describeJob('The depot is in Ojota.') },
-      { title: 'Clerk', description: describeJob('You will pay each driver in Ojota.') },
+      { title: 'Payroll Clerk', description: describeJob('The office is in Ojota.') },
+      { title: 'Clerk', description: describeJob('You will run the payroll in Ojota.') },
     );
 
-    expect(await findTitles({ keyword: 'driver ojota' })).toEqual(['Driver', 'Clerk']);
+    expect(await findTitles({ keyword: 'payroll ojota' })).toEqual(['Payroll Clerk', 'Clerk']);
   });
 
   test('"newest" ignores where the keyword matched', async () => {
     await insertJobs(...jobs);
 
-    expect(await findTitles({ keyword: 'sales', sort: 'newest' })).toEqual(
+    expect(await findTitles({ keyword: 'data', sort: 'newest' })).toEqual(
       jobs.map(({ title }) => title).reverse(),
     );
   });

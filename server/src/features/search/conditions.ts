@@ -1,26 +1,10 @@
 import { addMilliseconds, DAY_MS, getLagosDate } from '@portal/domain/dates';
 import { getBoundsAround, type Bounds, type Point } from '@portal/domain/geo';
 import { DEFAULT_RADIUS_KM, MAX_EXACT_COUNT, type SearchFilter } from '@portal/domain/search';
-import { parseKeyword, type KeywordPart } from '@portal/domain/terms';
+import { parseKeyword } from '@portal/domain/terms';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
-import { formatTermQuery } from '../../db/text-search';
-import type { TermColumn } from './job-terms';
-
-/** A condition on the `job_search` table. */
-export type Condition = RawBuilder<boolean>;
-
-/** The condition that `column` has every part, the last of which may be half-typed. */
-export function hasTermsOrPrefix(column: TermColumn, parts: KeywordPart[]): Condition {
-  return sql`${sql.raw(column)} @@ ${formatTermQuery(parts)}::tsquery`;
-}
-
-export function hasTerms(column: TermColumn, parts: KeywordPart[]): Condition {
-  return hasTermsOrPrefix(
-    column,
-    parts.map((part) => ({ ...part, prefix: undefined })),
-  );
-}
+import { buildTiers, hasTerms, type Condition } from './tiers';
 
 export function isInBounds({ south, west, north, east }: Bounds): Condition {
   return sql`lat between ${south} and ${north} and lng between ${west} and ${east}`;
@@ -60,33 +44,8 @@ export function matchesFacets(ctx: Context, filter: SearchFilter): Condition {
   return sql`${sql.join(conditions, sql` and `)}`;
 }
 
-/** A half-typed word matches in the summary only: descriptions have a word for almost any prefix. */
-export function matchesParts(parts: KeywordPart[]): Condition {
-  if (parts.length === 0) return sql`true`;
-  const hasWholeWords = hasTerms('all_terms', parts);
-  if (!parts.at(-1)?.prefix) return hasWholeWords;
-  return sql`(${hasTermsOrPrefix('summary_terms', parts)} or ${hasWholeWords})`;
-}
-
 export function matchesFilter(ctx: Context, filter: SearchFilter): Condition {
-  return sql`${matchesFacets(ctx, filter)} and ${matchesParts(parseKeyword(filter.keyword ?? ''))}`;
-}
-
-/** Returns the relevance tiers, best first. Each includes those before it, and the last is every match. */
-export function buildTiers(keyword = ''): Condition[] {
-  const parts = parseKeyword(keyword);
-  if (parts.length === 0) return [matchesParts(parts)];
-  const isInSummary = hasTermsOrPrefix('summary_terms', parts);
-  const anyPart = { words: [], alternatives: parts.flatMap((part) => part.alternatives) };
-  const isPartlyInTitle: Condition = sql`(${isInSummary}
-    or ${hasTerms('title_terms', [anyPart])} and ${hasTerms('all_terms', parts)})`;
-  return [
-    hasTerms('primary_terms', parts),
-    ...(parts.at(-1)?.prefix ? [hasTermsOrPrefix('primary_terms', parts)] : []),
-    isInSummary,
-    ...(parts.length > 1 ? [isPartlyInTitle] : []),
-    matchesParts(parts),
-  ];
+  return sql`${matchesFacets(ctx, filter)} and ${buildTiers(filter.keyword).at(-1)}`;
 }
 
 /** A subquery that counts the jobs that meet `condition`, up to `maxCount`. */

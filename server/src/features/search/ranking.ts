@@ -4,8 +4,9 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { createCursorError, createPage, type Page } from '../../db/paging';
 import type { JobCard } from '../jobs/queries';
-import { buildTiers, countJobs, matchesFacets, type Condition } from './conditions';
+import { countJobs, matchesFacets } from './conditions';
 import { formatCursor, type SearchCursor } from './cursor';
+import { buildTiers, type Condition } from './tiers';
 
 const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
 

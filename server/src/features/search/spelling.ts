@@ -1,9 +1,10 @@
 import { foldText } from '@portal/domain/fold-text';
 import { isVocabularyWord, parseKeyword, type KeywordPart } from '@portal/domain/terms';
 import type { Context } from '../../context';
-import { countJobs, hasTerms, matchesParts } from './conditions';
+import { countJobs } from './conditions';
 import { getEditDistance } from './edit-distance';
 import { CORRECTABLE_WORD, findSimilarWords } from './known-words';
+import { hasTerms, hasTermsAnywhere, isQuoted } from './tiers';
 
 /** Employers make typos too, so a long word in this many jobs or fewer can still be one. */
 export const MAX_TYPO_JOB_COUNT = 2;
@@ -19,8 +20,9 @@ function getTypoDistance(word: string, candidate: string, isWordInUse: boolean):
   const distance = word.replace('f', 'ph') === candidate ? 1 : getEditDistance(word, candidate);
   const isLong = word.length >= LONG_WORD_LENGTH;
   if (isWordInUse) return distance === 1 && !word.startsWith(candidate) ? 1 : Infinity;
-  if (isLong ? distance <= 2 : distance === 1 && word[0] === candidate[0]) return distance;
-  return candidate.startsWith(word) ? 2 : Infinity;
+  if (candidate.startsWith(word)) return 1;
+  const isClose = isLong ? distance <= 2 : distance === 1 && word[0] === candidate[0];
+  return isClose ? distance : Infinity;
 }
 
 /** `jobCount` is the number of jobs that use `word`. */
@@ -51,7 +53,7 @@ async function findCorrection(
 
 /** Returns `keyword` without its typos, or undefined if it has none or is in quotation marks. */
 export async function correctKeyword(ctx: Context, keyword = ''): Promise<string | undefined> {
-  if (/["“]/.test(keyword)) return undefined;
+  if (isQuoted(keyword)) return undefined;
   const checkedWords = parseKeyword(keyword)
     .filter((part) => part.words.length === 1)
     .flatMap((part) => part.words.map((word) => ({ word, part })))
@@ -62,7 +64,7 @@ export async function correctKeyword(ctx: Context, keyword = ''): Promise<string
 
   const jobCounts = await countJobs(
     ctx,
-    checkedWords.map(({ part }) => matchesParts([part])),
+    checkedWords.map(({ part }) => hasTermsAnywhere([part])),
     MAX_TYPO_JOB_COUNT + 1,
   );
   const corrections = new Map<string, string | undefined>();

@@ -1,7 +1,8 @@
 import { parseKeyword } from '@portal/domain/terms';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { hasTermsOrPrefix, matchesFacets } from './conditions';
+import { matchesFacets } from './conditions';
+import { hasTermsOrPrefix } from './tiers';
 
 const MAX_SUGGESTION_COUNT = 6;
 const MAX_SUGGESTION_LENGTH = 60;
