@@ -199,3 +199,23 @@ test('a seeker sees who opened her resume and hides from that company', async ({
   await expect(page.getByRole('button', { name: 'Unhide from Ìlera Foods' })).toBeVisible();
   expect((await employer.api.candidates.search.query({})).items).toEqual([]);
 });
+
+test('an employer renames a saved search and runs it', async ({ server, openPage }) => {
+  const employer = await createEmployer(server);
+  await createCandidate(server, { state: 'FC' });
+  await employer.api.savedSearches.create.mutate({
+    name: 'Draft',
+    criteria: { state: 'FC', keyword: 'payroll' },
+  });
+  const page = await openPage('/saved-searches', { user: employer });
+
+  await clickButton(page, 'Actions for Draft');
+  await clickButton(page, 'Rename');
+  await fillField(page, 'Search name', 'Head office');
+  await expectNoAxeViolations(page);
+  await clickButton(page, 'Save');
+  await page.getByRole('link', { name: /Head office/ }).click();
+
+  await expect(page.getByRole('button', { name: /^State: Abuja/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: /Adaeze Okafor/ })).toBeVisible();
+});

@@ -26,11 +26,11 @@ const SEPARATOR = String.raw`[\s\p{Pd}().*_/]{0,3}`;
 
 // The letter O is accepted for zero.
 const NIGERIAN_MOBILE_NUMBER = new RegExp(
-  String.raw`(?<!\d)(?:\+?234${SEPARATOR})?(?:[0O]${SEPARATOR})?[789]${SEPARATOR}[01O](?:${SEPARATOR}[\dO]){8}(?!\d)`,
+  String.raw`(?<!\d)(?:\+?234${SEPARATOR}|\((?=\d{2,4}\)))?(?:[0O]${SEPARATOR})?[789]${SEPARATOR}[01O](?:${SEPARATOR}[\dO]){8}(?!\d)`,
   'gu',
 );
 
-const DIGIT_SEQUENCE = /\+?\p{Nd}(?:[ \p{Pd}().]{0,3}\p{Nd})+/gu;
+const DIGIT_SEQUENCE = /(?:\+|\((?=\d{2,4}\)))?\p{Nd}(?:[ \p{Pd}().]{0,3}\p{Nd})+/gu;
 const YEAR = /\b(?:19|20)\d\d\b/g;
 const MIN_PHONE_DIGIT_COUNT = 9;
 

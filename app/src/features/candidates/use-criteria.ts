@@ -1,6 +1,13 @@
 import { candidateCriteriaSchema, type CandidateCriteria } from '@portal/domain/candidates';
+import { createChoiceSchema } from '@portal/domain/fields';
+import { STATES } from '@portal/domain/states';
 import { useState } from 'react';
 import { useUrlState } from '@/features/navigation/use-url-state';
+
+// React Navigation reserves the parameter name "state", so the URL uses "stateCode".
+const urlSchema = candidateCriteriaSchema
+  .omit(['state'])
+  .shape({ stateCode: createChoiceSchema(STATES).nullable() });
 
 interface CriteriaState {
   /** The criteria in the URL, which the results reflect. */
@@ -13,7 +20,8 @@ interface CriteriaState {
 }
 
 export function useCriteria(): CriteriaState {
-  const [criteria, setParameters] = useUrlState(candidateCriteriaSchema);
+  const [{ stateCode, ...parameters }, setParameters] = useUrlState(urlSchema);
+  const criteria = { ...parameters, state: stateCode };
   const { keyword = '' } = criteria;
   const [keywordText, setKeywordText] = useState(keyword);
   const [previousKeyword, setPreviousKeyword] = useState(keyword);
@@ -24,11 +32,10 @@ export function useCriteria(): CriteriaState {
     setKeywordText(keyword);
   }
 
-  return {
-    criteria,
-    keywordText,
-    setKeywordText,
-    submitCriteria: (changes) =>
-      setParameters({ keyword: keywordText, ...changes, candidate: undefined }),
-  };
+  function submitCriteria(changes?: CandidateCriteria): void {
+    const { state, ...otherCriteria } = { ...criteria, keyword: keywordText, ...changes };
+    setParameters({ ...otherCriteria, stateCode: state, candidate: undefined });
+  }
+
+  return { criteria, keywordText, setKeywordText, submitCriteria };
 }

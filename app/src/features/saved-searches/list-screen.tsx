@@ -46,7 +46,11 @@ function SavedSearchCard({
 }): ReactNode {
   const t = useStrings();
   const [sheet, setSheet] = useState<'rename' | 'delete'>();
-  const href: Href = { pathname: '/candidates', params: formatUrlParameters(criteria) };
+  const { state: stateCode, ...otherCriteria } = criteria;
+  const href: Href = {
+    pathname: '/candidates',
+    params: formatUrlParameters({ ...otherCriteria, stateCode }),
+  };
   return (
     <>
       <LinkCard
