@@ -60,13 +60,11 @@ export async function auditWrites(db: Database, ledger: Ledger): Promise<Record<
       fileContents,
     ),
     Notices: compareKeys(
-      applications.flatMap(({ id, stages }) => [
-        `/employer/applicants/${id}`,
-        ...stages.map(() => `/applications/${id}`),
-      ]),
-      notices
-        .map(({ path }) => path)
-        .filter((path) => /^\/(employer\/applicants|applications)\/\d+$/.test(path)),
+      [
+        ...ledger.jobIds.map((id) => `/employer/jobs/${id}/applicants`),
+        ...applications.flatMap(({ id, stages }) => stages.map(() => `/applications/${id}`)),
+      ],
+      notices.map(({ path }) => path),
     ),
   };
 }

@@ -6,6 +6,7 @@ import { deleteExpiredDataTask } from './features/account/retention-task';
 import { deleteFileTask } from './features/files/cleanup';
 import { readPushReceiptsTask, sendPushBatchTask } from './features/notices/push';
 import { askPaymentQuestionTask } from './features/trust/payment-question';
+import { reindexJobsTask } from './features/search/index-jobs';
 import type { Task } from './task-queue';
 
 export const TASKS: Task[] = [
@@ -15,6 +16,7 @@ export const TASKS: Task[] = [
   deleteExpiredDataTask,
   deleteFileTask,
   readPushReceiptsTask,
+  reindexJobsTask,
   sendPushBatchTask,
   ...ALERT_TASKS,
   ...DESK_TASKS,
