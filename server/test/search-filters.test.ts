@@ -10,7 +10,8 @@ import { startSearchServer } from './support/search';
 const { server, employer, insertJobs, searchJobs, findTitles } = await startSearchServer();
 
 const NOW = server.clock.now();
-const WORDS = ['welder', 'crane', 'marine', 'night'];
+const OCCUPATION = 'welder';
+const WORDS = [OCCUPATION, 'crane', 'marine', 'night'];
 const CENTRE = { lat: 6.6, lng: 3.35 };
 
 const stateArbitrary = fc.constantFrom('LA', 'KN', 'RI');
@@ -85,6 +86,7 @@ function scanJobs(jobs, filter, words, sort) {
   return jobs
     .filter((job) => job.status === 'open' && !job.moderation && job.deadline !== '2027-02-28')
     .filter((job) => matchesFilter(job) && hasWords(`${job.title} ${job.description}`))
+    .filter((job) => !words.includes(OCCUPATION) || job.title.includes(OCCUPATION))
     .sort(
       (first, second) =>
         getTier(first) - getTier(second) ||
