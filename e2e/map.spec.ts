@@ -46,6 +46,33 @@ test('a guest pans the map to Ikeja and opens a job from a stack of pins', async
   await expect(page.getByRole('heading', { name: 'Driver' })).toBeVisible();
 });
 
+test('Back from a job returns to the same view and preview card', async ({ server, openPage }) => {
+  await publishJob(await createEmployer(server), { state: 'KN', city: 'Bompai' });
+  const page = await openPage('/map');
+  await clickButton(page, 'Find a place');
+  await pickPlace(page, 'Bompai');
+  await clickButton(page, 'Show 1 job');
+  await page.getByRole('link', { name: JOB.title }).click();
+  await expect(page.getByRole('heading', { name: JOB.title })).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('link', { name: JOB.title })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Show 1 job' })).toBeInViewport();
+});
+
+test('a reload keeps the view', async ({ server, openPage }) => {
+  await publishJob(await createEmployer(server), { state: 'OY', city: 'Bodija' });
+  const page = await openPage('/map');
+  await clickButton(page, 'Find a place');
+  await pickPlace(page, 'Bodija');
+  await expect(page).toHaveURL(/lat=7\.4/);
+
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Show 1 job' })).toBeInViewport();
+});
+
 test('a cluster opened with the keyboard splits into its pins', async ({ server, openPage }) => {
   const employer = await createEmployer(server);
   await publishJob(employer, { lat: 6.51, lng: 3.38 });

@@ -61,6 +61,11 @@ export function getInscribedArea({ south, west, north, east }: Bounds): Area {
   return { ...centre, radiusKm };
 }
 
+/** Rounds to five decimal places, which is about a metre. */
+export function roundPoint({ lat, lng }: Point): Point {
+  return { lat: Number(lat.toFixed(5)), lng: Number(lng.toFixed(5)) };
+}
+
 /** Returns the coordinates of `source` as a point, or null unless both are set. */
 export function getPoint(source: { lat?: number | null; lng?: number | null }): Point | null {
   const { lat, lng } = source;

@@ -18,8 +18,9 @@ import { Chip } from '@/ui/chip';
 import { useColors, useIsDesktop } from '@/ui/theme';
 import { ClusterPin, type Cluster } from './cluster-pin';
 import { MapControls } from './map-controls';
-import { StackPanel } from './stack-panel';
+import { getAreaBesidePanel, StackPanel } from './stack-panel';
 import { useMapFocus } from './use-map-focus';
+import { useUrlArea } from './use-url-area';
 
 const useStrings = createStringsHook('map', {
   title: 'Job map',
@@ -40,7 +41,8 @@ export function MapScreen(): ReactNode {
   const colors = useColors();
   const isDesktop = useIsDesktop();
   const [filter, setFilter] = useUrlState(searchFilterSchema);
-  const [focus, setFocus] = useMapFocus(filter);
+  const [urlArea, saveUrlArea] = useUrlArea();
+  const [focus, setFocus] = useMapFocus(filter, urlArea);
   const [bounds, setBounds] = useState<Bounds>();
   const [selection, setSelection] = useState<{ stack: Cluster; filterKey: string } | null>(null);
   const query = useQuery(
@@ -56,9 +58,13 @@ export function MapScreen(): ReactNode {
   const selectedStack = selection?.filterKey === filterKey ? selection.stack : null;
 
   function openCluster(cluster: Cluster): void {
+    if (!bounds) return;
     setSelection(cluster.isStack ? { stack: cluster, filterKey } : null);
-    if (!cluster.isStack && bounds)
-      setFocus({ ...cluster, radiusKm: getInscribedArea(bounds).radiusKm / CLUSTER_ZOOM_FACTOR });
+    setFocus(
+      cluster.isStack
+        ? getAreaBesidePanel(cluster, bounds, isDesktop)
+        : { ...cluster, radiusKm: getInscribedArea(bounds).radiusKm / CLUSTER_ZOOM_FACTOR },
+    );
   }
 
   function createMarker(cluster: Cluster): MapMarker {
@@ -88,7 +94,10 @@ export function MapScreen(): ReactNode {
           label={t('map')}
           focus={focus}
           markers={clusters?.map(createMarker)}
-          onBoundsChange={setBounds}
+          onBoundsChange={(newBounds) => {
+            setBounds(newBounds);
+            saveUrlArea(getInscribedArea(newBounds));
+          }}
           onPress={() => setSelection(null)}
         />
         <View style={styles.overlay}>

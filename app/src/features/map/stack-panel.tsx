@@ -1,4 +1,5 @@
 import { RADII } from '@portal/domain/design-tokens';
+import { getInscribedArea, type Area, type Bounds, type Point } from '@portal/domain/geo';
 import type { SearchFilter } from '@portal/domain/search';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
@@ -21,6 +22,14 @@ const useStrings = createStringsHook('stackPanel', {
   close: 'Close',
   empty: 'Nothing is open here any more.',
 });
+
+/** Returns the area nearest to `bounds`, at the same zoom, in which the panel does not cover `pin`. */
+export function getAreaBesidePanel(pin: Point, bounds: Bounds, isDesktop: boolean): Area {
+  const area = getInscribedArea(bounds);
+  return isDesktop
+    ? { ...area, lng: Math.max(area.lng, pin.lng) }
+    : { ...area, lat: Math.min(area.lat, pin.lat - (bounds.north - bounds.south) / 5) };
+}
 
 interface StackPanelProps {
   stack: Cluster;

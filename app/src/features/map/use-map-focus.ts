@@ -39,14 +39,24 @@ function useUserArea(): Area | undefined {
   return area;
 }
 
-/** Returns the area that the map shows, and a setter whose value lasts until the filter's place changes. */
-export function useMapFocus(filter: SearchFilter): [Area, (area: Area) => void] {
+/** Returns the area to move the map to, and a setter that holds until the filter's place changes. */
+export function useMapFocus(
+  filter: SearchFilter,
+  initialArea: Area | undefined,
+): [Area, (area: Area) => void] {
   const filterArea = useFilterArea(filter);
   const userArea = useUserArea();
-  const [choice, setChoice] = useState<{ area: Area; filterArea: Area | undefined }>();
-  const chosenArea = choice?.filterArea === filterArea ? choice?.area : undefined;
+  const placeKey = [
+    filter.state,
+    filter.city,
+    filter.nearLat,
+    filter.nearLng,
+    filter.radiusKm,
+  ].join();
+  const [choice, setChoice] = useState({ area: initialArea, placeKey });
+  const chosenArea = choice.placeKey === placeKey ? choice.area : undefined;
   return [
     chosenArea ?? filterArea ?? userArea ?? LAGOS_AREA,
-    (area) => setChoice({ area, filterArea }),
+    (area) => setChoice({ area, placeKey }),
   ];
 }

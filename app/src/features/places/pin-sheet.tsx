@@ -1,4 +1,10 @@
-import { getInscribedArea, NIGERIA_AREA, type Area, type Point } from '@portal/domain/geo';
+import {
+  getInscribedArea,
+  NIGERIA_AREA,
+  roundPoint,
+  type Area,
+  type Point,
+} from '@portal/domain/geo';
 import type { StateCode } from '@portal/domain/states';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
@@ -24,11 +30,6 @@ const useStrings = createStringsHook('pinSheet', {
 
 const MAP_HEIGHT_SHARE = 0.45;
 
-/** Five decimal places are about a metre. */
-function roundDegrees(degrees: number): number {
-  return Number(degrees.toFixed(5));
-}
-
 interface PinSheetProps {
   /** The area to show first. Without one, the map starts at the main city of `state`. */
   initialArea: Area | null | undefined;
@@ -47,8 +48,7 @@ export function PinSheet({ initialArea, state, onConfirm, onClose }: PinSheetPro
   );
 
   function confirmPin(): void {
-    if (visibleArea)
-      onConfirm({ lat: roundDegrees(visibleArea.lat), lng: roundDegrees(visibleArea.lng) });
+    if (visibleArea) onConfirm(roundPoint(visibleArea));
     onClose();
   }
 

@@ -33,7 +33,9 @@ const STATIC_MAP_OPTIONS: Leaflet.MapOptions = {
 
 function showArea(map: Leaflet.Map, area: Area): void {
   const { south, west, north, east } = getBoundsAround(area, area.radiusKm);
-  map.setView(area, map.getBoundsZoom(Leaflet.latLngBounds([south, west], [north, east])));
+  // Zoom levels round down, so an area that exactly fills the map could otherwise zoom it out.
+  const bounds = Leaflet.latLngBounds([south, west], [north, east]).pad(-0.02);
+  map.setView(area, map.getBoundsZoom(bounds));
 }
 
 export default function LeafletMap({
@@ -62,7 +64,7 @@ export default function LeafletMap({
   const updateView = useEffectEvent((map: Leaflet.Map) => {
     // A screen under the current one has no size. The observer calls again when it is shown.
     if (map.getContainer().clientHeight === 0) return;
-    map.invalidateSize();
+    map.invalidateSize({ debounceMoveend: true });
     if (shownAreaRef.current !== focus) showArea(map, focus);
     shownAreaRef.current = focus;
   });
@@ -79,7 +81,8 @@ export default function LeafletMap({
     return () => {
       observer.disconnect();
       shownAreaRef.current = null;
-      map.remove();
+      // A debounced "moveend" can fire after the map is removed.
+      map.remove().off();
     };
   }, [isStatic]);
 
