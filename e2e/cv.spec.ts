@@ -34,12 +34,10 @@ test('the apply sheet asks for what the imported CV lacks', async ({ server, ope
   const job = await publishJob(await createEmployer(server));
   const page = await openPage(`/jobs/${job.id}?action=apply`, {
     user: await createSeeker(server),
-    colorScheme: 'dark',
   });
 
   await chooseCvFile(page, CV_WITHOUT_SUMMARY.replace(', Payroll, Sage 50', ''));
   await expect(page.getByText('Add at least 3 skills')).toBeVisible();
-  await expectNoAxeViolations(page);
   await fillField(page, 'Your skills', 'Tax');
   await clickButton(page, 'Save and continue');
 
@@ -49,10 +47,11 @@ test('the apply sheet asks for what the imported CV lacks', async ({ server, ope
 test('sign-up asks for the name when the CV has none', async ({ server, openPage }) => {
   const user = await signIn(server);
   await user.api.auth.chooseRole.mutate({ role: 'seeker' });
-  const page = await openPage('/sign-in?next=/dashboard', { user });
+  const page = await openPage('/sign-in?next=/dashboard', { user, colorScheme: 'dark' });
 
   await chooseCvFile(page, CV_WITHOUT_SUMMARY.replace(/Name:.*\n/, ''));
   await page.getByRole('dialog').getByRole('textbox', { name: 'Full name' }).fill('Ada Obi');
+  await expectNoAxeViolations(page);
   await clickButton(page, 'Save and continue');
 
   await expect(getVisibleText(page, 'Ada Obi')).toBeVisible();

@@ -38,6 +38,7 @@ describe('periods', () => {
     ['2014/2015', '2014-01', '2015-12'],
     ['2016–18', '2016-01', '2018-12'],
     ['2019', '2019-01', '2019-12'],
+    ['Summer 2021', '2021-06', '2021-06'],
   ])('"%s" runs from %s to %s', (text, start, end) => {
     expect(findPeriod(text)).toMatchObject({ start, end });
   });
@@ -84,6 +85,24 @@ describe('experience', () => {
     expect(
       importJobs('National Youth Service Corps (NYSC)\t2017/2018', 'Teacher', 'Unity College'),
     ).toEqual(['Teacher @ Unity College']);
+  });
+
+  test('a subheading inside a job does not end the section', () => {
+    expect(
+      importLines(
+        'Experience',
+        'Teller, Oja Bank\t2020',
+        'Key Achievements:',
+        'Won a prize',
+        'Clerk, Oja Ltd\t2018',
+      ).experience,
+    ).toHaveLength(2);
+  });
+
+  test('duties in title case do not start a job', () => {
+    expect(
+      importJobs('2020', 'Teller, Oja Bank', 'Duties:', 'Counting Cash', '2018', 'Oja Ltd'),
+    ).toEqual(['Teller @ Oja Bank', ' @ Oja Ltd']);
   });
 
   test('jobs with no dates are found', () => {
@@ -144,6 +163,13 @@ describe('education', () => {
     expect(importLines('EDUCATION', line).education).toMatchObject([{ school }]);
   });
 
+  test('two degrees share the school above them', () => {
+    expect(
+      importLines('EDUCATION', 'University of Lagos', 'M.Sc. Finance\t2020', 'B.Sc. Finance\t2016')
+        .education,
+    ).toMatchObject([{ school: 'University of Lagos' }, { school: 'University of Lagos' }]);
+  });
+
   test('the NYSC certificate is a certification', () => {
     expect(importLines('EDUCATION', 'NYSC Discharge Certificate\t2018')).toMatchObject({
       education: [],
@@ -161,6 +187,8 @@ describe('skills', () => {
     ['• C++\t• .NET | UI/UX', ['C++', '.NET', 'UI/UX']],
     ['Ability to plan, organise and lead', ['Ability to plan, organise and lead']],
     ['Languages: English, Hausa', []],
+    ['Frontend\tReact, Vue', ['React', 'Vue']],
+    ['Negotiation – closes deals with large accounts', ['Negotiation']],
     ['Word, Excel and Sage', ['Word', 'Excel', 'Sage']],
     ['Welding, Health and Safety', ['Welding', 'Health and Safety']],
   ])('"%s" gives %j', (line, skills) => {

@@ -44,7 +44,8 @@ function ProfileSummary({ cv }: Pick<CvDraft, 'cv'>): ReactNode {
   const lines = [
     cv.headline,
     joinDetails([formatLocation(cv), cv.phone]),
-    joinDetails([...cv.disciplines.map(DISCIPLINES.getLabel), years]),
+    joinDetails(cv.disciplines.map(DISCIPLINES.getLabel)),
+    years,
   ];
   return (
     <Row gap={12} align="flex-start">

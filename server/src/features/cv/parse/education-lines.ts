@@ -16,7 +16,8 @@ export interface EducationLine extends Partial<EducationEntry> {
 }
 
 // The separator stays at the start of the next part, so that parts can be joined again.
-const PART_BOUNDARY = /(?=(?:[,:;] | ?[–—] | - | (?:at|from) )(?![^()]*\)))|(?= \([^()]*\)$)/;
+const PART_BOUNDARY =
+  /(?=(?:[,:;] | ?[–—] | - | (?:at|from) | (?:[BM]\.\w+|[HO]ND|NCE|SSCE)\b)(?![^()]*\)))|(?= \([^()]*\)$)/;
 const NOTE =
   /^(?:[\w ]*(?:course ?work|courses|project|thesis|dissertation|gpa|subjects|activities)\b[\w ]*:|(?:first|second|third) class|(?:upper|lower) credit|distinction|best |president|member|graduated)/i;
 const MAX_NAME_WORD_COUNT = 14;

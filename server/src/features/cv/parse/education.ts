@@ -45,6 +45,20 @@ function createEntry({
   };
 }
 
+/** A degree that names no school belongs to the school of the degree above it. */
+function inheritSchool(
+  entry: EducationEntry,
+  index: number,
+  entries: EducationEntry[],
+): EducationEntry {
+  const previous = entries[index - 1];
+  const isDegree = ({ qualification }: EducationEntry): boolean =>
+    getQualificationLevel(qualification) === 'tertiary';
+  return entry.school === '' && previous && isDegree(previous) && isDegree(entry)
+    ? { ...entry, school: previous.school }
+    : entry;
+}
+
 /** Joins the lists "Institutions attended" and "Qualifications obtained", by year and by level. */
 function pairSchoolsWithQualifications(entries: EducationEntry[]): EducationEntry[] {
   const hasSameYear = (school: EducationEntry, award: EducationEntry): boolean =>
@@ -74,7 +88,9 @@ function pairSchoolsWithQualifications(entries: EducationEntry[]): EducationEntr
 export function parseEducation(sections: Line[][]): EducationEntry[] {
   const entries = sections.flatMap((lines) => {
     const academicLines = lines.filter((line) => !isCertificationLine(line));
-    return groupLines(academicLines.map((line) => parseEducationLine(line.text))).map(createEntry);
+    return groupLines(academicLines.map((line) => parseEducationLine(line.text)))
+      .map(createEntry)
+      .map(inheritSchool);
   });
   return pairSchoolsWithQualifications(entries);
 }

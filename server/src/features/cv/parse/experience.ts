@@ -2,7 +2,7 @@ import type { ExperienceEntry } from '@portal/domain/resumes';
 import type { Line } from '../read/document';
 import { parseJobLine, type JobLine } from './job-lines';
 import { formatRole, getRoleScore, resolveJobNames, splitJobNames } from './job-names';
-import { isLocation } from './locations';
+import { resemblesLocation } from './locations';
 
 type Job = Omit<JobLine, 'text'>;
 
@@ -25,7 +25,7 @@ function isHeaderLine({ names, labelled, period }: Job): boolean {
 /** Counts the roles and employers. Two make a job's header complete. */
 function countNames({ names, labelled }: Job): number {
   const counts = names
-    .filter((name) => !isLocation(name))
+    .filter((name) => !resemblesLocation(name))
     .map((name) => (splitJobNames(name) ? 2 : 1));
   return counts.reduce((sum, count) => sum + count, Object.keys(labelled).length);
 }
@@ -39,7 +39,7 @@ function repeatsField(job: Job, line: Job): boolean {
 }
 
 /** True if `lines` begin with a job's header, and not with a duty that is written in capitals. */
-function startsWithHeader([line, ...nextLines]: Job[]): boolean {
+function startsWithHeader([line, ...nextLines]: Job[], isPeriodFirst: boolean): boolean {
   if (!line) return false;
   if (line.period || Object.keys(line.labelled).length > 0) return true;
   const dutyIndex = nextLines.findIndex((next) => !isHeaderLine(next));
@@ -47,7 +47,8 @@ function startsWithHeader([line, ...nextLines]: Job[]): boolean {
   const periodIndex = headerLines.findIndex((next) => next.period);
   const hasKnownName = line.names.some((name) => getRoleScore(name) !== 0);
   if (periodIndex === -1) return hasKnownName && countNames(mergeLines([line, ...headerLines])) > 1;
-  return hasKnownName || countNames(mergeLines(headerLines.slice(0, periodIndex + 1))) < 2;
+  if (hasKnownName) return true;
+  return !isPeriodFirst && countNames(mergeLines(headerLines.slice(0, periodIndex + 1))) < 2;
 }
 
 function completesHeader(job: Job, line: Job): boolean {
@@ -63,13 +64,13 @@ function completesHeader(job: Job, line: Job): boolean {
 
 function groupJobs(lines: JobLine[]): Job[] {
   const jobs: Job[] = [];
+  // A CV lays all of its jobs out like the first.
+  const isPeriodFirst = Boolean(lines.find(isHeaderLine)?.period);
   for (const [index, line] of lines.entries()) {
     const job = jobs.at(-1);
+    const upcomingLines = lines.slice(index, index + MAX_HEADER_LINE_COUNT);
     const extendsJob = !isHeaderLine(line) || (job !== undefined && completesHeader(job, line));
-    if (
-      !extendsJob &&
-      (!job || startsWithHeader(lines.slice(index, index + MAX_HEADER_LINE_COUNT)))
-    ) {
+    if (!extendsJob && (!job || startsWithHeader(upcomingLines, isPeriodFirst))) {
       jobs.push(line);
     } else if (job && (extendsJob || job.details.length === 0)) {
       jobs[jobs.length - 1] = mergeLines([job, line]);
@@ -87,7 +88,7 @@ function createEntry({ names, labelled, period, details }: Job): ExperienceEntry
     employer,
     start: period?.start ?? null,
     end: period?.end ?? null,
-    details: details.join('\n'),
+    details: details.filter(Boolean).join('\n'),
   };
 }
 

@@ -33,7 +33,7 @@ const PHRASES: [RegExp, SectionKind][] = [
     /^(?:work|working|career|job|professional) (?:history|background|records?)|^national service$/,
     'experience',
   ],
-  [/^industrial training/, 'experience'],
+  [/^industrial training|^volunt(?:eer|ary) (?:work|service)|^volunteering$/, 'experience'],
   [/^personal(?: info)?$/, 'personal'],
   [
     /^(?:professional|other|additional) (?:qualifications?|certificates?|development)/,

@@ -2,7 +2,7 @@ import type { Line } from '../read/document';
 import { getRoleScore, type JobNames } from './job-names';
 import { getLabelField, parseCell } from './labels';
 import { findPeriod, removePeriod, type Period, type PeriodMatch } from './periods';
-import { DUTY_START } from './vocabulary';
+import { DUTY_START, JOB_SUBHEADING } from './vocabulary';
 import { countWords, isCapitalized, removeParentheses, splitCells } from './words';
 
 /** What one line of an experience section says about a job. */
@@ -18,13 +18,11 @@ export interface JobLine {
 
 const NARRATIVE_START =
   /^(?:I )?(?:am |have |also |currently )*(?:work(?:ed|ing|s)?|serv(?:ed|ing)|employed) (?:as(?: an?| the)?|at|with) /i;
-const SUBHEADING =
-  /^(?:key |major |selected )?(?:achievements?|accomplishments|projects|highlights)$/i;
 const MAX_NAME_WORD_COUNT = 22;
 
 function isName(text: string, hasDateRange: boolean): boolean {
   const wordCount = countWords(removeParentheses(text));
-  if (wordCount > MAX_NAME_WORD_COUNT || SUBHEADING.test(text)) return false;
+  if (wordCount > MAX_NAME_WORD_COUNT || JOB_SUBHEADING.test(text)) return false;
   if (DUTY_START.test(text) && !(hasDateRange && isCapitalized(text))) return false;
   if (isCapitalized(text)) return true;
   return hasDateRange
@@ -40,7 +38,8 @@ function isJobPeriod({ isRange, textBefore, textAfter }: PeriodMatch): boolean {
 export function parseJobLine(line: Line): JobLine {
   const text = (line.isListItem ? '• ' : '') + line.text.replaceAll('\t', ' ');
   const jobLine: JobLine = { names: [], labelled: {}, period: null, details: [], text };
-  if (getLabelField(line.text) === 'details') return jobLine;
+  // The empty duty marks the end of the job's header.
+  if (getLabelField(line.text) === 'details') return { ...jobLine, details: [''] };
 
   const match = findPeriod(line.text);
   const period = match && isJobPeriod(match) ? match : null;

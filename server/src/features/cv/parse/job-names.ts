@@ -1,4 +1,4 @@
-import { isLocation, removeAddress } from './locations';
+import { resemblesLocation, removeAddress } from './locations';
 import { DEPARTMENT_WORD, ORGANIZATION_WORD, ROLE_WORD } from './vocabulary';
 import { convertCapitals, removeParentheses, trimPunctuation } from './words';
 
@@ -21,7 +21,7 @@ const NYSC_ONLY = /^(?:N\.?Y\.?S\.?C\.?|national youth service(?: corps?)?)$/i;
 
 /** Positive for a likely role and negative for a likely employer. The last word counts double. */
 export function getRoleScore(name: string): number {
-  const mainPart = removeParentheses(name).split(/, | [–—-] /)[0] ?? '';
+  const mainPart = removeParentheses(name).split(/, | [–—-] | at /)[0] ?? '';
   const lastWord = mainPart.split(' ').at(-1) ?? '';
   if (isDepartment(mainPart)) return 0;
   return [mainPart, lastWord].reduce(
@@ -72,6 +72,11 @@ function classifySingleName(name: string): JobNames {
   return isSplit ? { role, employer } : { role: '', employer: name };
 }
 
+/** Breaks a tie between two names with no known word, such as "Stripe" and "Product Marketing". */
+function hasRoleHint(name: string): boolean {
+  return isDepartment(name) || /^(?:senior|junior|chief|deputy) | I{1,3}$/i.test(name);
+}
+
 function chooseNames(names: string[]): JobNames {
   const [first = '', second] = names;
   if (second === undefined) return splitJobNames(first) ?? classifySingleName(first);
@@ -80,7 +85,9 @@ function chooseNames(names: string[]): JobNames {
     .find((pair) => pair && getRoleScore(pair.employer) < 0);
   if (splitNames) return splitNames;
   const [role = '', ...otherNames] = names.toSorted(
-    (one, other) => getRoleScore(other) - getRoleScore(one),
+    (one, other) =>
+      getRoleScore(other) - getRoleScore(one) ||
+      Number(hasRoleHint(other)) - Number(hasRoleHint(one)),
   );
   const [employer = ''] = otherNames.toSorted(
     (one, other) => getRoleScore(one) - getRoleScore(other),
@@ -103,7 +110,7 @@ function removeRedundant(
 export function resolveJobNames(names: string[], labelled: Partial<JobNames>): JobNames {
   // "Andela, Lagos" has the form of a location, so one is dropped only if enough names remain.
   const minCount = labelled.role || labelled.employer || names.some(splitJobNames) ? 1 : 2;
-  const withoutLocations = removeRedundant(names, minCount, isLocation);
+  const withoutLocations = removeRedundant(names, minCount, resemblesLocation);
   // A corps member's employer is the place of primary assignment.
   const candidates = removeRedundant(withoutLocations, minCount, (name) =>
     NYSC_ONLY.test(removeParentheses(name)),

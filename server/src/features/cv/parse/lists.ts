@@ -5,6 +5,11 @@ import { findPeriod, removePeriod } from './periods';
 import { splitCells, splitOutsideParentheses, trimPunctuation } from './words';
 
 const CATEGORY_LABEL = /^[^:,]{2,40}: /;
+const CATEGORY_CELL = /^[^,\t]+\t(?=\p{L}[^\t(]*,[^\t]*$)/u;
+const LIST_INTRODUCTION =
+  /^(?:proficien(?:t|cy)|skilled|experienced) (?:in|with) (?:the use of )?(?=.*,)/i;
+/** A sentence of five words or more after a skill's name. */
+const EXPLANATION = /(?::| [–—-]) \p{L}+(?: [\p{Ll}\d]+){3},? .*/u;
 const NOT_SKILLS =
   /^(?:interests?|hobbies)\b|^(?:spoken )?languages?\b.*\b(?:english|fluent|native|hausa|igbo|yoruba|french)\b/i;
 /** The commas in "Ability to plan, organise and lead" do not separate skills. */
@@ -17,7 +22,7 @@ const COMPOUND_SKILL =
 const MAX_CERTIFICATION_PART_COUNT = 3;
 
 function splitSkillList(text: string): string[] {
-  const items = splitOutsideParentheses(text, /[,;](?!\d{3})/);
+  const items = splitOutsideParentheses(text, /[,;](?!\d{3})| \/ /);
   const isPhrase =
     PHRASE_START.test(text) &&
     / (?:and|with) /.test(text) &&
@@ -35,8 +40,13 @@ function splitSkillList(text: string): string[] {
 export function parseSkills(lines: Line[]): string[] {
   return lines
     .filter((line) => !NOT_SKILLS.test(line.text) && !line.text.endsWith(':'))
-    .flatMap((line) => splitCells(line.text))
-    .flatMap((cell) => splitSkillList(cell.replace(LIST_MARKER, '').replace(CATEGORY_LABEL, '')))
+    .flatMap((line) =>
+      splitCells(line.isListItem ? line.text : line.text.replace(CATEGORY_CELL, '')),
+    )
+    .map((cell) => cell.replace(LIST_MARKER, '').replace(EXPLANATION, ''))
+    .flatMap((cell) =>
+      splitSkillList(cell.replace(CATEGORY_LABEL, '').replace(LIST_INTRODUCTION, '')),
+    )
     .filter((skill) => /\p{L}/u.test(skill) && !/^e\.?t\.?c\.?$/i.test(skill));
 }
 

@@ -34,13 +34,19 @@ export function isLocation(text: string): boolean {
   return endsWithPlace && parts.every((part) => isPlaceName(part) || countWords(part) <= 2);
 }
 
+/** Also true for a place abroad, such as "Columbus, Ohio", which only its form identifies. */
+export function resemblesLocation(text: string): boolean {
+  return (
+    isLocation(text) ||
+    (CITY_AND_REGION.test(text) && !ORGANIZATION_WORD.test(text) && !ROLE_WORD.test(text))
+  );
+}
+
 /** Removes a location that follows `name` after a dash or in parentheses. */
 function removeLocationSuffix(name: string): string {
   const [, prefix, afterDash, inParentheses] =
     /^(.+)(?: [–—-] (.+)| \(([^()]+)\))$/.exec(name) ?? [];
-  const suffix = afterDash ?? inParentheses ?? '';
-  const isCityAndRegion = CITY_AND_REGION.test(suffix) && !ORGANIZATION_WORD.test(suffix);
-  return prefix && (isCityAndRegion || isLocation(suffix)) ? prefix : name;
+  return prefix && resemblesLocation(afterDash ?? inParentheses ?? '') ? prefix : name;
 }
 
 /** True if the town after `name` tells it from others, as in "University of California, Berkeley". */

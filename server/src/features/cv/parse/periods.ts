@@ -1,19 +1,10 @@
-const MONTH_PREFIXES = [
-  'jan',
-  'feb',
-  'mar',
-  'apr',
-  'may',
-  'jun',
-  'jul',
-  'aug',
-  'sep',
-  'oct',
-  'nov',
-  'dec',
-];
+// A season stands for its first month.
+const MONTH_PATTERNS =
+  'jan|winter feb mar|spring apr may jun|summer jul aug sep|fall|autumn oct nov dec'
+    .split(' ')
+    .map((source) => new RegExp(source, 'i'));
 
-const MONTH = String.raw`(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\.?`;
+const MONTH = String.raw`(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?|winter|spring|summer|fall|autumn)\.?`;
 const DAY = String.raw`\d{1,2}(?: ?(?:st|nd|rd|th))?`;
 // An unfilled template has "20XX".
 const YEAR = String.raw`(?:19|20)(?:\d\d|XX)`;
@@ -33,6 +24,8 @@ const PERIOD = new RegExp(
     String.raw`|(?<date>${DATE})(?: ?[-–/] ?(?<shortEndYear>\d\d))?)(?![\p{L}\d])`,
   'iu',
 );
+
+const DURATION = /^ ?\((?: ?\d+ (?:years?|yrs?|months?|mos?),?)+\)/i;
 
 export interface Period {
   /** A month such as "2021-03". A year with no month starts in January and ends in December. */
@@ -55,7 +48,7 @@ function findYear(date: string): string | undefined {
 
 /** Numeric dates have the day before the month, as in Nigeria. */
 function findMonthNumber(date: string): number | undefined {
-  const nameIndex = MONTH_PREFIXES.findIndex((prefix) => date.toLowerCase().includes(prefix));
+  const nameIndex = MONTH_PATTERNS.findIndex((pattern) => pattern.test(date));
   if (nameIndex !== -1) return nameIndex + 1;
   const [, beforeYear, afterYear] = /(\d{1,2})[/.-]\d{4}|\d{4}[/-](\d\d)/.exec(date) ?? [];
   return Number(beforeYear ?? afterYear) || undefined;
@@ -84,7 +77,7 @@ export function findPeriod(text: string): PeriodMatch | null {
     end: isReversed ? parseMonth(startText, 12, findYear(endText)) : end,
     isRange: endText !== date,
     textBefore: text.slice(0, match.index),
-    textAfter: text.slice(match.index + match[0].length),
+    textAfter: text.slice(match.index + match[0].length).replace(DURATION, ''),
   };
 }
 

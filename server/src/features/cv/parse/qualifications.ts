@@ -4,7 +4,7 @@ export type EducationLevel = 'primary' | 'secondary' | 'tertiary';
 
 // Case-sensitive, because "MA", "BA" and "ND" in other cases are parts of names.
 const ABBREVIATION =
-  /(?<![\p{L}.])(?:[BM]\.? ?(?:S[Cc]|Eng|ENG|Tech|TECH|E[Dd]|Pharm|Agric|Phil|N\.?Sc|MLS)|[BM]\.[AS]|[BM][AS](?= \S)|M\.?B\.?A|MPH|MPA|MBBS|DVM|LL\.?[BM]|B\.?L|P[Hh]\.? ?D|PGDE?|[HO]\.?N\.?D|N\.?D(?!$)|N\.?C\.?E|R[NM])(?!\p{L})|^ND$/u;
+  /(?<![\p{L}.])(?:[BM]\.? ?(?:S[Cc]|Eng|ENG|Tech|TECH|E[Dd]|Pharm|Agric|Phil|N\.?Sc|MLS)|[BM]\.[AS]|[BM][AS](?= \S)|^B[AS]$|M\.?B\.?A|MPH|MPA|MBBS|DVM|LL\.?[BM]|B\.?L|P[Hh]\.? ?D|PGDE?|[HO]\.?N\.?D|N\.?D(?!$)|N\.?C\.?E|R[NM])(?!\p{L})|^ND$/u;
 const TERTIARY = createWordPattern(`
   bachelors? masters? doctor doctorate diploma degree barrister registered\\s(?:nurse|midwife)
   certificate\\sin\\seducation ijmb a.?\\s?levels?

@@ -1,7 +1,7 @@
 import type { Line } from '../read/document';
 import { findKeywordKind, getHeadingKind, type SectionKind } from './headings';
 import { getLabelField, isTableHeader } from './labels';
-import { NYSC, ORGANIZATION_WORD, ROLE_WORD } from './vocabulary';
+import { JOB_SUBHEADING, NYSC, ORGANIZATION_WORD, ROLE_WORD } from './vocabulary';
 import { countWords, isUpperCase } from './words';
 
 export interface Section {
@@ -57,12 +57,22 @@ function isFieldOfSection(title: Line, content: string, { kind }: Section): bool
   );
 }
 
+/** "Key achievements" belongs to a job unless its style differs from that of the job's lines. */
+function isJobSubheading(title: Line, { kind, lines }: Section): boolean {
+  return (
+    kind === 'experience' &&
+    JOB_SUBHEADING.test(title.text) &&
+    !isUpperCase(title.text) &&
+    lines.some((line) => hasSameStyle(line, title))
+  );
+}
+
 function findSectionKind(title: Line, content: string, current: Section): SectionKind | null {
   const kind = getHeadingKind(title.text);
   if (!kind) return content === '' ? findStyledHeadingKind(title, current) : null;
   const isHeadingStyle = current.heading ? hasSameStyle(title, current.heading) : true;
   if (current.kind === 'referees' && isHeadingStyle && !getLabelField(title.text)) return kind;
-  if (isFieldOfSection(title, content, current)) return null;
+  if (isFieldOfSection(title, content, current) || isJobSubheading(title, current)) return null;
   if (isHeadingStyle || kind === 'referees') return kind;
   if (title.isListItem) return null;
   if (current.kind === 'personal') return content === '' || kind !== 'other' ? kind : null;

@@ -9,7 +9,8 @@ export const ROLE_WORD = createWordPattern(`
   co-?ordinator copywriter corper correspondent counsel counsell?or creator cto designer developer
   dietitian director dispatcher doctor driver economist editor educator electrician engineer
   enumerator estimator executive facilitator farmer fellow fitter foreman founder freelancer generalist
-  geologist guard hairdresser head headmaster headmistress hostess housekeeper inspector installer
+  geologist guard hairdresser head headmaster headmistress hostess housekeeper
+  industrial\\s(?:training|attachment) inspector installer
   instructor intern internship journalist keeper lawyer lead leader lecturer librarian machinist
   manager marketer mason matron mechanic member mentor merchandiser microbiologist midwife
   mobili[sz]er nanny nurse nutritionist officer operative operator optometrist owner painter paralegal partner
@@ -43,11 +44,15 @@ export const DEPARTMENT_WORD = createWordPattern(`
   finance hr human ict internal it legal logistics maintenance management marketing nysc operations payments
   planning procurement product production projects? quality relations research resources retail risk sales
   service siwes strategy supply chain support tax technical training treasury unit
+  north south east west central region zone
 `);
 
 /** A verb in the past tense, which starts a duty. Names such as United and Ahmed are excepted. */
 export const DUTY_START =
   /^(?:(?!United|Allied|Integrated|Chartered|Registered|Certified|Licensed|Advanced|Consolidated|Associated|Ahmed|M[ou]hamm?ed|Blessed|Redeemed|Sacred|Applied)\p{L}{3,}ed|Led|Built|Ran|Won|Wrote|Taught|Sold|Drove|Kept|Oversaw|Responsible) /u;
+
+export const JOB_SUBHEADING =
+  /^(?:key |major |selected )?(?:achievements?|accomplishments|projects|highlights|tools|technologies|skills acquired)$/i;
 
 export const NYSC = /\bN\.?Y\.?S\.?C\b|national youth service/i;
 
