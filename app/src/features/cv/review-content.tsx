@@ -16,7 +16,7 @@ import { ResumeView } from '@/features/resumes/resume-view';
 import { createStringsHook } from '@/i18n';
 import { Avatar } from '@/ui/avatar';
 import { Banner } from '@/ui/banner';
-import { Card, Row, Stack } from '@/ui/layout';
+import { Row, Stack } from '@/ui/layout';
 import { joinDetails, MutedText, Text } from '@/ui/text';
 
 const useStrings = createStringsHook('cvReviewContent', {
