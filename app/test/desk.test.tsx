@@ -31,7 +31,7 @@ test('answers survive a restart and are sent with the application', async () => 
   await pressControl('radio', 'Yes');
   await fillField(QUESTIONS.years.text, '4');
 
-  relaunchApp(`/jobs/${jobId}`);
+  await relaunchApp(`/jobs/${jobId}`);
   await pressControl('button', 'Apply');
   await pressControl('button', 'Send application');
   await screen.findByText('Application sent');

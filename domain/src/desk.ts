@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { object, string, type InferType, type Schema } from 'yup';
 import { EMPLOYER_STAGES, stageMessageSchema, STAGES } from './applications';
 import {
   createChoiceSchema,
@@ -40,7 +40,8 @@ export const moveApplicantsSchema = object({
   message: stageMessageSchema,
   ids: createListSchema(idSchema, MAX_SELECTED_COUNT).when('filter', {
     is: undefined,
-    then: (schema) => schema.defined(() => t('selectionRequired')),
+    then: (schema: Schema<string[] | undefined>) =>
+      schema.defined(() => t('selectionRequired')) as typeof schema,
   }),
   filter: applicantFilterSchema.optional().default(undefined),
   excludedIds: createListSchema(idSchema, MAX_SELECTED_COUNT),

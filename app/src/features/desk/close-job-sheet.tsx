@@ -48,7 +48,6 @@ export function CloseJobSheet({
   const rejectionCount = sumStageCounts(summary?.stageCounts, stages);
 
   const submitForm = createSubmitHandler(form, async ({ message }) => {
-    await api.jobs.close.mutate({ id: jobId });
     if (rejectionCount > 0) {
       await api.desk.moveApplicants.mutate({
         jobId,
@@ -57,9 +56,11 @@ export function CloseJobSheet({
         message,
       });
       invalidateApplicants();
-      // The desk has the Undo button.
-      router.push(`/employer/jobs/${jobId}/applicants`);
     }
+    // Closing comes last, because it can remove the job's card, and this sheet, from the list.
+    await api.jobs.close.mutate({ id: jobId });
+    // The desk has the Undo button.
+    if (stages.length > 0) router.push(`/employer/jobs/${jobId}/applicants`);
     discardDraft();
     onClose();
   });

@@ -57,7 +57,6 @@ export function FitReasons({
   answers: Answer[];
   reasons: FitReason[];
 }): ReactNode {
-  const t = useStrings();
   return (
     <Stack gap={8}>
       <Divider />

@@ -23,7 +23,7 @@ export function useCurrentApplicant(
 ): CurrentApplicant {
   const applicants = isEnabled ? getItems(getVisibleData(query)) : [];
   const [position, setPosition] = useState<{ id?: string; index: number }>({ index: 0 });
-  const openApplicant = useCallback((id: string) => setPosition({ id, index: 0 }), []);
+  const openApplicant = useCallback((id: string) => setPosition({ id, index: 0 }), [setPosition]);
 
   // When the current applicant leaves the list, the one who takes their index becomes current.
   const foundIndex = applicants.findIndex(({ id }) => id === position.id);
