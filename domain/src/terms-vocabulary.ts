@@ -4,8 +4,7 @@ hr, human resources, human capital
 receptionist, front desk, frontdesk, front desk officer
 storekeeper, store keeper, store officer
 bookkeeper, book keeper
-housekeeper, house keeper
-housekeeping, house keeping
+housekeeper, house keeper, housekeeping, house keeping
 househelp, house help, housemaid, maid
 gateman, gate man, gatekeeper
 salesperson, sales person, salesman, sales man, saleswoman, sales girl, salesgirl, sales boy
@@ -21,6 +20,8 @@ coo, chief operating officer, chief operations officer
 cfo, chief financial officer, chief finance officer
 cto, chief technology officer, chief technical officer
 gm, general manager
+md, managing director
+bizdev, business development, business developer
 qa, quality assurance
 qc, quality control
 qs, quantity surveyor
@@ -65,7 +66,10 @@ doctor, physician, medical doctor, medical officer
 chew, community health extension worker
 nysc, corper, corps member, corp member, youth corper
 intern, internship
+farm, farming
 mathematics, maths
+business, biz
+medical, med
 laboratory, lab
 representative, rep
 assistant, asst
@@ -115,7 +119,6 @@ export const OCCUPATIONS_BY_FIELD = new Map(
     driving: 'driver',
     editing: 'editor',
     engineering: 'engineer',
-    farming: 'farm',
     management: 'manager',
     marketing: 'marketer',
     nursing: 'nurse',

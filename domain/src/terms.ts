@@ -16,6 +16,7 @@ const MAX_LABEL_LENGTH = 60;
 
 // In order: C++, C#, .NET, short forms such as M&E, and any run of letters and digits.
 const WORD = /c\+\+|[cf]#|(?<=^|[^\p{L}\p{N}]|asp|vb)\.net\b|[a-z]{1,2}&[a-z]\b|[\p{L}\p{N}]+/gu;
+const YEAR = /^20[23]\d$/;
 const DOTTED_INITIALS = /\b[a-z](?:\.[a-z]\b)+/g;
 const JOINING_CHARACTER = /^[-‐.]$/;
 
@@ -138,9 +139,10 @@ export function extractTerms(text: string): string[] {
 
 const STATE_NAME_WORDS = new Set(STATES.values.map(STATES.getLabel).flatMap(extractWords));
 
-/** "state" says nothing in "Ogun State", but does in "state coordinator". */
+/** The last words of "Ogun State" and "graduate trainee 2027" say nothing that a job would. */
 function isFiller(word: string, previousWord = ''): boolean {
-  return FILLER_WORDS.has(word) || (word === 'state' && STATE_NAME_WORDS.has(previousWord));
+  if (word === 'state') return STATE_NAME_WORDS.has(previousWord);
+  return FILLER_WORDS.has(word) || (previousWord !== '' && YEAR.test(word));
 }
 
 /** Lets "bricklayer" meet both requirements of "brick layer". */

@@ -75,3 +75,10 @@ test('a row of an earlier index version is rewritten', async () => {
 
   expect(await findTitles({ city: 'Yaba' })).toEqual([JOB.title]);
 });
+
+test("an occupation in a company's name finds its jobs only with the rest of the name", async () => {
+  await publishJob(await createEmployer(server, { name: 'Zuma Security Guards' }));
+
+  expect(await findTitles({ keyword: 'security guard' })).toEqual([]);
+  expect(await findTitles({ keyword: 'zuma security guards' })).toEqual([JOB.title]);
+});

@@ -21,6 +21,8 @@ describe('matching', () => {
     ['site engineer', 'Site Engineer', 'Network Engineer'],
     ['data entry', 'Data Entry Clerk', 'Data Analyst'],
     ['nursing jobs', 'Staff Nurse', 'Nursery Teacher'],
+    ['mechanic', 'Auto Mechanic', 'Mechanical Engineer'],
+    ['graduate trainee 2027', 'Graduate Trainee', 'Graduate Teacher'],
     ['secretaries', 'Secretary', 'Security Guard'],
     ['nurse', 'Nurses', 'Cashier'],
     ['senior accou', 'Senior Accountant', 'Junior Accountant'],
@@ -134,6 +136,15 @@ describe('order', () => {
     expect(await findTitles({ keyword: 'payroll ojota' })).toEqual(['Payroll Clerk', 'Clerk']);
   });
 
+  test('a title with the words side by side ranks above a newer one with them apart', async () => {
+    await insertJobs('Hotel Manager', 'Hotel Laundry Manager');
+
+    expect(await findTitles({ keyword: 'hotel manager' })).toEqual([
+      'Hotel Manager',
+      'Hotel Laundry Manager',
+    ]);
+  });
+
   test('"newest" ignores where the keyword matched', async () => {
     await insertJobs(...jobs);
 
@@ -165,16 +176,16 @@ describe('typos', () => {
     });
   });
 
-  test('a rare word is not corrected to a common one', async () => {
-    await insertJobs('Baker', ...Array(20).fill('Banker'));
+  test('a short, rare word is not corrected to a common one', async () => {
+    await insertJobs('Tiler', ...Array(20).fill('Timer'));
 
-    expect(await findTitles({ keyword: 'baker' })).toEqual(['Baker']);
+    expect(await findTitles({ keyword: 'tiler' })).toEqual(['Tiler']);
   });
 
   test('a word is not corrected because a filter excludes its jobs', async () => {
-    await insertJobs({ title: 'Baker', state: 'KN' }, 'Banker');
+    await insertJobs({ title: 'Tiler', state: 'KN' }, 'Timer');
 
-    expect(await findTitles({ keyword: 'baker', state: 'LA' })).toEqual([]);
+    expect(await findTitles({ keyword: 'tiler', state: 'LA' })).toEqual([]);
   });
 
   test('the name of a place with no jobs is not corrected', async () => {

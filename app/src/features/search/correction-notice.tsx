@@ -26,7 +26,7 @@ export function CorrectionNotice({
     <Stack align="flex-start">
       <Text role="status">{t('correction', { keyword: correctedKeyword })}</Text>
       <Touchable
-        style={{ minHeight: MIN_TARGET_SIZE, justifyContent: 'center', marginVertical: -8 }}
+        style={{ minHeight: MIN_TARGET_SIZE, justifyContent: 'center' }}
         // The server does not correct a keyword in quotation marks.
         onPress={() => onSearch(`"${typedKeyword}"`)}
       >

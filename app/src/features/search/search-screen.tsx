@@ -15,7 +15,7 @@ import { formatUrlParameters, useUrlState } from '@/features/navigation/use-url-
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
+import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { CorrectionNotice } from './correction-notice';
 import { SearchFilterBar } from './filter-bar';
@@ -63,7 +63,7 @@ export function SearchScreen(): ReactNode {
         ref={listRef}
         query={query}
         header={
-          <>
+          <Stack>
             <OutageBanner droppedFilters={droppedFilters} onRetry={query.refetch} />
             {correctedKeyword !== undefined && (
               <CorrectionNotice
@@ -73,7 +73,7 @@ export function SearchScreen(): ReactNode {
               />
             )}
             {count !== undefined && (
-              <Row wrap gap={0} style={{ marginVertical: -8 }}>
+              <Row wrap gap={0}>
                 <Text role="status" weight="bold" style={{ flexGrow: 1 }}>
                   {formatResultCount(count)}
                 </Text>
@@ -92,7 +92,7 @@ export function SearchScreen(): ReactNode {
                 <AlertButton filter={searchedFilter} />
               </Row>
             )}
-          </>
+          </Stack>
         }
         empty={
           <NoResults filter={searchedFilter} relaxations={relaxations} onChange={updateCriteria} />

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@portal/domain/limits';
-import type { SearchCriteria } from '@portal/domain/search';
+import { MAX_EXACT_COUNT, type SearchCriteria } from '@portal/domain/search';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { createCursorError, createPage, type Page } from '../../db/paging';
@@ -16,6 +16,13 @@ interface RankedRow {
   tierIndex: number;
 }
 
+interface RankedQuery {
+  facets: Condition;
+  tiers: Condition[];
+  cursor?: SearchCursor;
+  hasFewMatches: boolean;
+}
+
 export interface RankedPage extends Page<JobCard> {
   /** The number of matches, up to MAX_EXACT_COUNT + 1. Only a first page has it. */
   count?: number;
@@ -27,10 +34,11 @@ export interface RankedPage extends Page<JobCard> {
  */
 async function fetchRows(
   ctx: Context,
-  facets: Condition,
-  tiers: Condition[],
-  cursor: SearchCursor | undefined,
+  { facets, tiers, cursor, hasFewMatches }: RankedQuery,
 ): Promise<RankedRow[]> {
+  // The planner overestimates rare words and would read every job, newest first, to find them.
+  // Adding zero hides that index, so it finds the few matches by their terms and sorts them.
+  const publishedAt = hasFewMatches ? sql`published_at + interval '0'` : sql`published_at`;
   const branches = tiers
     .map((tier, index) => {
       const conditions = [facets, tier];
@@ -40,7 +48,7 @@ async function fetchRows(
       return sql`(
         select card::text, ${sql.lit(index)} as tier_index from job_search
         where ${sql.join(conditions, sql` and `)}
-        order by published_at desc, job_id desc
+        order by ${publishedAt} desc, job_id desc
         limit ${ROW_LIMIT})`;
     })
     .slice(cursor?.tierIndex);
@@ -73,13 +81,20 @@ export async function fetchRankedPage(
   const allTiers = buildTiers(correctedKeyword ?? criteria.keyword);
   const tiers = criteria.sort === 'newest' ? allTiers.slice(-1) : allTiers;
   const facets: Condition = sql`${matchesFacets(ctx, criteria)} and ${scope}`;
-  const [[count], rows] = await Promise.all([
-    cursor ? [] : countJobs(ctx, [sql`${facets} and ${tiers.at(-1)}`]),
-    fetchRows(ctx, facets, tiers, cursor),
-  ]);
+  const [count] = cursor ? [] : await countJobs(ctx, [sql`${facets} and ${tiers.at(-1)}`]);
+  if (count === 0) return { items: [], nextCursor: null, count };
+
+  const hasFewMatches = cursor?.hasFewMatches ?? (count !== undefined && count <= MAX_EXACT_COUNT);
+  const rows = await fetchRows(ctx, { facets, tiers, cursor, hasFewMatches });
   const { items, nextCursor } = createPage(rows, (lastRow) => {
     const { publishedAt, id: jobId } = parseCard(lastRow);
-    return formatCursor({ tierIndex: lastRow.tierIndex, publishedAt, jobId, correctedKeyword });
+    return formatCursor({
+      tierIndex: lastRow.tierIndex,
+      publishedAt,
+      jobId,
+      hasFewMatches,
+      correctedKeyword,
+    });
   });
   return { items: items.map(parseCard), nextCursor, count };
 }

@@ -4,13 +4,15 @@ import type { Context } from '../../context';
 import { countJobs } from './conditions';
 import { getEditDistance } from './edit-distance';
 import { CORRECTABLE_WORD, findSimilarWords } from './known-words';
+import { isOccupation } from './occupations';
 import { hasTerms, hasTermsAnywhere, isQuoted } from './tiers';
 
-/** Employers make typos too, so a long word in this many jobs or fewer can still be one. */
+/** Employers make typos too, so a word in this many jobs or fewer can still be one. */
 export const MAX_TYPO_JOB_COUNT = 2;
 
 /** A word that some job uses is corrected only to a word in this many titles or places. */
 const COMMON_WORD_JOB_COUNT = 20;
+const SHORT_WORD_LENGTH = 5;
 const LONG_WORD_LENGTH = 8;
 const MAX_CHECKED_WORD_COUNT = 4;
 const MAX_CANDIDATE_COUNT = 5;
@@ -31,7 +33,7 @@ async function findCorrection(
   word: string,
   jobCount: number,
 ): Promise<string | undefined> {
-  if (jobCount > (word.length >= LONG_WORD_LENGTH ? MAX_TYPO_JOB_COUNT : 0)) return undefined;
+  if (jobCount > (word.length > SHORT_WORD_LENGTH ? MAX_TYPO_JOB_COUNT : 0)) return undefined;
   const similarWords = await findSimilarWords(ctx, word);
   const distances = similarWords.map((candidate) => getTypoDistance(word, candidate, jobCount > 0));
   const minDistance = Math.min(...distances);
@@ -55,7 +57,7 @@ async function findCorrection(
 export async function correctKeyword(ctx: Context, keyword = ''): Promise<string | undefined> {
   if (isQuoted(keyword)) return undefined;
   const checkedWords = parseKeyword(keyword)
-    .filter((part) => part.words.length === 1)
+    .filter((part) => part.words.length === 1 && !isOccupation(part))
     .flatMap((part) => part.words.map((word) => ({ word, part })))
     .filter(({ word }) => CORRECTABLE_WORD.test(word) && !isVocabularyWord(word))
     .filter(({ word }) => ctx.geocoder.getPlacesByName(word).length === 0)

@@ -1,8 +1,8 @@
-import { parseKeyword, type KeywordPart } from '@portal/domain/terms';
+import { getTerm, parseKeyword, type KeywordPart } from '@portal/domain/terms';
 import { sql, type RawBuilder } from 'kysely';
 import { formatTermQuery } from '../../db/text-search';
 import type { TermColumn } from './job-terms';
-import { getOccupationParts } from './occupations';
+import { getWorkParts, isOccupation } from './occupations';
 
 /** A condition on the `job_search` table. */
 export type Condition = RawBuilder<boolean>;
@@ -32,11 +32,10 @@ export function hasTermsAnywhere(parts: KeywordPart[]): Condition {
 }
 
 /** Returns the tiers in which some word matches only the description. */
-function buildDescriptionTiers(parts: KeywordPart[], summaryParts: KeywordPart[]): Condition[] {
-  if (summaryParts.length === parts.length) return [];
+function buildDescriptionTiers(parts: KeywordPart[], workParts: KeywordPart[]): Condition[] {
   const isMatch = hasTermsAnywhere(parts);
-  if (summaryParts.length > 0)
-    return [sql`(${hasTermsOrPrefix('summary_terms', summaryParts)} and ${isMatch})`];
+  if (workParts.length > 0)
+    return [sql`(${hasTermsOrPrefix('summary_terms', workParts)} and ${isMatch})`];
   if (parts.length === 1) return [isMatch];
   const anyPart = { words: [], alternatives: parts.flatMap((part) => part.alternatives) };
   const isPartlyInTitle: Condition = sql`(${hasTermsOrPrefix('summary_terms', parts)}
@@ -44,14 +43,35 @@ function buildDescriptionTiers(parts: KeywordPart[], summaryParts: KeywordPart[]
   return [isPartlyInTitle, isMatch];
 }
 
-/** Returns the relevance tiers, best first. Each includes those before it; the last is every match. */
-export function buildTiers(keyword = ''): Condition[] {
-  const parts = parseKeyword(keyword);
-  if (parts.length === 0) return [sql`true`];
+/** Returns the tiers in which every word is in the title or the place. */
+function buildTitleTiers(parts: KeywordPart[]): Condition[] {
+  const words = parts.flatMap((part) => part.words);
+  // A title is also indexed by each pair of adjacent words, joined.
+  const pairs = words.slice(1).map((word, index) => [getTerm(`${words[index]}${word}`)]);
+  const anyPair = { words: [], alternatives: pairs };
   return [
+    ...(parts.length > 1 ? [hasTerms('primary_terms', [...parts, anyPair])] : []),
     hasTerms('primary_terms', parts),
     ...(parts.at(-1)?.prefix ? [hasTermsOrPrefix('primary_terms', parts)] : []),
-    hasTermsOrPrefix('summary_terms', parts),
-    ...buildDescriptionTiers(parts, isQuoted(keyword) ? [] : getOccupationParts(parts)),
   ];
+}
+
+/** Returns the relevance tiers, best first. Each includes those before it; the last is every match. */
+export function buildTiers(keyword = ''): Condition[] {
+  // An occupation is not half-typed: "mechanic" is not the start of "mechanical".
+  const parts = parseKeyword(keyword).map((part) =>
+    isOccupation(part) ? { ...part, prefix: undefined } : part,
+  );
+  if (parts.length === 0) return [sql`true`];
+  const titleTiers = buildTitleTiers(parts);
+  const isInSummary = hasTermsOrPrefix('summary_terms', parts);
+  const workParts = isQuoted(keyword) ? [] : getWorkParts(parts);
+  if (workParts.length < parts.length)
+    return [...titleTiers, isInSummary, ...buildDescriptionTiers(parts, workParts)];
+
+  // "security guard" does not mean an accountant at a company with those words in its name.
+  const occupations = parts.filter(isOccupation);
+  if (occupations.length === parts.length) return titleTiers;
+  if (occupations.length === 0) return [...titleTiers, isInSummary];
+  return [...titleTiers, sql`(${isInSummary} and ${hasTerms('primary_terms', occupations)})`];
 }
