@@ -30,17 +30,25 @@ function matchesFilter(filter: ApplicantFilter): RawBuilder<boolean> {
   return sql`${sql.join(conditions, sql` and `)}`;
 }
 
-/** Selects the applicants of one job that match `filter`. The caller checks who owns the job. */
+/** The caller adds the `jobId` condition on the table whose index is to order the rows. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
-export function selectApplicants(ctx: Context, jobId: string, filter: ApplicantFilter = {}) {
+function selectMatches(ctx: Context, jobId: string, filter: ApplicantFilter) {
   return ctx.db
     .selectFrom('applications')
     .leftJoin('applicantRankings as rankings', (join) =>
       join.onRef('rankings.applicationId', '=', 'applications.id').on('rankings.jobId', '=', jobId),
     )
     .leftJoin('pendingRejections', 'pendingRejections.applicationId', 'applications.id')
-    .where('applications.jobId', '=', jobId)
     .where(matchesFilter(filter));
+}
+
+/** Selects the applicants of one job that match `filter`. The caller checks who owns the job. */
+export function selectApplicants(
+  ctx: Context,
+  jobId: string,
+  filter: ApplicantFilter = {},
+): ReturnType<typeof selectMatches> {
+  return selectMatches(ctx, jobId, filter).where('applications.jobId', '=', jobId);
 }
 
 function isAfterFitCursor(cursor: string): RawBuilder<boolean> {
@@ -57,7 +65,7 @@ export async function fetchApplicantPage(
   ctx: Context,
   { jobId, sort, cursor, ...filter }: PageQuery,
 ) {
-  const query = selectApplicants(ctx, jobId, filter).select((eb) => [
+  const query = selectMatches(ctx, jobId, filter).select((eb) => [
     'applications.id',
     'applications.createdAt',
     employerStage.as('stage'),
@@ -73,9 +81,10 @@ export async function fetchApplicantPage(
       .whereRef('interviews.applicationId', '=', 'applications.id')
       .as('invitationResponse'),
   ]);
-  if (sort !== 'fit') return fetchPageById(query, 'applications.id', cursor);
+  if (sort !== 'fit')
+    return fetchPageById(query.where('applications.jobId', '=', jobId), 'applications.id', cursor);
 
-  // This condition makes the join an inner one, so that the page is read from the fit index.
+  // With the job's id on both tables, the planner expects few rows and sorts every applicant.
   const rankedRows = query.where('rankings.jobId', '=', jobId);
   const rows = await (cursor ? rankedRows.where(isAfterFitCursor(cursor)) : rankedRows)
     .orderBy('rankings.fitScore', 'desc')
