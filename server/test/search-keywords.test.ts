@@ -70,7 +70,12 @@ describe('matching', () => {
     await insertJobs(
       { title: 'Local Driver', ...place },
       { title: 'Cook', ...place },
-      { title: 'Distant Driver', state: 'KN', city: 'Kano' },
+      {
+        title: 'Distant Driver',
+        state: 'KN',
+        city: 'Kano',
+        description: `Head office: ${place.city}`,
+      },
     );
 
     expect(await findTitles({ keyword })).toEqual(['Local Driver']);

@@ -45,7 +45,7 @@ export function matchesFacets(ctx: Context, filter: SearchFilter): Condition {
 }
 
 export function matchesFilter(ctx: Context, filter: SearchFilter): Condition {
-  return sql`${matchesFacets(ctx, filter)} and ${buildTiers(filter.keyword).at(-1)}`;
+  return sql`${matchesFacets(ctx, filter)} and ${buildTiers(ctx.geocoder, filter.keyword).at(-1)}`;
 }
 
 /** A subquery that counts the jobs that meet `condition`, up to `maxCount`. */

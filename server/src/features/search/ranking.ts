@@ -78,7 +78,7 @@ export async function fetchRankedPage(
   criteria: SearchCriteria,
   { cursor, correctedKeyword = cursor?.correctedKeyword, scope = sql`true` }: PageOptions = {},
 ): Promise<RankedPage> {
-  const allTiers = buildTiers(correctedKeyword ?? criteria.keyword);
+  const allTiers = buildTiers(ctx.geocoder, correctedKeyword ?? criteria.keyword);
   const tiers = criteria.sort === 'newest' ? allTiers.slice(-1) : allTiers;
   const facets: Condition = sql`${matchesFacets(ctx, criteria)} and ${scope}`;
   const [count] = cursor ? [] : await countJobs(ctx, [sql`${facets} and ${tiers.at(-1)}`]);

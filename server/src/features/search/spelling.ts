@@ -1,5 +1,5 @@
 import { foldText } from '@portal/domain/fold-text';
-import { isVocabularyWord, parseKeyword, type KeywordPart } from '@portal/domain/terms';
+import { isVocabularyWord, parseKeyword } from '@portal/domain/terms';
 import type { Context } from '../../context';
 import { countJobs } from './conditions';
 import { getEditDistance } from './edit-distance';

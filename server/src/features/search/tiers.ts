@@ -1,6 +1,7 @@
 import { getTerm, parseKeyword, type KeywordPart } from '@portal/domain/terms';
 import { sql, type RawBuilder } from 'kysely';
 import { formatTermQuery } from '../../db/text-search';
+import type { Geocoder } from '../../services/geocoder';
 import type { TermColumn } from './job-terms';
 import { getWorkParts, isOccupation } from './occupations';
 
@@ -43,6 +44,15 @@ function buildDescriptionTiers(parts: KeywordPart[], workParts: KeywordPart[]): 
   return [isPartlyInTitle, isMatch];
 }
 
+/** A place in a description counts only in the job's own states: it may be the head office. */
+function buildPlaceConditions(geocoder: Geocoder, parts: KeywordPart[]): Condition[] {
+  return parts.flatMap((part) => {
+    const states = geocoder.getPlacesByName(part.words.join(' ')).map(({ state }) => state);
+    if (states.length === 0) return [];
+    return sql<boolean>`(states && ${states} or ${hasTermsOrPrefix('summary_terms', [part])})`;
+  });
+}
+
 /** Returns the tiers in which every word is in the title or the place. */
 function buildTitleTiers(parts: KeywordPart[]): Condition[] {
   const words = parts.flatMap((part) => part.words);
@@ -57,7 +67,7 @@ function buildTitleTiers(parts: KeywordPart[]): Condition[] {
 }
 
 /** Returns the relevance tiers, best first. Each includes those before it; the last is every match. */
-export function buildTiers(keyword = ''): Condition[] {
+export function buildTiers(geocoder: Geocoder, keyword = ''): Condition[] {
   // An occupation is not half-typed: "mechanic" is not the start of "mechanical".
   const parts = parseKeyword(keyword).map((part) =>
     isOccupation(part) ? { ...part, prefix: undefined } : part,
@@ -66,8 +76,13 @@ export function buildTiers(keyword = ''): Condition[] {
   const titleTiers = buildTitleTiers(parts);
   const isInSummary = hasTermsOrPrefix('summary_terms', parts);
   const workParts = isQuoted(keyword) ? [] : getWorkParts(parts);
-  if (workParts.length < parts.length)
-    return [...titleTiers, isInSummary, ...buildDescriptionTiers(parts, workParts)];
+  if (workParts.length < parts.length) {
+    const placeConditions = isQuoted(keyword) ? [] : buildPlaceConditions(geocoder, parts);
+    const descriptionTiers = buildDescriptionTiers(parts, workParts).map(
+      (tier): Condition => sql`(${sql.join([tier, ...placeConditions], sql` and `)})`,
+    );
+    return [...titleTiers, isInSummary, ...descriptionTiers];
+  }
 
   // "security guard" does not mean an accountant at a company with those words in its name.
   const occupations = parts.filter(isOccupation);
