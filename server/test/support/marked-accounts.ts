@@ -100,11 +100,11 @@ async function createMarkedSeeker(server, marker) {
     certifications: [marker],
     pdfKey: await uploadMarkedPdf(seeker, 'resume', marker),
   });
-  await seeker.api.alerts.create.mutate({
+  await seeker.api.alerts.save.mutate({
     criteria: { keyword: marker, city: marker },
     frequency: 'daily',
   });
-  await seeker.api.alerts.create.mutate({ criteria: { state: 'LA' }, frequency: 'instant' });
+  await seeker.api.alerts.save.mutate({ criteria: { state: 'LA' }, frequency: 'instant' });
   return { ...seeker, resumeId: resume.id };
 }
 
@@ -152,6 +152,7 @@ export async function createMarkedAccounts(server, operator, { seekerMarker, emp
   });
   await seeker.api.applications.answerInvitation.mutate({
     id,
+    sequence: 0,
     response: 'reschedule',
     note: seekerMarker,
   });

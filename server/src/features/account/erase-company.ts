@@ -47,6 +47,10 @@ export async function eraseCompany(
     })
     .where('id', '=', companyId)
     .execute();
+  await ctx.db
+    .deleteFrom('notices')
+    .where((eb) => eb('aboutCompanyIds', '@>', eb.val([companyId])))
+    .execute();
   for (const table of ['verificationRequests', 'hiddenCompanies', 'resumeViews'] as const) {
     await ctx.db.deleteFrom(table).where('companyId', '=', companyId).execute();
   }

@@ -16,6 +16,8 @@ export interface NewNotice {
   userId: string | null;
   /** The user whose name or text the notice quotes. Deleting that account deletes the notice. */
   aboutUserId?: string | null;
+  /** The same for a digest, which quotes the jobs of several companies. */
+  aboutCompanyIds?: string[];
   category: NoticeCategory;
   title: string;
   body: string;
