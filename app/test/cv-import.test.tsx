@@ -21,7 +21,7 @@ test('an import that a restart interrupted can be completed and saved', async ()
   await launchApp('/dashboard', seeker);
   await screen.findByText('No resumes yet');
   getDraft(seeker.id, 'cv-import').write({ cv: IMPORTED_CV, keptFields: [], requestId: 'a' });
-  relaunchApp('/dashboard');
+  await relaunchApp('/dashboard');
 
   await pressControl('button', 'Check and save');
   await fillField('Your skills', 'Payroll, Tax');
