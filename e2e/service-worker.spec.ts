@@ -54,6 +54,20 @@ test('the resume editor opens offline without an earlier visit to it', async ({
   await expect(page.getByRole('textbox', { name: 'Summary' })).toHaveValue(RESUME.summary);
 });
 
+test('favourites open offline without an earlier visit to them', async ({ server, openPage }) => {
+  const seeker = await createSeeker(server);
+  const job = await publishJob(await createEmployer(server));
+  await seeker.api.favourites.set.mutate({ jobId: job.id, isFavourite: true });
+  let page = await openPage('/dashboard', { user: seeker, ...WITH_SERVICE_WORKER });
+  await waitForStoredText(page, JOB.title);
+  await waitForServiceWorker(page);
+  await server.stop();
+
+  page = await coldStart(page, '/favourites');
+
+  await expect(getVisibleText(page, JOB.title)).toBeVisible();
+});
+
 test('a screen that is not precached opens offline after the first visit to it', async ({
   server,
   openPage,

@@ -2,7 +2,7 @@ import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { WEB_APP_DIRECTORY } from '@portal/server/paths';
 
-const CHUNK_DIRECTORY = '/_expo/static/js/web';
+export const CHUNK_DIRECTORY = '/_expo/static/js/web';
 const SOURCE_MAP_COMMENT = /\n\/\/# (sourceMappingURL|debugId)=.*/g;
 
 export interface Chunk {
@@ -12,20 +12,25 @@ export interface Chunk {
   sources: string[];
 }
 
+export function getOutputPath(relativePath: string): string {
+  return path.join(WEB_APP_DIRECTORY, relativePath);
+}
+
 /** Reads each chunk's module list from its source map, then removes the map from the export. */
 export async function extractChunks(): Promise<Chunk[]> {
-  const fileNames = await readdir(path.join(WEB_APP_DIRECTORY, CHUNK_DIRECTORY));
+  const fileNames = await readdir(getOutputPath(CHUNK_DIRECTORY));
   return Promise.all(
     fileNames
       .filter((fileName) => fileName.endsWith('.js'))
       .map(async (fileName) => {
-        const filePath = path.join(WEB_APP_DIRECTORY, CHUNK_DIRECTORY, fileName);
+        const chunkPath = `${CHUNK_DIRECTORY}/${fileName}`;
+        const filePath = getOutputPath(chunkPath);
         const sourceMap = await readFile(`${filePath}.map`, 'utf8');
         const code = await readFile(filePath, 'utf8');
         await rm(`${filePath}.map`);
         await writeFile(filePath, code.replace(SOURCE_MAP_COMMENT, ''));
         const { sources } = JSON.parse(sourceMap) as { sources: string[] };
-        return { path: `${CHUNK_DIRECTORY}/${fileName}`, sources };
+        return { path: chunkPath, sources };
       }),
   );
 }

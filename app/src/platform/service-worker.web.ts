@@ -1,12 +1,6 @@
 import { SERVICE_WORKER_PATH, SHELL_PATH } from '@portal/domain/server-paths';
 
-const CHUNK_DIRECTORY = '/_expo/static/';
-
-/** Returns the paths of the exported scripts that this tab's shell loaded. Metro's page has none. */
-function getShellScriptPaths(): string[] {
-  const scripts = document.body.querySelectorAll(`script[src^="${CHUNK_DIRECTORY}"]`);
-  return Array.from(scripts, (script) => script.getAttribute('src') ?? '');
-}
+const CHUNK_DIRECTORY = '/_expo/static/js/web/';
 
 /** Requests the chunks that loaded before the first worker took control, so that it caches them. */
 async function cacheLoadedChunks(): Promise<void> {
@@ -17,22 +11,27 @@ async function cacheLoadedChunks(): Promise<void> {
 }
 
 /** Reloads the tab if the server has a newer build, and so no longer has this build's chunks. */
-async function reloadIfOutdated(): Promise<void> {
+async function reloadIfOutdated(entryPath: string): Promise<void> {
   const shell = await fetch(SHELL_PATH)
     .then((response) => (response.ok ? response.text() : null))
     .catch(() => null);
-  if (shell !== null && getShellScriptPaths().some((path) => !shell.includes(path)))
-    window.location.reload();
-}
-
-function handleResourceError(event: Event): void {
-  if (event.target instanceof HTMLScriptElement) void reloadIfOutdated();
+  if (shell !== null && !shell.includes(entryPath)) window.location.reload();
 }
 
 export function registerServiceWorker(): void {
-  if (getShellScriptPaths().length === 0) return;
-  // A resource's error event does not bubble.
-  window.addEventListener('error', handleResourceError, { capture: true });
+  const entryScript = document.querySelector(`script[src^="${CHUNK_DIRECTORY}entry-"]`);
+  const entryPath = entryScript?.getAttribute('src');
+  // Only an exported build has this script and a worker to register.
+  if (!entryPath) return;
+
+  window.addEventListener(
+    'error',
+    (event) => {
+      if (event.target instanceof HTMLScriptElement) void reloadIfOutdated(entryPath);
+    },
+    // A resource's error event does not bubble.
+    { capture: true },
+  );
 
   if (!('serviceWorker' in navigator)) return;
   const { serviceWorker } = navigator;

@@ -35,6 +35,8 @@ export async function serveWebApp(app: FastifyInstance, directory: string): Prom
     cacheControl: false,
     setHeaders: (reply, filePath) => {
       const isImmutable = CONTENT_HASH.test(path.basename(filePath));
+      // The policy applies to documents and workers, so on a chunk it only costs bytes.
+      if (isImmutable) reply.removeHeader('content-security-policy');
       reply.header(
         'cache-control',
         isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache',

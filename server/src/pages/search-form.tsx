@@ -11,7 +11,7 @@ const t = defineStrings('pageSearchForm', {
   state: 'State',
   stateAny: 'All states',
   discipline: 'Discipline',
-  disciplineAny: 'All disciplines',
+  disciplineAny: 'All',
   submit: 'Search jobs',
 });
 

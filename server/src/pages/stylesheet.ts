@@ -57,6 +57,7 @@ const LAYOUT = `
   .media { display: flex; gap: 12px; }
   .grid { display: grid; gap: 12px; }
   .desktop-only { display: none; }
+  .job, .page > * + *, footer { content-visibility: auto; contain-intrinsic-height: auto 130px; overflow-clip-margin: 8px; }
 `;
 
 const COMPONENTS = `
@@ -136,6 +137,7 @@ const PAGES = `
   .prose li + li { margin-top: 4px; }
   .side { display: contents; }
   .actions { position: sticky; bottom: 0; display: flex; gap: 8px; margin: 0 -16px; padding: 12px 16px; border-width: 1px 0; border-radius: 0; }
+  .actions a { scroll-margin-bottom: -80px; }
   .actions :first-child { flex: 1; }
 `;
 
