@@ -28,15 +28,20 @@ export function TagsField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  const [text, setText] = useState('');
-  const tags = (value ?? []) as string[];
+  // Typed text is part of the value at once, because tapping a phone's submit button causes no blur.
+  const [typing, setTyping] = useState<{ text: string; earlierTags: string[] }>();
+  const text = typing?.text ?? '';
+  const tags = typing?.earlierTags ?? ((value ?? []) as string[]);
   // An invalid item makes `error` an array with one entry for each item.
   const error = [fieldState.error].flat().find(Boolean)?.message;
 
+  function updateTags(earlierTags: string[], newText: string): void {
+    setTyping(newText === '' ? undefined : { text: newText, earlierTags });
+    onChange(deduplicateLines([...earlierTags, ...newText.split(separator).map(cleanLine)]));
+  }
+
   function addTags(): void {
-    if (text.trim() === '') return;
-    onChange(deduplicateLines([...tags, ...text.split(separator).map(cleanLine)]));
-    setText('');
+    setTyping(undefined);
   }
 
   return (
@@ -51,7 +56,7 @@ export function TagsField<Values extends FieldValues>({
             hasError={fieldState.invalid}
             submitBehavior="submit"
             blurOnSubmit={false}
-            onChangeText={setText}
+            onChangeText={(newText) => updateTags(tags, newText)}
             onSubmitEditing={addTags}
             onBlur={addTags}
           />
@@ -72,7 +77,12 @@ export function TagsField<Values extends FieldValues>({
               aria-label={t('remove', { label: tag })}
               isSelected
               trailingIcon={X}
-              onPress={() => onChange(tags.filter((other) => other !== tag))}
+              onPress={() =>
+                updateTags(
+                  tags.filter((other) => other !== tag),
+                  text,
+                )
+              }
             />
           ))}
         </Row>
