@@ -69,6 +69,25 @@ intern, internship
 farm, farming
 mathematics, maths
 business, biz
+account, acct
+school, sch
+mechanical, mech
+electrical, elec, elect
+management, mgt, mgmt
+marketing, mktg, mkt
+associate, assoc
+coordinator, coord
+supervisor, supv
+department, dept
+government, govt
+graduate, grad
+primary, pry
+rn, registered nurse
+ea, executive assistant
+va, virtual assistant
+csr, customer service representative
+smm, social media manager
+callcentre, call centre, contact centre
 medical, med
 laboratory, lab
 representative, rep
@@ -148,5 +167,5 @@ export const FILLER_WORDS = new Set(
 /** Words that are never read as half-typed: "Excel" is not the start of "excellent". */
 export const COMPLETE_WORDS = new Set(
   `excel java word sage sap rust swift scala access pos art bar bus car van spa tax law gas oil
-  ngo male media product`.split(/\s+/),
+  ngo flutter male media product`.split(/\s+/),
 );

@@ -75,9 +75,12 @@ const FILTER_PREDICATES = {
 
 function scanJobs(jobs, filter, words, sort) {
   const hasWords = (text) => words.every((word) => text.includes(word));
+  const titleWords = words.filter((word, index) => [word, words[index + 1]].includes(OCCUPATION));
   const getTier = ({ title }) => {
-    if (sort === 'newest' || hasWords(title)) return 0;
-    return words.some((word) => title.includes(word)) ? 1 : 2;
+    if (sort === 'newest') return 0;
+    if (!hasWords(title)) return words.some((word) => title.includes(word)) ? 3 : 4;
+    if (words.includes(OCCUPATION) && title.split(' ').length === words.length) return 0;
+    return title.includes(words.join(' ')) ? 1 : 2;
   };
   const matchesFilter = (job) =>
     Object.entries(filter).every(
@@ -86,7 +89,7 @@ function scanJobs(jobs, filter, words, sort) {
   return jobs
     .filter((job) => job.status === 'open' && !job.moderation && job.deadline !== '2027-02-28')
     .filter((job) => matchesFilter(job) && hasWords(`${job.title} ${job.description}`))
-    .filter((job) => !words.includes(OCCUPATION) || job.title.includes(OCCUPATION))
+    .filter((job) => titleWords.every((word) => job.title.includes(word)))
     .sort(
       (first, second) =>
         getTier(first) - getTier(second) ||

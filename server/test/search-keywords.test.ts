@@ -142,11 +142,20 @@ describe('order', () => {
   });
 
   test('a title with the words side by side ranks above a newer one with them apart', async () => {
-    await insertJobs('Hotel Manager', 'Hotel Laundry Manager');
+    await insertJobs('Deputy Hotel Manager', 'Hotel Laundry Manager');
 
     expect(await findTitles({ keyword: 'hotel manager' })).toEqual([
-      'Hotel Manager',
+      'Deputy Hotel Manager',
       'Hotel Laundry Manager',
+    ]);
+  });
+
+  test('a title that is only the occupation ranks above a newer, longer one', async () => {
+    await insertJobs('Senior Architect (Hybrid)', 'Cloud Architect');
+
+    expect(await findTitles({ keyword: 'architect lagos' })).toEqual([
+      'Senior Architect (Hybrid)',
+      'Cloud Architect',
     ]);
   });
 
@@ -165,7 +174,7 @@ describe('typos', () => {
     ['dirver in Ikeja', 'driver in Ikeja', 'Driver'],
     ['pharmasist', 'pharmacist', 'Pharmacist'],
     ['grafic desiner', 'graphic designer', 'Graphic Designer'],
-    ['elect engineer', 'electrical engineer', 'Electrical Engineer'],
+    ['electri engineer', 'electrical engineer', 'Electrical Engineer'],
   ])('"%s" is corrected to "%s"', async (keyword, correctedKeyword, title) => {
     await insertJobs(title, 'Cook');
 

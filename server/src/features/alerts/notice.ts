@@ -33,6 +33,7 @@ export function buildAlertNotice(
   paragraphs.push(t('source', { filter: formatFilter(filter) }));
   return {
     category: 'job_alerts',
+    aboutCompanyIds: [...new Set(jobs.map((job) => job.companyId))],
     title: t('title', { count, title: newestJob.title }),
     body: paragraphs.join('\n\n'),
     path: count === 1 ? `/jobs/${newestJob.id}` : getSearchPath({ ...filter, sort: 'newest' }),

@@ -6,16 +6,16 @@ const OCCUPATIONS = `barber, bartender, bookkeeper, caregiver, carpenter, cashie
   gateman, guard, hairstylist, househelp, housekeeper, instructor, lawyer, lecturer, mechanic,
   merchandiser, midwife, nanny, nutritionist, optometrist, pa, painter, realtor, receptionist, rider,
   salesperson, scientist, secretary, security guard, software developer, storekeeper, translator,
-  veterinarian, waiter, bde, bdm, bdo, chew, cto, dsa, gm, qs`;
+  veterinarian, waiter, bde, bdm, bdo, chew, cto, dsa, gm, qs, rn, ea, va, csr, smm`;
 
 const FIELDS_AND_ARRANGEMENTS = `admin, business development, customer service, data entry,
-  finance, hr, hse, legal, logistics, procurement, qa, qc, sales, security, social media, telesales, ui ux,
+  finance, hr, hse, legal, logistics, procurement, qa, qc, sales, security, social media, telesales, ui ux, call centre,
   contract, fulltime, hybrid, intern, nysc, parttime, remote, trainee, volunteer`;
 
-/** These name an occupation together with the word before them, as in "loan officer". */
 const RANKS = `agent, analyst, assistant, attendant, clerk, consultant, coordinator, director,
   executive, manager, officer, operator, representative, specialist, supervisor, worker`;
 
+const MAX_ROLE_WORD_COUNT = 8;
 const OCCUPATION_SUFFIX = /(ologist|ician|therapist|grapher)$/;
 
 function getMainTerm(part: KeywordPart | undefined): string {
@@ -26,9 +26,10 @@ function createTermSet(names: string[]): Set<string> {
   return new Set(names.flatMap(parseKeyword).map(getMainTerm));
 }
 
-const RANK_TERMS = createTermSet(RANKS.split(','));
+const SENIORITY_TERMS = createTermSet(['senior', 'junior', 'experienced', 'professional']);
 const OCCUPATION_TERMS = createTermSet([
   ...OCCUPATIONS.split(','),
+  ...RANKS.split(','),
   ...OCCUPATIONS_BY_FIELD.values(),
 ]);
 const FIELD_TERMS = createTermSet([
@@ -39,7 +40,16 @@ const FIELD_TERMS = createTermSet([
 /** True for a part that names a kind of worker, such as "nurse" or "officer". */
 export function isOccupation(part: KeywordPart): boolean {
   const term = getMainTerm(part);
-  return OCCUPATION_TERMS.has(term) || RANK_TERMS.has(term) || OCCUPATION_SUFFIX.test(term);
+  return OCCUPATION_TERMS.has(term) || OCCUPATION_SUFFIX.test(term);
+}
+
+export function isWorkWord(part: KeywordPart): boolean {
+  return isOccupation(part) || FIELD_TERMS.has(getMainTerm(part));
+}
+
+/** The word before an occupation is part of its name ("truck driver"), or a developer's skill. */
+function takesQualifier(part: KeywordPart | undefined): boolean {
+  return part !== undefined && isOccupation(part) && !getMainTerm(part).endsWith('developer');
 }
 
 /**
@@ -47,10 +57,17 @@ export function isOccupation(part: KeywordPart): boolean {
  * one that mentions Excel is about Excel, but one that mentions nurses is rarely for a nurse.
  */
 export function getWorkParts(parts: KeywordPart[]): KeywordPart[] {
-  return parts.filter(
-    (part, index) =>
-      isOccupation(part) ||
-      FIELD_TERMS.has(getMainTerm(part)) ||
-      RANK_TERMS.has(getMainTerm(parts[index + 1])),
-  );
+  return parts.filter((part, index) => isWorkWord(part) || takesQualifier(parts[index + 1]));
+}
+
+/** Returns one term for a whole role. Word order and seniority do not change it. */
+export function getRoleTerm(parts: KeywordPart[]): string {
+  const terms = parts.map(getMainTerm).filter((term) => !SENIORITY_TERMS.has(term));
+  return `=${terms.sort().slice(0, MAX_ROLE_WORD_COUNT).join('=')}`;
+}
+
+/** Returns the term of each role in a title such as "Cook/Chef (Lekki)". */
+export function extractRoleTerms(title: string): string[] {
+  const [roles = ''] = title.split(/[(,|–]| - | at /);
+  return roles.split('/').map((role) => getRoleTerm(parseKeyword(role)));
 }

@@ -1,9 +1,10 @@
+import type { StateCode } from '@portal/domain/states';
 import { getTerm, parseKeyword, type KeywordPart } from '@portal/domain/terms';
 import { sql, type RawBuilder } from 'kysely';
 import { formatTermQuery } from '../../db/text-search';
 import type { Geocoder } from '../../services/geocoder';
 import type { TermColumn } from './job-terms';
-import { getWorkParts, isOccupation } from './occupations';
+import { getRoleTerm, getWorkParts, isOccupation, isWorkWord } from './occupations';
 
 /** A condition on the `job_search` table. */
 export type Condition = RawBuilder<boolean>;
@@ -44,23 +45,33 @@ function buildDescriptionTiers(parts: KeywordPart[], workParts: KeywordPart[]): 
   return [isPartlyInTitle, isMatch];
 }
 
+/** Returns the states that have a place with the name of `part`. */
+function getPlaceStates(geocoder: Geocoder, part: KeywordPart): StateCode[] {
+  return geocoder.getPlacesByName(part.words.join(' ')).map(({ state }) => state);
+}
+
 /** A place in a description counts only in the job's own states: it may be the head office. */
 function buildPlaceConditions(geocoder: Geocoder, parts: KeywordPart[]): Condition[] {
   return parts.flatMap((part) => {
-    const states = geocoder.getPlacesByName(part.words.join(' ')).map(({ state }) => state);
+    const states = getPlaceStates(geocoder, part);
     if (states.length === 0) return [];
     return sql<boolean>`(states && ${states} or ${hasTermsOrPrefix('summary_terms', [part])})`;
   });
 }
 
 /** Returns the tiers in which every word is in the title or the place. */
-function buildTitleTiers(parts: KeywordPart[]): Condition[] {
-  const words = parts.flatMap((part) => part.words);
+function buildTitleTiers(geocoder: Geocoder, parts: KeywordPart[]): Condition[] {
+  const roleParts = parts.filter((part) => getPlaceStates(geocoder, part).length === 0);
+  const isRole = roleParts.some(isOccupation);
+  const wholeRoles = isRole ? [[getRoleTerm(roleParts)]] : [];
   // A title is also indexed by each pair of adjacent words, joined.
+  const words = roleParts.flatMap((part) => part.words);
   const pairs = words.slice(1).map((word, index) => [getTerm(`${words[index]}${word}`)]);
-  const anyPair = { words: [], alternatives: pairs };
+  const hasAnyOf = (alternatives: string[][]): Condition =>
+    hasTerms('primary_terms', [...parts, { words: [], alternatives }]);
   return [
-    ...(parts.length > 1 ? [hasTerms('primary_terms', [...parts, anyPair])] : []),
+    ...(isRole ? [hasAnyOf(wholeRoles)] : []),
+    ...(roleParts.length > 1 ? [hasAnyOf([...wholeRoles, ...pairs])] : []),
     hasTerms('primary_terms', parts),
     ...(parts.at(-1)?.prefix ? [hasTermsOrPrefix('primary_terms', parts)] : []),
   ];
@@ -73,7 +84,7 @@ export function buildTiers(geocoder: Geocoder, keyword = ''): Condition[] {
     isOccupation(part) ? { ...part, prefix: undefined } : part,
   );
   if (parts.length === 0) return [sql`true`];
-  const titleTiers = buildTitleTiers(parts);
+  const titleTiers = buildTitleTiers(geocoder, parts);
   const isInSummary = hasTermsOrPrefix('summary_terms', parts);
   const workParts = isQuoted(keyword) ? [] : getWorkParts(parts);
   if (workParts.length < parts.length) {
@@ -87,6 +98,6 @@ export function buildTiers(geocoder: Geocoder, keyword = ''): Condition[] {
   // "security guard" does not mean an accountant at a company with those words in its name.
   const occupations = parts.filter(isOccupation);
   if (occupations.length === parts.length) return titleTiers;
-  if (occupations.length === 0) return [...titleTiers, isInSummary];
+  if (occupations.length === 0 || !parts.every(isWorkWord)) return [...titleTiers, isInSummary];
   return [...titleTiers, sql`(${isInSummary} and ${hasTerms('primary_terms', occupations)})`];
 }
