@@ -41,7 +41,7 @@ async function runStatement(url: string, statement: string): Promise<void> {
   }
 }
 
-export function runAdminStatement(statement: string): Promise<void> {
+function runAdminStatement(statement: string): Promise<void> {
   return runStatement(replaceDatabaseName(getDevelopmentDatabaseUrl(), 'postgres'), statement);
 }
 

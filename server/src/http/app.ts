@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
@@ -9,6 +8,7 @@ import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { appRouter, type AppRouter } from '../router';
 import { registerRoutes } from '../routes';
+import { registerCompression } from './compression';
 import { handleHttpError } from './error-handler';
 import { registerObservability } from './observability';
 import { createRequestContext } from './request-context';
@@ -35,7 +35,7 @@ export async function createHttpApp(ctx: Context): Promise<FastifyInstance> {
   await registerSecurity(app, ctx.settings);
   await app.register(cookie);
   await app.register(formBody);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await registerCompression(app);
   await app.register(multipart, { limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 4 } });
   await app.register(websocket, { options: { maxPayload: 1_024 } });
 
