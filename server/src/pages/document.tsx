@@ -63,7 +63,7 @@ function Header(): ReactNode {
     <header className="on-brand">
       <nav className="container row" aria-label={t('mainNavigation')}>
         <a className="logo" href="/">
-          <img src="/icon.svg" alt="" width={36} height={36} />
+          <img src="/icon.svg" alt="" width={36} height={36} loading="lazy" />
           {PRODUCT_NAME}
         </a>
         <a className="desktop-only" href={PAGES_ROOT}>
