@@ -7,7 +7,10 @@ bookkeeper, book keeper
 housekeeper, house keeper, housekeeping, house keeping
 househelp, house help, housemaid, maid
 gateman, gate man, gatekeeper
-salesperson, sales person, salesman, sales man, saleswoman, sales girl, salesgirl, sales boy
+salesperson, sales person, salesman, sales man, saleswoman
+sales attendant, shop attendant, store attendant, sales girl, salesgirl, sales boy
+veterinarian, vet, vet doctor, veterinary doctor
+agriculture, agricultural, agric
 telesales, tele sales, telemarketer, telemarketing, tele marketer
 customer service, customer care, customer support, client service
 pa, personal assistant

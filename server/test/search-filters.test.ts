@@ -161,6 +161,21 @@ test('with over 1,000 matches the count stops, and an old title still ranks firs
   expect(items.map(({ title }) => title)).toEqual(['Argon Welder', ...Array(19).fill('Fitter')]);
 });
 
+test('with over 1,000 matches, paging passes through every tier in order', async () => {
+  const jobs = await insertJobs(
+    ...Array(30).fill('Argon Welder'),
+    ...Array(980).fill({ description: 'argon' }),
+  );
+  const jobIds = jobs.map(({ id }) => id);
+
+  const foundIds = await fetchRemainingIds(
+    { keyword: 'argon' },
+    await searchJobs({ keyword: 'argon' }),
+  );
+
+  expect(foundIds).toEqual([...jobIds.slice(0, 30).reverse(), ...jobIds.slice(30).reverse()]);
+});
+
 test('a job leaves the results at midnight in Lagos after its deadline', async () => {
   await insertJobs({ title: 'Welder', deadline: '2027-03-01' });
 

@@ -181,6 +181,12 @@ describe('typos', () => {
     expect(await searchJobs({ keyword })).toMatchObject({ correctedKeyword, items: [{ title }] });
   });
 
+  test('of two equally close words, the correction is the occupation', async () => {
+    await insertJobs('Electrician', 'Electrical Engineer', 'Electrical Lead');
+
+    expect(await findTitles({ keyword: 'electrican' })).toEqual(['Electrician']);
+  });
+
   test('a typo that one employer also made is corrected', async () => {
     await insertJobs('Marketting Officer', ...Array(20).fill('Marketing Officer'));
 

@@ -49,7 +49,10 @@ export function matchesFilter(ctx: Context, filter: SearchFilter): Condition {
 }
 
 /** A subquery that counts the jobs that meet `condition`, up to `maxCount`. */
-function buildCount(condition: Condition, maxCount = MAX_EXACT_COUNT + 1): RawBuilder<number> {
+export function buildCount(
+  condition: Condition,
+  maxCount = MAX_EXACT_COUNT + 1,
+): RawBuilder<number> {
   return sql`(select count(*)::integer
     from (select from job_search where ${condition} limit ${sql.lit(maxCount)}) as matches)`;
 }

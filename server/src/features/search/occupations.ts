@@ -6,15 +6,17 @@ const OCCUPATIONS = `barber, bartender, bookkeeper, caregiver, carpenter, cashie
   gateman, guard, hairstylist, househelp, housekeeper, instructor, lawyer, lecturer, mechanic,
   merchandiser, midwife, nanny, nutritionist, optometrist, pa, painter, realtor, receptionist, rider,
   salesperson, scientist, secretary, security guard, software developer, storekeeper, translator,
-  veterinarian, waiter, bde, bdm, bdo, chew, cto, dsa, gm, qs, rn, ea, va, csr, smm`;
+  sales attendant, veterinarian, waiter, bde, bdm, bdo, chew, cto, dsa, gm, qs, rn, ea, va, csr, smm`;
 
 const FIELDS_AND_ARRANGEMENTS = `admin, business development, customer service, data entry,
-  finance, hr, hse, legal, logistics, procurement, qa, qc, sales, security, social media, telesales, ui ux, call centre,
-  contract, fulltime, hybrid, intern, nysc, parttime, remote, trainee, volunteer`;
+  finance, hr, hse, legal, logistics, procurement, qa, qc, sales, security, social media, telesales,
+  ui ux, call centre, contract, fulltime, hybrid, intern, nysc, parttime, remote, trainee, volunteer`;
 
 const RANKS = `agent, analyst, assistant, attendant, clerk, consultant, coordinator, director,
-  executive, manager, officer, operator, representative, specialist, supervisor, worker`;
+  executive, manager, officer, operator, principal, representative, specialist, supervisor,
+  technician, worker`;
 
+const MIN_OCCUPATION_PREFIX_LENGTH = 3;
 const MAX_ROLE_WORD_COUNT = 8;
 const OCCUPATION_SUFFIX = /(ologist|ician|therapist|grapher)$/;
 
@@ -47,6 +49,14 @@ export function isWorkWord(part: KeywordPart): boolean {
   return isOccupation(part) || FIELD_TERMS.has(getMainTerm(part));
 }
 
+/** True for the last word of "lab tech". */
+function startsOccupation(prefix = ''): boolean {
+  return (
+    prefix.length >= MIN_OCCUPATION_PREFIX_LENGTH &&
+    [...OCCUPATION_TERMS].some((term) => term.startsWith(prefix))
+  );
+}
+
 /** The word before an occupation is part of its name ("truck driver"), or a developer's skill. */
 function takesQualifier(part: KeywordPart | undefined): boolean {
   return part !== undefined && isOccupation(part) && !getMainTerm(part).endsWith('developer');
@@ -57,7 +67,13 @@ function takesQualifier(part: KeywordPart | undefined): boolean {
  * one that mentions Excel is about Excel, but one that mentions nurses is rarely for a nurse.
  */
 export function getWorkParts(parts: KeywordPart[]): KeywordPart[] {
-  return parts.filter((part, index) => isWorkWord(part) || takesQualifier(parts[index + 1]));
+  const hasShortOccupation = parts.length > 1 && startsOccupation(parts.at(-1)?.prefix);
+  return parts.filter(
+    (part, index) =>
+      isWorkWord(part) ||
+      takesQualifier(parts[index + 1]) ||
+      (hasShortOccupation && index >= parts.length - 2),
+  );
 }
 
 /** Returns one term for a whole role. Word order and seniority do not change it. */

@@ -1,62 +1,72 @@
-import { PAGE_SIZE } from '@portal/domain/limits';
 import { MAX_EXACT_COUNT, type SearchCriteria } from '@portal/domain/search';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { createCursorError, createPage, type Page } from '../../db/paging';
 import type { JobCard } from '../jobs/queries';
-import { countJobs, matchesFacets } from './conditions';
+import { buildCount, matchesFacets } from './conditions';
 import { formatCursor, type SearchCursor } from './cursor';
+import { buildScanningQuery, buildSortingQuery, type RankedRow } from './page-queries';
 import { buildTiers, type Condition } from './tiers';
-
-const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
-
-interface RankedRow {
-  /** JSON text. Kysely would walk a parsed value to rename its keys. */
-  card: string;
-  tierIndex: number;
-}
-
-interface RankedQuery {
-  facets: Condition;
-  tiers: Condition[];
-  cursor?: SearchCursor;
-  hasFewMatches: boolean;
-}
 
 export interface RankedPage extends Page<JobCard> {
   /** The number of matches, up to MAX_EXACT_COUNT + 1. Only a first page has it. */
   count?: number;
 }
 
-/**
- * Fetches a page's rows without ranking every match. PostgreSQL runs these limited branches in
- * order and stops at the outer limit; an outer ORDER BY would make it run them all.
- */
-async function fetchRows(
+interface PageRows {
+  rows: RankedRow[];
+  count?: number;
+  hasFewMatches: boolean;
+}
+
+/** Counts the matches and, in the same statement, runs `pageQuery` unless they exceed `maxCount`. */
+async function fetchCountedRows(
   ctx: Context,
-  { facets, tiers, cursor, hasFewMatches }: RankedQuery,
-): Promise<RankedRow[]> {
-  // The planner overestimates rare words and would read every job, newest first, to find them.
-  // Adding zero hides that index, so it finds the few matches by their terms and sorts them.
-  const publishedAt = hasFewMatches ? sql`published_at + interval '0'` : sql`published_at`;
-  const branches = tiers
-    .map((tier, index) => {
-      const conditions = [facets, tier];
-      if (index > 0) conditions.push(sql`not ${tiers[index - 1]}`);
-      if (index === cursor?.tierIndex)
-        conditions.push(sql`(published_at, job_id) < (${cursor.publishedAt}, ${cursor.jobId})`);
-      return sql`(
-        select card::text, ${sql.lit(index)} as tier_index from job_search
-        where ${sql.join(conditions, sql` and `)}
-        order by ${publishedAt} desc, job_id desc
-        limit ${ROW_LIMIT})`;
-    })
-    .slice(cursor?.tierIndex);
-  if (branches.length === 0) throw createCursorError();
-  const { rows } = await sql<RankedRow>`
-    select * from (${sql.join(branches, sql` union all `)}) as tiers
-    limit ${ROW_LIMIT}`.execute(ctx.db);
-  return rows;
+  isMatch: Condition,
+  pageQuery: RawBuilder<RankedRow>,
+  maxCount = MAX_EXACT_COUNT + 1,
+): Promise<{ rows: RankedRow[]; count: number }> {
+  const { rows } = await sql<{ count: number } & (RankedRow | { card: null })>`
+    with total as materialized (select ${buildCount(isMatch)} as count)
+    select * from total left join lateral (
+      select * from (${pageQuery}) as page where count between 1 and ${sql.lit(maxCount)} offset 0
+    ) as page on true`.execute(ctx.db);
+  return { rows: rows.filter((row) => row.card !== null), count: rows[0]?.count ?? 0 };
+}
+
+async function fetchFirstRows(
+  ctx: Context,
+  facets: Condition,
+  tiers: Condition[],
+  hasTerms: boolean,
+): Promise<PageRows> {
+  const isMatch: Condition = sql`${facets} and ${tiers.at(-1)}`;
+  if (!hasTerms) {
+    const page = await fetchCountedRows(ctx, isMatch, buildScanningQuery(facets, tiers));
+    return { ...page, hasFewMatches: false };
+  }
+  const page = await fetchCountedRows(
+    ctx,
+    isMatch,
+    buildSortingQuery(facets, tiers),
+    MAX_EXACT_COUNT,
+  );
+  if (page.count <= MAX_EXACT_COUNT) return { ...page, hasFewMatches: true };
+  const { rows } = await buildScanningQuery(facets, tiers).execute(ctx.db);
+  return { rows, count: page.count, hasFewMatches: false };
+}
+
+async function fetchLaterRows(
+  ctx: Context,
+  facets: Condition,
+  tiers: Condition[],
+  cursor: SearchCursor,
+): Promise<PageRows> {
+  if (cursor.tierIndex >= tiers.length) throw createCursorError();
+  const { hasFewMatches } = cursor;
+  const buildQuery = hasFewMatches ? buildSortingQuery : buildScanningQuery;
+  const { rows } = await buildQuery(facets, tiers, cursor).execute(ctx.db);
+  return { rows, hasFewMatches };
 }
 
 function parseCard(row: RankedRow): JobCard & { publishedAt: Date } {
@@ -81,20 +91,13 @@ export async function fetchRankedPage(
   const allTiers = buildTiers(ctx.geocoder, correctedKeyword ?? criteria.keyword);
   const tiers = criteria.sort === 'newest' ? allTiers.slice(-1) : allTiers;
   const facets: Condition = sql`${matchesFacets(ctx, criteria)} and ${scope}`;
-  const [count] = cursor ? [] : await countJobs(ctx, [sql`${facets} and ${tiers.at(-1)}`]);
-  if (count === 0) return { items: [], nextCursor: null, count };
-
-  const hasFewMatches = cursor?.hasFewMatches ?? (count !== undefined && count <= MAX_EXACT_COUNT);
-  const rows = await fetchRows(ctx, { facets, tiers, cursor, hasFewMatches });
+  const { rows, count, hasFewMatches } = cursor
+    ? await fetchLaterRows(ctx, facets, tiers, cursor)
+    : await fetchFirstRows(ctx, facets, tiers, Boolean(criteria.keyword || criteria.city));
   const { items, nextCursor } = createPage(rows, (lastRow) => {
     const { publishedAt, id: jobId } = parseCard(lastRow);
-    return formatCursor({
-      tierIndex: lastRow.tierIndex,
-      publishedAt,
-      jobId,
-      hasFewMatches,
-      correctedKeyword,
-    });
+    const { tierIndex } = lastRow;
+    return formatCursor({ tierIndex, publishedAt, jobId, hasFewMatches, correctedKeyword });
   });
   return { items: items.map(parseCard), nextCursor, count };
 }

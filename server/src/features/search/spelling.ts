@@ -41,7 +41,8 @@ async function findCorrection(
   const candidates = similarWords
     .filter((_, index) => distances[index] === minDistance)
     .slice(0, MAX_CANDIDATE_COUNT);
-  if (jobCount === 0 && candidates.length === 1) return candidates[0];
+  const occupation = candidates.find((candidate) => parseKeyword(candidate).some(isOccupation));
+  if (jobCount === 0 && (occupation || candidates.length === 1)) return occupation ?? candidates[0];
 
   const counts = await countJobs(
     ctx,
