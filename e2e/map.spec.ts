@@ -92,12 +92,12 @@ test('the map follows the filters in its URL and passes them to the list', async
   await publishJob(employer, { state: 'KN', city: 'Kano', jobType: 'internship' });
   await publishJob(employer, { state: 'KN', city: 'Kano' });
 
-  const page = await openPage('/map?state=KN&jobType=internship');
+  const page = await openPage('/map?stateCode=KN&jobType=internship');
 
   await expect(page.getByRole('button', { name: 'Show 1 job' })).toBeInViewport();
   await expect(page.getByRole('link', { name: 'List' })).toHaveAttribute(
     'href',
-    '/search?state=KN&jobType=internship',
+    '/search?stateCode=KN&jobType=internship',
   );
 });
 

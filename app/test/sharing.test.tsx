@@ -35,7 +35,10 @@ test("Share offers the system's share sheet", async () => {
 test.each([
   ['https://jobs.example.com/vacancies/12-driver?utm_source=whatsapp', '/jobs/12'],
   ['https://jobs.example.com/vacancies/companies/3-ilera-foods', '/companies/3'],
-  ['https://jobs.example.com/vacancies/sales-jobs-in-kano', '/search?state=KN&disciplines=sales'],
+  [
+    'https://jobs.example.com/vacancies/sales-jobs-in-kano',
+    '/search?stateCode=KN&disciplines=sales',
+  ],
   [
     'https://jobs.example.com/vacancies?keyword=M%26E+officer&state=',
     '/search?keyword=M%26E%20officer',

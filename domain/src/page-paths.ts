@@ -77,8 +77,17 @@ export function appendQuery(
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
+/** Returns a field's name in the URL of an app screen. React Navigation reserves "state". */
+export function getScreenParameterName(field: string): string {
+  return field === 'state' ? 'stateCode' : field;
+}
+
 /** Returns the path of the app's search screen with the same filters as a light list page. */
 export function getAppSearchPath(filter: ListFilter & { keyword?: string }): string {
   const { keyword, state, discipline } = filter;
-  return appendQuery('/search', { keyword, state, disciplines: discipline });
+  return appendQuery('/search', {
+    keyword,
+    [getScreenParameterName('state')]: state,
+    disciplines: discipline,
+  });
 }

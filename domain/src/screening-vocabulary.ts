@@ -9,7 +9,7 @@ export const AMOUNT = `(?:[₦$£] ?\\d[\\d,.]*[\\dk]|#\\d[\\d,.]*(?:[05]0|k)\\b
   thousand, hundred naira, \d{1,2},?\d[05]0(?= (?:for|only|cash))`)})`;
 
 /** Money only after a verb of paying. Years and phone numbers are not round. */
-export const ROUND_NUMBER = String.raw`\b\d{0,3},?\d[05]0\b`;
+export const ROUND_NUMBER = String.raw`(?<!\d[ -])\b\d{0,3},?\d[05]0\b`;
 
 export const FEE = buildWordPattern(`
   fee(?!-), fees (?:apply|must|of|is), levy, dues, a (?:\\w+ )?token, refundable, (?:proof|evidence|receipt) of (?:payment|transfer),

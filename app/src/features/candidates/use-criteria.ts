@@ -1,13 +1,6 @@
 import { candidateCriteriaSchema, type CandidateCriteria } from '@portal/domain/candidates';
-import { createChoiceSchema } from '@portal/domain/fields';
-import { STATES } from '@portal/domain/states';
 import { useState } from 'react';
 import { useUrlState } from '@/features/navigation/use-url-state';
-
-// React Navigation reserves the parameter name "state", so the URL uses "stateCode".
-const urlSchema = candidateCriteriaSchema
-  .omit(['state'])
-  .shape({ stateCode: createChoiceSchema(STATES).nullable() });
 
 interface CriteriaState {
   /** The criteria in the URL, which the results reflect. */
@@ -20,8 +13,7 @@ interface CriteriaState {
 }
 
 export function useCriteria(): CriteriaState {
-  const [{ stateCode, ...parameters }, setParameters] = useUrlState(urlSchema);
-  const criteria = { ...parameters, state: stateCode };
+  const [criteria, setParameters] = useUrlState(candidateCriteriaSchema);
   const { keyword = '' } = criteria;
   const [keywordText, setKeywordText] = useState(keyword);
   const [previousKeyword, setPreviousKeyword] = useState(keyword);
@@ -33,8 +25,7 @@ export function useCriteria(): CriteriaState {
   }
 
   function submitCriteria(changes?: CandidateCriteria): void {
-    const { state, ...otherCriteria } = { ...criteria, keyword: keywordText, ...changes };
-    setParameters({ ...otherCriteria, stateCode: state, candidate: undefined });
+    setParameters({ keyword: keywordText, ...changes, candidate: undefined });
   }
 
   return { criteria, keywordText, setKeywordText, submitCriteria };

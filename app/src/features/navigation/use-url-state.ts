@@ -1,3 +1,4 @@
+import { getScreenParameterName } from '@portal/domain/page-paths';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { AnyObjectSchema, InferType, Schema } from 'yup';
 
@@ -14,7 +15,7 @@ export function formatUrlParameters(
 ): Record<string, string | undefined> {
   return Object.fromEntries(
     Object.entries(values).map(([name, value]) => [
-      name,
+      getScreenParameterName(name),
       value === false ? undefined : String(value ?? '') || undefined,
     ]),
   );
@@ -29,13 +30,10 @@ export function useUrlState<StateSchema extends AnyObjectSchema>(
 ] {
   const parameters = useLocalSearchParams();
   const entries = Object.entries(schema.fields as Record<string, Schema>)
-    .map(
-      ([name, fieldSchema]) =>
-        [
-          name,
-          parameters[name] ? parseParameter(fieldSchema, String(parameters[name])) : undefined,
-        ] as const,
-    )
+    .map(([name, fieldSchema]) => {
+      const text = parameters[getScreenParameterName(name)];
+      return [name, text ? parseParameter(fieldSchema, String(text)) : undefined] as const;
+    })
     .filter(([, value]) => value !== undefined);
   return [
     Object.fromEntries(entries) as Partial<InferType<StateSchema>>,

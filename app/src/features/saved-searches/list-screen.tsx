@@ -46,10 +46,9 @@ function SavedSearchCard({
 }): ReactNode {
   const t = useStrings();
   const [sheet, setSheet] = useState<'rename' | 'delete'>();
-  const { state: stateCode, ...otherCriteria } = criteria;
   const href: Href = {
     pathname: '/candidates',
-    params: formatUrlParameters({ ...otherCriteria, stateCode }),
+    params: formatUrlParameters(criteria),
   };
   return (
     <>
