@@ -60,7 +60,7 @@ test('in a search outage the screen lists the newest jobs and names the dropped 
   await database.query('drop table job_search');
   await database.end();
 
-  const page = await openPage('/search?keyword=driver&state=LA&jobType=contract');
+  const page = await openPage('/search?keyword=driver&stateCode=LA&jobType=contract');
 
   await expect(page.getByText('Not applied: Keyword, Job type.')).toBeVisible();
   await expect(getVisibleText(page, 'Pastry Chef')).toBeVisible();

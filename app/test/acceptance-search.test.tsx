@@ -29,7 +29,7 @@ test('Acceptance check 9: Extended search', async () => {
 });
 
 test('a correction is shown with its results', async () => {
-  await launchApp('/search?state=YO');
+  await launchApp('/search?stateCode=YO');
   await pressControl('button', 'Remove filter: Yobe');
 
   await fillField(KEYWORD_LABEL, 'tanery forman');
@@ -40,7 +40,7 @@ test('a correction is shown with its results', async () => {
 });
 
 test('with no results, one tap removes the filter that excludes the jobs', async () => {
-  await launchApp('/search?keyword=tannery&state=YO');
+  await launchApp('/search?keyword=tannery&stateCode=YO');
 
   await pressControl('button', 'Remove Yobe (2 jobs)');
 
