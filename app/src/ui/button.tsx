@@ -28,8 +28,6 @@ export interface ButtonProps extends Pick<TouchableProps, 'href' | 'disabled' | 
   isLoading?: boolean;
   /** Disables the button while offline. Set it on every button that writes. */
   requiresNetwork?: boolean;
-  /** Takes the remaining width of a row. */
-  fill?: boolean;
 }
 
 export function Button({
@@ -38,7 +36,6 @@ export function Button({
   icon,
   isLoading,
   requiresNetwork,
-  fill,
   disabled,
   ...props
 }: ButtonProps): ReactNode {
@@ -53,7 +50,6 @@ export function Button({
         styles.button,
         background ? { backgroundColor: colors[background] } : { paddingHorizontal: 8 },
         border && { borderWidth: 1, borderColor: colors[border] },
-        fill && { flexGrow: 1 },
       ]}
     >
       {isLoading ? (

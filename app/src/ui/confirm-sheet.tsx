@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { getErrorMessage } from '@/api/errors';
 import { Banner } from './banner';
 import { Button } from './button';
-import { Row } from './layout';
+import { ButtonRow } from './button-row';
 import { Sheet } from './sheet';
 import { useUiStrings } from './strings';
 import { Text } from './text';
@@ -47,17 +47,16 @@ export function ConfirmSheet({
       title={title}
       onClose={onClose}
       footer={
-        <Row wrap>
-          <Button label={t('cancel')} variant="secondary" fill onPress={onClose} />
+        <ButtonRow>
+          <Button label={t('cancel')} variant="secondary" onPress={onClose} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            fill
             requiresNetwork={!isLocal}
             isLoading={isPending}
             onPress={runAction}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <Text>{message}</Text>

@@ -2,9 +2,10 @@ import type { Option } from '@portal/domain/strings';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { Button } from './button';
+import { ButtonRow } from './button-row';
 import { SearchInput } from './form/search-input';
 import { Icon } from './icon';
-import { Row, Stack } from './layout';
+import { Stack } from './layout';
 import { MenuRow } from './menu-row';
 import { Sheet } from './sheet';
 import { useUiStrings } from './strings';
@@ -63,17 +64,12 @@ export function OptionSheet<Value extends string | number>({
       }
       footer={
         (isMultiple || canClear) && (
-          <Row>
+          <ButtonRow>
             {canClear && (
-              <Button
-                label={t('clear')}
-                variant="secondary"
-                fill
-                onPress={() => submitValues([])}
-              />
+              <Button label={t('clear')} variant="secondary" onPress={() => submitValues([])} />
             )}
-            {isMultiple && <Button label={t('done')} fill onPress={onClose} />}
-          </Row>
+            {isMultiple && <Button label={t('done')} onPress={onClose} />}
+          </ButtonRow>
         )
       }
     >

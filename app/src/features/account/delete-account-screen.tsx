@@ -5,6 +5,7 @@ import { getSignInHref } from '@/features/auth/pending-sign-in';
 import { clearSession, useAccount } from '@/features/auth/session';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Card } from '@/ui/layout';
 import { RichText } from '@/ui/rich-text';
@@ -53,16 +54,18 @@ export function DeleteAccountScreen(): ReactNode {
         ))}
       </ScreenBody>
       <ScreenFooter>
-        {account ? (
-          <Button
-            label={t('delete')}
-            variant="danger"
-            requiresNetwork
-            onPress={() => setIsConfirming(true)}
-          />
-        ) : (
-          <Button label={t('signIn')} href={getSignInHref('/delete-account')} />
-        )}
+        <ButtonRow>
+          {account ? (
+            <Button
+              label={t('delete')}
+              variant="danger"
+              requiresNetwork
+              onPress={() => setIsConfirming(true)}
+            />
+          ) : (
+            <Button label={t('signIn')} href={getSignInHref('/delete-account')} />
+          )}
+        </ButtonRow>
       </ScreenFooter>
       {account && isConfirming && (
         <ConfirmSheet

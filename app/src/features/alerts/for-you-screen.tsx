@@ -15,8 +15,9 @@ import { NoResults } from '@/features/search/no-results';
 import { OutageBanner } from '@/features/search/outage-banner';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
-import { Card, Row, Stack } from '@/ui/layout';
+import { Card, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { MutedText, Text } from '@/ui/text';
 
@@ -40,21 +41,20 @@ function FilterCard({ filter, hasAlert }: { filter: SearchFilter; hasAlert: bool
         <MutedText>{t('source')}</MutedText>
         <Text weight="medium">{formatFilter(filter)}</Text>
       </Stack>
-      <Row wrap>
+      <ButtonRow justify="flex-start">
         {hasAlert ? (
-          <Button label={t('hasAlert')} icon={Check} variant="secondary" fill href="/alerts" />
+          <Button label={t('hasAlert')} icon={Check} variant="secondary" href="/alerts" />
         ) : (
           <Button
             label={t('createAlert')}
             icon={BellPlus}
-            fill
             requiresNetwork
             isLoading={saveAlert.isPending}
             onPress={() => saveAlert.mutate({ criteria: filter, frequency: 'daily' })}
           />
         )}
         <Button label={t('refine')} variant="secondary" href={getSearchPath(filter)} />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { ResumeView } from '@/features/resumes/resume-view';
 import { PaymentQuestion } from '@/features/trust/payment-question';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Card, Stack } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
@@ -97,7 +98,9 @@ function SubmittedContent({ application }: { application: Application }): ReactN
         </Card>
       )}
       <ResumeView resume={resumeSnapshot} />
-      <ExportPdfButton source="application" id={id} name={resumeSnapshot.fullName} />
+      <ButtonRow justify="flex-start">
+        <ExportPdfButton source="application" id={id} name={resumeSnapshot.fullName} />
+      </ButtonRow>
     </>
   );
 }
@@ -116,12 +119,14 @@ function ApplicationDetail({ application }: { application: Application }): React
             {interview.response !== null && invitationActions}
           </InterviewCard>
         )}
+        <ButtonRow justify="flex-start">
+          {application.resumeSnapshot && <MessageButton applicationId={id} />}
+          {stage === 'offered' && <EndApplicationButton id={id} action="declineOffer" />}
+          {canWithdraw(stage) && <EndApplicationButton id={id} action="withdraw" />}
+        </ButtonRow>
         <Timeline events={application.events} />
         <PaymentQuestion applicationId={id} />
-        {application.resumeSnapshot && <MessageButton applicationId={id} />}
-        {stage === 'offered' && <EndApplicationButton id={id} action="declineOffer" />}
         <SubmittedContent application={application} />
-        {canWithdraw(stage) && <EndApplicationButton id={id} action="withdraw" />}
       </ScreenBody>
       {invitationActions && interview.response === null && (
         <ScreenFooter>{invitationActions}</ScreenFooter>

@@ -4,19 +4,23 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { api, type Outputs } from '@/api/client';
 import { invalidateTopics } from '@/api/invalidation';
+import { CompanyName } from '@/features/companies/company-name';
 import { useDraftForm } from '@/features/drafts/use-draft-form';
 import { requestPushPermission } from '@/features/notices/push';
 import { ResumePicker, useResumeChoice } from '@/features/resumes/resume-picker';
 import { createStringsHook } from '@/i18n';
+import { Avatar } from '@/ui/avatar';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { SubmitButton } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler } from '@/ui/form/use-schema-form';
+import { Row, Stack } from '@/ui/layout';
 import { OfflineBanner } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
-import { joinDetails, MutedText } from '@/ui/text';
+import { Text } from '@/ui/text';
 import { AnswerField, createApplicationSchema, getAnswerFieldName } from './answer-fields';
 
 const useStrings = createStringsHook('applySheet', {
@@ -70,7 +74,11 @@ export function ApplySheet({
       <Sheet
         title={t('title')}
         onClose={onClose}
-        footer={<Button label={t('done')} onPress={onClose} />}
+        footer={
+          <ButtonRow>
+            <Button label={t('done')} onPress={onClose} />
+          </ButtonRow>
+        }
       >
         <EmptyState
           icon={CircleCheck}
@@ -87,11 +95,13 @@ export function ApplySheet({
         onClose={onClose}
         footer={
           job.application && (
-            <Button
-              label={t('view')}
-              href={`/applications/${job.application.id}`}
-              onPress={onClose}
-            />
+            <ButtonRow>
+              <Button
+                label={t('view')}
+                href={`/applications/${job.application.id}`}
+                onPress={onClose}
+              />
+            </ButtonRow>
           )
         }
       >
@@ -113,7 +123,15 @@ export function ApplySheet({
       }
     >
       <OfflineBanner />
-      <MutedText>{joinDetails([job.title, job.companyName])}</MutedText>
+      <Row gap={12}>
+        <Avatar name={job.companyName} logoKey={job.logoKey} />
+        <Stack fill>
+          <Text weight="bold" numberOfLines={2}>
+            {job.title}
+          </Text>
+          <CompanyName name={job.companyName} isVerified={job.isVerified} />
+        </Stack>
+      </Row>
       <ResumePicker choice={choice} />
       {job.questions.map((question) => (
         <AnswerField key={question.id} control={form.control} question={question} />

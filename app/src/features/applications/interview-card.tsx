@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { createStringsHook } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { DownloadButton } from '@/ui/download-button';
 import { Card, Row, Stack } from '@/ui/layout';
 import { Heading, MutedText, Text } from '@/ui/text';
@@ -50,24 +51,22 @@ export function InterviewCard({
       </Stack>
       <QuotedText text={interview.message} />
       <QuotedText text={responseNote && t('reply', { note: responseNote })} />
-      <Row wrap>
+      <ButtonRow justify="flex-start">
         {link !== null && (
           <Button
             label={t('openLink')}
             icon={Video}
             variant="secondary"
-            fill
             onPress={() => void Linking.openURL(link)}
           />
         )}
         <DownloadButton
           label={t('calendar')}
           icon={CalendarPlus}
-          fill
           path={getCalendarPath(applicationId)}
           fileName="interview.ics"
         />
-      </Row>
+      </ButtonRow>
       {children}
     </Card>
   );

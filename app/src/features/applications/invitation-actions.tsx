@@ -11,10 +11,10 @@ import { invalidateTopics } from '@/api/invalidation';
 import { useDraftForm } from '@/features/drafts/use-draft-form';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { SubmitButton } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { MutedText } from '@/ui/text';
 import type { Interview } from './types';
@@ -86,7 +86,7 @@ export function InvitationActions(props: InvitationActionsProps): ReactNode {
   );
   return (
     <>
-      <Row wrap>
+      <ButtonRow>
         {(['declined', 'reschedule'] as const)
           .filter((option) => option !== interview.response)
           .map((option) => (
@@ -94,7 +94,6 @@ export function InvitationActions(props: InvitationActionsProps): ReactNode {
               key={option}
               label={t(option)}
               variant="secondary"
-              fill
               requiresNetwork
               onPress={() => setResponse(option)}
             />
@@ -102,7 +101,6 @@ export function InvitationActions(props: InvitationActionsProps): ReactNode {
         {interview.response !== 'accepted' && (
           <Button
             label={t('accepted')}
-            fill
             requiresNetwork
             isLoading={accept.isPending}
             onPress={() =>
@@ -110,7 +108,7 @@ export function InvitationActions(props: InvitationActionsProps): ReactNode {
             }
           />
         )}
-      </Row>
+      </ButtonRow>
       {response && (
         <ResponseSheet {...props} response={response} onClose={() => setResponse(undefined)} />
       )}

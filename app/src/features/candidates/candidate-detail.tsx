@@ -11,6 +11,7 @@ import { createStringsHook } from '@/i18n';
 import { Avatar } from '@/ui/avatar';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { DownloadButton } from '@/ui/download-button';
 import { FactList } from '@/ui/fact-list';
 import { Card, Row, Stack } from '@/ui/layout';
@@ -73,15 +74,14 @@ export function CandidateDetail({ id }: { id: string }): ReactNode {
             <ResumeView resume={candidate} />
           </ScreenBody>
           <ScreenFooter>
-            <Row wrap>
+            <ButtonRow>
               <ExportPdfButton source="candidate" id={id} name={candidate.fullName} />
               <Button
                 label={t('message')}
                 icon={MessageSquare}
-                fill
                 href={`/messages/new?seekerId=${id}`}
               />
-            </Row>
+            </ButtonRow>
           </ScreenFooter>
         </>
       )}

@@ -12,12 +12,12 @@ import { createStringsHook } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Chip, ChipBar, FilterChip } from '@/ui/chip';
 import { FieldRow } from '@/ui/form/field';
 import { TagsField } from '@/ui/form/tags-field';
 import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
 import { OptionSheet } from '@/ui/option-sheet';
 import { Sheet } from '@/ui/sheet';
 
@@ -66,14 +66,14 @@ function ExperienceSheet({
       title={t('title')}
       onClose={onClose}
       footer={
-        <Row wrap>
+        <ButtonRow>
           <Button
             label={t('clear')}
             variant="secondary"
             onPress={() => applyFilters(EMPTY_VALUES)}
           />
-          <Button label={t('submit')} fill onPress={createSubmitHandler(form, applyFilters)} />
-        </Row>
+          <Button label={t('submit')} onPress={createSubmitHandler(form, applyFilters)} />
+        </ButtonRow>
       }
     >
       <FieldRow minWidth={120}>

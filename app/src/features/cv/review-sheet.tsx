@@ -5,10 +5,10 @@ import { invalidateTopics } from '@/api/invalidation';
 import { setAccount, useAccount } from '@/features/auth/session';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { FormError } from '@/ui/form/submit';
 import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
 import { OfflineBanner } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { ReviewEditor, ReviewOverview } from './review-content';
@@ -81,18 +81,17 @@ export default function ReviewSheet({
       footer={
         <>
           <FormError form={form} />
-          <Row wrap>
+          <ButtonRow>
             {!isEditing && (
               <Button label={t('edit')} variant="secondary" onPress={() => setIsEditing(true)} />
             )}
             <Button
               label={t('submit')}
-              fill
               requiresNetwork
               isLoading={isSubmitting}
               onPress={submitForm}
             />
-          </Row>
+          </ButtonRow>
         </>
       }
     >

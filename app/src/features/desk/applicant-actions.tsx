@@ -6,7 +6,7 @@ import type { Application } from '@/features/applications/types';
 import { createStringsHook } from '@/i18n';
 import { ActionMenu } from '@/ui/action-menu';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { ButtonRow } from '@/ui/button-row';
 import { ScreenFooter } from '@/ui/screen';
 import { InvitationSheet } from './invitation-sheet';
 import { MoveSheet } from './move-sheet';
@@ -72,13 +72,16 @@ export function ApplicantActions({
     <>
       {application.resumeSnapshot && canMoveTo(stage, 'rejected') && (
         <ScreenFooter>
-          <Row wrap>
-            <Button {...describeAction('rejected')} variant="danger" fill requiresNetwork />
-            <Button {...describeAction(mainAction)} fill requiresNetwork />
-            {menuActions.length > 0 && (
-              <ActionMenu label={t('more')} title={name} actions={menuActions} />
-            )}
-          </Row>
+          <ButtonRow
+            trailing={
+              menuActions.length > 0 && (
+                <ActionMenu label={t('more')} title={name} actions={menuActions} />
+              )
+            }
+          >
+            <Button {...describeAction('rejected')} variant="danger" requiresNetwork />
+            <Button {...describeAction(mainAction)} requiresNetwork />
+          </ButtonRow>
         </ScreenFooter>
       )}
       {openAction === 'invite' && (

@@ -10,9 +10,9 @@ import { useDraftForm } from '@/features/drafts/use-draft-form';
 import { requestPushPermission } from '@/features/notices/push';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { FormError } from '@/ui/form/submit';
 import { createSubmitHandler, showFieldErrors } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
 import { showToast } from '@/ui/toast';
@@ -75,11 +75,10 @@ function JobEditor({ jobId, status, defaultValues }: JobEditorProps): ReactNode 
       </ScreenBody>
       <ScreenFooter>
         <FormError form={form} />
-        <Row wrap>
+        <ButtonRow>
           <Button
             label={t(isDraft ? 'saveDraft' : 'saveChanges')}
             variant={isDraft ? 'secondary' : 'primary'}
-            fill
             requiresNetwork
             isLoading={isSubmitting && !isPublishing}
             onPress={createSubmitHandler(form, (values) => saveJob(values, false))}
@@ -87,13 +86,12 @@ function JobEditor({ jobId, status, defaultValues }: JobEditorProps): ReactNode 
           {isDraft && (
             <Button
               label={t('publish')}
-              fill
               requiresNetwork
               isLoading={isSubmitting && isPublishing}
               onPress={createSubmitHandler(form, (values) => saveJob(values, true))}
             />
           )}
-        </Row>
+        </ButtonRow>
       </ScreenFooter>
     </>
   );

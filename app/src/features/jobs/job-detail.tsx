@@ -21,6 +21,7 @@ import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { FactList } from '@/ui/fact-list';
 import { Card, Divider, Row, Stack } from '@/ui/layout';
 import { LinkCard } from '@/ui/link-card';
@@ -87,26 +88,17 @@ function JobActions({ job }: { job: Job }): ReactNode {
   return (
     <ScreenFooter>
       {job.isOwner ? (
-        <Row wrap>
-          <Button
-            label={t('edit')}
-            variant="secondary"
-            fill
-            href={`/employer/jobs/${job.id}/edit`}
-          />
+        <ButtonRow>
+          <Button label={t('edit')} variant="secondary" href={`/employer/jobs/${job.id}/edit`} />
           <Button
             label={t('applicants', { count: job.applicantCount })}
-            fill
             href={`/employer/jobs/${job.id}/applicants`}
           />
-        </Row>
+        </ButtonRow>
       ) : (
-        <Row gap={4}>
-          <Stack fill>
-            <ApplyButton job={job} />
-          </Stack>
-          <FavouriteButton jobId={job.id} title={job.title} />
-        </Row>
+        <ButtonRow trailing={<FavouriteButton jobId={job.id} title={job.title} />}>
+          <ApplyButton job={job} />
+        </ButtonRow>
       )}
     </ScreenFooter>
   );

@@ -6,6 +6,7 @@ import { trpc, type Outputs } from '@/api/client';
 import { createStringsHook } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { SearchInput } from '@/ui/form/search-input';
 import { Card, Row } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
@@ -49,7 +50,7 @@ function AccountCard({ account }: { account: Outputs['operator']['lookUp'][numbe
           account.suspensionReason,
         ])}
       </MutedText>
-      <Row wrap>
+      <ButtonRow justify="flex-start">
         {userId !== null && standing !== 'fraud' && (
           <DecisionButton
             decision={standing === 'suspended' ? 'restoreAccount' : 'suspendAccount'}
@@ -74,7 +75,7 @@ function AccountCard({ account }: { account: Outputs['operator']['lookUp'][numbe
         {companyId !== null && !areJobsShown && (
           <Button label={t('showJobs')} variant="quiet" onPress={() => setAreJobsShown(true)} />
         )}
-      </Row>
+      </ButtonRow>
       {companyId !== null && areJobsShown && <CompanyJobs companyId={companyId} />}
     </Card>
   );

@@ -8,6 +8,7 @@ import { createStringsHook } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { DownloadButton } from '@/ui/download-button';
 import { FactList } from '@/ui/fact-list';
 import { Card, Row } from '@/ui/layout';
@@ -67,10 +68,10 @@ function HeldCompanyCard({ item }: ItemProps<'company'>): ReactNode {
   return (
     <ItemCard label={t('heldCompany')} tone="danger" title={item.name}>
       <MutedText>{t('heldCompanyMessage', { count: item.reportCount ?? 0 })}</MutedText>
-      <Row wrap>
+      <ButtonRow justify="flex-start">
         <DecisionButton decision="restoreCompany" id={item.id} subject={item.name} />
         <DecisionButton decision="markFraud" id={item.id} subject={item.name} />
-      </Row>
+      </ButtonRow>
     </ItemCard>
   );
 }
@@ -100,7 +101,10 @@ function ReportCard({ item }: ItemProps<'report'>): ReactNode {
           ? item.evidence.trim()
           : `${item.evidence.slice(0, EVIDENCE_PREVIEW_LENGTH).replace(/\s+/g, ' ')}…`}
       </MutedText>
-      <Row wrap>
+      {!isExpanded && (
+        <Button label={t('showAll')} variant="quiet" onPress={() => setIsExpanded(true)} />
+      )}
+      <ButtonRow justify="flex-start">
         <Button
           label={t('dismiss')}
           variant="secondary"
@@ -117,10 +121,7 @@ function ReportCard({ item }: ItemProps<'report'>): ReactNode {
         {item.companyId !== null && (
           <DecisionButton decision="markFraud" id={item.companyId} subject={subject} />
         )}
-        {!isExpanded && (
-          <Button label={t('showAll')} variant="quiet" onPress={() => setIsExpanded(true)} />
-        )}
-      </Row>
+      </ButtonRow>
     </ItemCard>
   );
 }
@@ -135,12 +136,12 @@ function HeldJobCard({ item }: ItemProps<'job'>): ReactNode {
       time={item.updatedAt}
     >
       <MutedText>{item.moderationReason}</MutedText>
-      <Row wrap>
+      <ButtonRow justify="flex-start">
         <DecisionButton decision="releaseJob" id={item.id} subject={item.title} />
         <DecisionButton decision="takeDownJob" id={item.id} subject={item.title} />
         <DecisionButton decision="markFraud" id={item.companyId} subject={item.companyName} />
         <Button label={t('viewJob')} variant="quiet" href={`/jobs/${item.id}`} />
-      </Row>
+      </ButtonRow>
     </ItemCard>
   );
 }
@@ -164,7 +165,7 @@ function VerificationCard({ item }: ItemProps<'verification'>): ReactNode {
       {item.namesakeCount ? (
         <Banner tone="warning" message={t('namesakes', { count: item.namesakeCount })} />
       ) : null}
-      <Row wrap>
+      <ButtonRow justify="flex-start">
         <DownloadButton
           label={t('certificate')}
           path={getFilePath('certificate', item.certificateKey)}
@@ -172,7 +173,7 @@ function VerificationCard({ item }: ItemProps<'verification'>): ReactNode {
         />
         <DecisionButton decision="approveVerification" id={item.id} subject={item.companyName} />
         <DecisionButton decision="rejectVerification" id={item.id} subject={item.companyName} />
-      </Row>
+      </ButtonRow>
     </ItemCard>
   );
 }

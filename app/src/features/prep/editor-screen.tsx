@@ -9,11 +9,12 @@ import { RestoredDraftBanner } from '@/features/drafts/restored-draft-banner';
 import { useDraftForm } from '@/features/drafts/use-draft-form';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { SubmitButton } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler } from '@/ui/form/use-schema-form';
-import { Card, Row } from '@/ui/layout';
+import { Card } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { RichText } from '@/ui/rich-text';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
@@ -103,23 +104,21 @@ function ArticleEditor({ article }: { article?: Article }): ReactNode {
             inputMode="numeric"
           />
         </Card>
-        <Row wrap>
+        <ButtonRow justify="flex-start">
           <Button
             label={t('preview')}
             variant="secondary"
-            fill
             onPress={() => setOpenSheet('preview')}
           />
           {article && (
             <Button
               label={t('delete')}
               variant="danger"
-              fill
               requiresNetwork
               onPress={() => setOpenSheet('delete')}
             />
           )}
-        </Row>
+        </ButtonRow>
       </ScreenBody>
       <ScreenFooter>
         <SubmitButton

@@ -7,6 +7,7 @@ import { PAGING } from '@/api/paging';
 import { guardScreen } from '@/features/auth/guard';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { LinkCard } from '@/ui/link-card';
 import { PagedList } from '@/ui/paged-list';
@@ -41,7 +42,9 @@ export const OperatorArticlesScreen = guardScreen(
           empty={<EmptyState icon={BookOpen} title={t('emptyTitle')} message={t('emptyMessage')} />}
         />
         <ScreenFooter>
-          <Button label={t('newArticle')} icon={Plus} href="/operator/prep/new" />
+          <ButtonRow>
+            <Button label={t('newArticle')} icon={Plus} href="/operator/prep/new" />
+          </ButtonRow>
         </ScreenFooter>
       </Screen>
     );

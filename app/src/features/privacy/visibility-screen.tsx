@@ -9,6 +9,7 @@ import { PAGING } from '@/api/paging';
 import { guardScreen } from '@/features/auth/guard';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { PagedList } from '@/ui/paged-list';
 import { Screen, ScreenFooter } from '@/ui/screen';
@@ -83,12 +84,14 @@ export const VisibilityScreen = guardScreen('seeker', function VisibilityScreen(
         />
       )}
       <ScreenFooter>
-        <Button
-          label={t('hideFromCompany')}
-          icon={EyeOff}
-          requiresNetwork
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <ButtonRow>
+          <Button
+            label={t('hideFromCompany')}
+            icon={EyeOff}
+            requiresNetwork
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </ButtonRow>
       </ScreenFooter>
       {isSheetOpen && (
         <HideCompanySheet onHidden={showHiddenCompanies} onClose={() => setIsSheetOpen(false)} />

@@ -8,6 +8,7 @@ import { getItems, PAGING } from '@/api/paging';
 import { ImportCvButton } from '@/features/cv/import-button';
 import { createStringsHook } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Field } from '@/ui/form/field';
 import { Row, Stack } from '@/ui/layout';
 import { MenuRow } from '@/ui/menu-row';
@@ -84,8 +85,10 @@ export function ResumePicker({
           onPress={() => void query.fetchNextPage()}
         />
       )}
-      <ImportCvButton variant={resumeId ? 'quiet' : 'primary'} onSaved={selectResume} />
-      <CreateResumeButton variant={resumeId ? 'quiet' : 'secondary'} />
+      <ButtonRow justify="flex-start">
+        <ImportCvButton variant={resumeId ? 'quiet' : 'primary'} onSaved={selectResume} />
+        <CreateResumeButton variant={resumeId ? 'quiet' : 'secondary'} />
+      </ButtonRow>
     </Field>
   );
 }

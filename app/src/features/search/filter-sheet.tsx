@@ -12,13 +12,14 @@ import { STATES } from '@portal/domain/states';
 import type { ReactNode } from 'react';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { CheckboxField } from '@/ui/form/checkbox';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { FieldRow } from '@/ui/form/field';
 import { SelectField } from '@/ui/form/select-field';
 import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
-import { Row, Stack } from '@/ui/layout';
+import { Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { CityField } from './city-field';
 import { DistanceFields } from './distance-fields';
@@ -81,14 +82,14 @@ export function FilterSheet({
       title={t('title')}
       onClose={onClose}
       footer={
-        <Row wrap>
+        <ButtonRow>
           <Button
             label={t('clear')}
             variant="secondary"
             onPress={() => replaceFilter(showKeyword ? {} : { keyword: filter.keyword })}
           />
-          <Button label={t('submit')} fill onPress={createSubmitHandler(form, replaceFilter)} />
-        </Row>
+          <Button label={t('submit')} onPress={createSubmitHandler(form, replaceFilter)} />
+        </ButtonRow>
       }
     >
       {showKeyword && (

@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { api, trpc } from '@/api/client';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
-import { Card, Row } from '@/ui/layout';
+import { Card } from '@/ui/layout';
 import { MutedText } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 
@@ -33,11 +34,10 @@ export function PaymentQuestion({ applicationId }: { applicationId: string }): R
   return (
     <Card title={t('title')} gap={8}>
       <MutedText>{t('hint')}</MutedText>
-      <Row>
+      <ButtonRow justify="flex-start">
         <Button
           label={t('no')}
           variant="secondary"
-          fill
           requiresNetwork
           isLoading={answer.isPending}
           onPress={() => answer.mutate({ applicationId, wasAskedToPay: false })}
@@ -45,11 +45,10 @@ export function PaymentQuestion({ applicationId }: { applicationId: string }): R
         <Button
           label={t('yes')}
           variant="secondary"
-          fill
           requiresNetwork
           onPress={() => setIsConfirming(true)}
         />
-      </Row>
+      </ButtonRow>
       {isConfirming && (
         <ConfirmSheet
           title={t('confirmTitle')}

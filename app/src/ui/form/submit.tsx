@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Banner } from '../banner';
 import { Button, type ButtonProps } from '../button';
+import { ButtonRow } from '../button-row';
 
 /** Shows a failure that belongs to no field. */
 export function FormError<Values extends FieldValues>({
@@ -22,7 +23,9 @@ export function SubmitButton<Values extends FieldValues>({
   return (
     <>
       <FormError form={form} />
-      <Button requiresNetwork isLoading={isSubmitting} {...props} />
+      <ButtonRow>
+        <Button requiresNetwork isLoading={isSubmitting} {...props} />
+      </ButtonRow>
     </>
   );
 }
