@@ -34,8 +34,8 @@ export type SendRefusal = ValueOf<typeof SEND_REFUSALS>;
 interface ThreadState {
   /** The sides that have blocked the other. */
   blockerRoles: Role[];
-  /** False if the other side's account is deleted or suspended. */
-  isRecipientActive: boolean;
+  /** True if either account is deleted or suspended, or the application's job is removed. */
+  isClosed: boolean;
   /** True for outreach that has the employer's message and none from the seeker. */
   isUnansweredOutreach: boolean;
 }
@@ -43,7 +43,7 @@ interface ThreadState {
 /** Returns why `senderRole` cannot write in a thread, or null. A blocked sender is not told why. */
 export function getSendRefusal(senderRole: Role, thread: ThreadState): SendRefusal | null {
   if (thread.blockerRoles.includes(senderRole)) return 'blockedByViewer';
-  if (thread.blockerRoles.length > 0 || !thread.isRecipientActive) return 'closed';
+  if (thread.blockerRoles.length > 0 || thread.isClosed) return 'closed';
   return senderRole === 'employer' && thread.isUnansweredOutreach ? 'awaitingAnswer' : null;
 }
 

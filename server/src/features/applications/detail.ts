@@ -2,7 +2,12 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { createNotFoundError } from '../../errors';
 import { employerStage } from '../desk/applicants';
 import { findWarning } from './employer-text';
-import { isOwnApplication, selectApplications, type ViewerContext } from './queries';
+import {
+  isInvitationInForce,
+  isOwnApplication,
+  selectApplications,
+  type ViewerContext,
+} from './queries';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
 function selectApplicationDetail(ctx: ViewerContext) {
@@ -24,7 +29,7 @@ function selectApplicationDetail(ctx: ViewerContext) {
           .select(['sequence', 'startsAt', 'durationMinutes', 'interviews.address', 'link'])
           .select(['message', 'response', 'responseNote'])
           .whereRef('interviews.applicationId', '=', 'applications.id')
-          .where('applications.stage', '=', 'interview'),
+          .where(isInvitationInForce),
       ).as('interview'),
     ])
     .$if(ctx.viewer.role === 'employer', (query) =>

@@ -1,11 +1,8 @@
 import { defineStrings } from '@portal/domain/strings';
 import { findDemand } from '@portal/domain/screening';
-import { createError } from '../../errors';
-import type { LockedApplication } from './queries';
 
 const t = defineStrings('employerText', {
   warning: 'Be careful with this message. {{explanation}}. Never pay to get a job.',
-  jobRemoved: 'This job was removed, so you cannot write to its applicants',
 });
 
 /** Returns the warning to show a seeker above an employer's `texts`, or null if none is needed. */
@@ -16,8 +13,4 @@ export function findWarning(...texts: (string | null)[]): string | null {
 
 export function joinParagraphs(paragraphs: (string | false | null)[]): string {
   return paragraphs.filter(Boolean).join('\n\n');
-}
-
-export function assertJobNotRemoved({ moderation }: LockedApplication): void {
-  if (moderation === 'removed') throw createError('CONFLICT', t('jobRemoved'));
 }

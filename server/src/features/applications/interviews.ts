@@ -17,16 +17,17 @@ import { companyProcedure, seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
-import { assertJobNotRemoved, joinParagraphs } from './employer-text';
+import { joinParagraphs } from './employer-text';
 import { recordEvents } from './events';
 import { buildInterviewNotice } from './interview-notices';
 import { assertSeekerExists, createInvalidMoveError, lockOwnApplicant } from './move';
-import { lockOwnApplication } from './queries';
+import { lockOwnApplication, selectInterviews } from './queries';
 import { changeStage } from './stage-change';
 import { buildEmployerNotice } from './stage-notices';
 
 const t = defineStrings('interviewProcedures', {
   pastTime: 'This time has passed. Choose a later one',
+  cannotContact: 'You can no longer contact this applicant',
   notOpen: 'This invitation is no longer open',
   changed: 'The employer has changed this invitation. Read it again before you answer',
   acceptedTitle: 'Interview accepted: {{job}}',
@@ -87,7 +88,7 @@ export const interviewProcedures = {
       await runInTransaction(ctx, async (ctx) => {
         const applicant = await lockOwnApplicant(ctx, id);
         assertSeekerExists(applicant);
-        assertJobNotRemoved(applicant);
+        if (!applicant.isContactAllowed) throw createError('FORBIDDEN', t('cannotContact'));
         if (!canInvite(applicant.stage)) throw createInvalidMoveError(applicant.stage, 'interview');
         const interview = await saveInvitation(ctx, id, invitation);
         if (!interview) return;
@@ -111,14 +112,10 @@ export const interviewProcedures = {
       await ctx.rateLimiter.consume('messages', ctx.viewer.userId);
       await runInTransaction(ctx, async (ctx) => {
         const application = await lockOwnApplication(ctx, id);
-        const interview = await ctx.db
-          .selectFrom('interviews')
-          .selectAll()
+        const interview = await selectInterviews(ctx)
           .where('applicationId', '=', id)
           .where('startsAt', '>', ctx.clock.now())
-          .executeTakeFirst();
-        if (!interview || application.stage !== 'interview')
-          throw createError('CONFLICT', t('notOpen'));
+          .executeTakeFirstOrThrow(() => createError('CONFLICT', t('notOpen')));
         if (interview.sequence !== sequence) throw createError('CONFLICT', t('changed'));
         if (interview.response === response && interview.responseNote === note) return;
 

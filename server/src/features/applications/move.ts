@@ -4,7 +4,6 @@ import type { TRPCError } from '@trpc/server';
 import type { Expression, SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import { createError, createNotFoundError } from '../../errors';
-import { assertJobNotRemoved } from './employer-text';
 import {
   isOwnApplication,
   lockApplications,
@@ -17,6 +16,7 @@ import { publishStageChange } from './stage-change';
 const t = defineStrings('stageMoves', {
   invalidMove: 'An application cannot move from {{from}} to {{to}}',
   deletedUser: 'This applicant has deleted their account',
+  jobRemoved: 'This job was removed, so you can only reject its applicants, with no message',
 });
 
 interface MoveResult {
@@ -66,7 +66,8 @@ export async function moveApplicants(
 ): Promise<MoveResult> {
   const movable = applicants.filter((applicant) => canMoveTo(applicant.stage, stage));
   if (!movable[0]) return { movedCount: 0, batchId: null };
-  if (message !== '') assertJobNotRemoved(movable[0]);
+  if (movable[0].moderation === 'removed' && (stage !== 'rejected' || message !== ''))
+    throw createError('CONFLICT', t('jobRemoved'));
 
   if (stage === 'rejected') {
     const { batchId } = await scheduleRejections(

@@ -1,3 +1,4 @@
+import type { JobStatus } from '@portal/domain/jobs';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../errors';
@@ -11,6 +12,19 @@ export type ViewerContext = Context & { viewer: Viewer };
 
 /** Null once the snapshot is erased. */
 export const fullNameColumn = sql<string | null>`resume_snapshot ->> 'fullName'`.as('fullName');
+
+/**
+ * The condition on `selectApplications` that the two sides may reach each other: the job is not
+ * removed, the employer is not suspended and neither side has blocked the other.
+ */
+const isContactAllowed = sql<boolean>`(jobs.moderation is distinct from 'removed'
+  and not exists (select from users
+    where users.id = companies.owner_user_id and users.suspension_reason is not null)
+  and not exists (select from blocks
+    where blocks.company_id = companies.id and blocks.seeker_id = applications.seeker_id))`;
+
+/** The condition on `selectApplications` that the latest invitation, if there is one, is in force. */
+export const isInvitationInForce = sql<boolean>`(applications.stage = 'interview' and ${isContactAllowed})`;
 
 /** Selects applications with their job and company. The caller adds the ownership condition. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
@@ -31,7 +45,8 @@ export function selectApplications(ctx: Context) {
       'companies.name as companyName',
       'companies.logoKey',
       'companies.isVerified',
-      buildEffectiveStatus(ctx).as('jobStatus'),
+      sql<JobStatus>`case when jobs.moderation is null
+        then ${buildEffectiveStatus(ctx)} else 'closed' end`.as('jobStatus'),
     ]);
 }
 
@@ -42,7 +57,7 @@ export function selectInterviews(ctx: Context) {
     .innerJoin('interviews', 'interviews.applicationId', 'applications.id')
     .selectAll('interviews')
     .select(['applications.seekerId', 'companies.ownerUserId'])
-    .where('applications.stage', '=', 'interview');
+    .where(isInvitationInForce);
 }
 
 /** The condition that application `id` was sent or received by `viewer`. */
@@ -61,6 +76,7 @@ export async function lockApplications(ctx: Context, condition: Expression<SqlBo
   await sql`select from users where id = any(array${userIds}) for key share`.execute(ctx.db);
   return selectApplications(ctx)
     .select(['applications.seekerId', 'companies.ownerUserId', 'jobs.moderation', fullNameColumn])
+    .select(isContactAllowed.as('isContactAllowed'))
     .where(condition)
     .orderBy('applications.id')
     .forNoKeyUpdate('applications')

@@ -16,6 +16,8 @@ const t = defineStrings('noResponseNotice', {
   body: '{{company}} has not updated your application for {{count}} days. That says nothing about you. It stays open, but do not wait for it: keep applying.',
 });
 
+const MAX_NO_RESPONSE_NOTICES_PER_RUN = 10_000;
+
 // Both tasks skip a pending rejection. Its row stays due, in case the rejection is undone.
 
 async function sendInterviewReminders(ctx: Context): Promise<void> {
@@ -30,7 +32,6 @@ async function sendInterviewReminders(ctx: Context): Promise<void> {
     .returning('applications.id')
     .execute();
   const interviews = await selectInterviews(ctx)
-    .innerJoin('users', 'users.id', 'companies.ownerUserId')
     .where(
       isAnyOf(
         'applications.id',
@@ -39,9 +40,6 @@ async function sendInterviewReminders(ctx: Context): Promise<void> {
     )
     .where('startsAt', '>', now)
     .where((eb) => eb('response', 'is', null).or('response', '=', 'accepted'))
-    // A reminder must not send a seeker to an employer whom an operator has stopped.
-    .where('users.suspensionReason', 'is', null)
-    .where('jobs.moderation', 'is distinct from', 'removed')
     .execute();
   await notify(
     ctx,
@@ -50,10 +48,15 @@ async function sendInterviewReminders(ctx: Context): Promise<void> {
 }
 
 async function sendNoResponseNotices(ctx: Context): Promise<void> {
-  const applications = await lockApplications(
-    ctx,
-    sql`no_response_due_at <= ${ctx.clock.now()} and ${hasNoPendingRejection}`,
-  );
+  const isDue = sql<boolean>`no_response_due_at <= ${ctx.clock.now()} and ${hasNoPendingRejection}`;
+  const dueIds = ctx.db
+    .selectFrom('applications')
+    .select('id')
+    .where(isDue)
+    .orderBy('noResponseDueAt')
+    .limit(MAX_NO_RESPONSE_NOTICES_PER_RUN);
+  // PostgreSQL evaluates only the outer `isDue` again after it has waited for a row's lock.
+  const applications = await lockApplications(ctx, sql`applications.id in ${dueIds} and ${isDue}`);
   await ctx.db
     .updateTable('applications')
     .set({ noResponseDueAt: null, hasNoResponse: true })
@@ -65,9 +68,10 @@ async function sendNoResponseNotices(ctx: Context): Promise<void> {
     )
     .execute();
   await recordEvents(ctx, 'no_response', applications);
+  const recipients = applications.filter(({ isContactAllowed }) => isContactAllowed);
   await notify(
     ctx,
-    applications.map(({ id, seekerId, ownerUserId, jobTitle, companyName }) => ({
+    recipients.map(({ id, seekerId, ownerUserId, jobTitle, companyName }) => ({
       userId: seekerId,
       aboutUserId: ownerUserId,
       category: 'applications',

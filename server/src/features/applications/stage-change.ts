@@ -52,7 +52,7 @@ export async function publishStageChange(
   const buildNotice = createStageNoticeBuilder(applications[0], stage, messageTemplate);
   const recipients = applications.map((application) => {
     const { fullName: name, jobTitle: job, companyName: company } = application;
-    const hasMessage = messageTemplate !== '' && name !== null;
+    const hasMessage = messageTemplate !== '' && name !== null && application.isContactAllowed;
     return {
       ...application,
       message: hasMessage ? fillMessageTemplate(messageTemplate, { name, job, company }) : null,

@@ -24,7 +24,11 @@ async function publishAccessChange(ctx: Context, pair: Pair): Promise<void> {
     .select('ownerUserId')
     .where('id', '=', pair.companyId)
     .executeTakeFirstOrThrow();
-  await invalidateForUsers(ctx, [pair.seekerId, ownerUserId], ['messages.thread', 'candidates']);
+  await invalidateForUsers(
+    ctx,
+    [pair.seekerId, ownerUserId],
+    ['messages.thread', 'candidates', 'applications.get'],
+  );
 }
 
 export async function stopSharingDetails(

@@ -139,6 +139,10 @@ export async function getThread(ctx: ViewerContext, key: ThreadKey): Promise<Thr
         where id = ${conversationId} and details_shared_at is not null)`.as('areDetailsShared'),
       sql<string | null>`(select jobs.title from applications join jobs on jobs.id = job_id
         where applications.id = ${applicationId})`.as('jobTitle'),
+      sql<boolean>`exists (select from applications join jobs on jobs.id = job_id
+        where applications.id = ${applicationId} and jobs.moderation = 'removed')`.as(
+        'isJobRemoved',
+      ),
     ])
     .where('companies.id', '=', companyId)
     .where('seeker.id', '=', seekerId)
@@ -156,7 +160,7 @@ export async function getThread(ctx: ViewerContext, key: ThreadKey): Promise<Thr
     jobTitle: row.jobTitle,
     sendRefusal: getSendRefusal(viewerRole, {
       blockerRoles: row.blockerRoles,
-      isRecipientActive: row.areBothActive,
+      isClosed: !row.areBothActive || row.isJobRemoved,
       isUnansweredOutreach: conversationId !== null && applicationId === null && !row.hasAnswer,
     }),
     sharedDetails:

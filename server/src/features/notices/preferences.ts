@@ -11,9 +11,14 @@ interface Preference {
   isEnabled: boolean;
 }
 
-/** The condition on `notices` for sending on `channel`: not muted, and not about a message already read. */
+/**
+ * The condition on `notices` for sending on `channel`: not about a message already read, not
+ * quoting a user who has since been suspended, and not muted.
+ */
 export function shouldDeliverOn(channel: NoticeChannel): RawBuilder<boolean> {
-  return sql`(notices.category <> 'messages' or notices.read_at is null) and not exists (select from muted_notices muted
+  return sql`(notices.category <> 'messages' or notices.read_at is null)
+    and not exists (select from users quoted
+      where quoted.id = notices.about_user_id and quoted.suspension_reason is not null) and not exists (select from muted_notices muted
     where muted.user_id = notices.user_id and muted.category = notices.category and muted.channel = ${channel})`;
 }
 
