@@ -30,7 +30,8 @@ create table pending_rejections (
   message_template text,
   due_at timestamptz not null
 );
-create index on pending_rejections (job_id, batch_id);
+create index on pending_rejections (job_id);
+create index on pending_rejections (batch_id);
 
 create type invitation_response as enum ('accepted', 'declined', 'reschedule');
 

@@ -39,6 +39,10 @@ create table payment_questions (
   is_answered boolean not null
 );
 
+create index application_events_interviews on application_events (application_id, created_at)
+  where type = 'interview';
+create index notices_fraud_warnings on notices (created_at) where category = 'fraud_warning';
+
 -- Keyed hashes of suspended addresses, which cannot open a new account.
 create table blocked_addresses (address_hash text primary key);
 

@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { DAY_MS } from '@portal/domain/dates';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createResume, createSeeker, signIn, uploadFile } from '../../test/builders';
 import { signInOperator } from '../../test/trust-builders';
@@ -146,4 +147,15 @@ test('the daily cleanup removes old codes and sessions', async () => {
     await server.db.selectFrom('sessions').select('id').where('userId', '=', user.id).execute(),
   ).toEqual([]);
   expect(await findMarker(server, user.email)).toEqual(['users']);
+});
+
+test('every foreign key has an index, so a deletion scans no table', async () => {
+  const { rows } = await sql`
+    select conname from pg_constraint
+    where contype = 'f' and connamespace = 'public'::regnamespace
+      and not exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1])`.execute(
+    server.db,
+  );
+
+  expect(rows).toEqual([]);
 });

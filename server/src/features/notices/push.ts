@@ -9,6 +9,7 @@ import { shouldDeliverOn } from './preferences';
 // Expo advises reading receipts after 15 minutes, and discards them after 24 hours.
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const RECEIPT_LIFETIME_MS = DAY_MS;
+const MAX_RECEIPTS_PER_RUN = 30_000;
 // Keeps the payload under the 4,096 bytes that Apple and Google accept.
 const MAX_TEXT_LENGTH = 300;
 
@@ -84,6 +85,8 @@ export const readPushReceiptsTask: Task = {
       .where('ticketId', 'is not', null)
       .where('createdAt', '<=', addMilliseconds(now, -RECEIPT_DELAY_MS))
       .$narrowType<{ ticketId: string }>()
+      .orderBy('id')
+      .limit(MAX_RECEIPTS_PER_RUN)
       .execute();
     for (const batch of splitIntoBatches(deliveries, Expo.pushNotificationReceiptChunkSizeLimit)) {
       const receipts = await ctx.pushSender.getPushNotificationReceiptsAsync(
