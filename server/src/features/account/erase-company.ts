@@ -1,5 +1,6 @@
 import { defineStrings } from '@portal/domain/strings';
 import type { Context } from '../../context';
+import { eraseReceivedApplications } from '../applications/erase';
 import { publishCompanyChange } from '../companies/changes';
 import { closeJobs } from '../jobs/close';
 import { getAddressHash } from '../trust/blocked-addresses';
@@ -65,6 +66,7 @@ export async function eraseCompany(
       title: t('jobTitle'),
       description: '',
       requirements: '',
+      questions: '[]',
       city: '',
       address: '',
       lat: null,
@@ -76,6 +78,8 @@ export async function eraseCompany(
     })
     .where('companyId', '=', companyId)
     .execute();
+  // The update above has waited for any application in progress, which locks its job.
+  await eraseReceivedApplications(ctx, companyId);
   await closeJobs(ctx, (eb) => eb('companyId', '=', companyId));
   await publishCompanyChange(ctx, companyId);
 }

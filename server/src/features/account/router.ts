@@ -1,6 +1,6 @@
 import { runInTransaction, type Context } from '../../context';
 import { createRouter, sessionProcedure } from '../../trpc';
-import { eraseApplications } from '../applications/erase';
+import { eraseSentApplications } from '../applications/erase';
 import { endSessions, type Viewer } from '../auth/sessions';
 import { deleteFilesOfUser } from '../files/cleanup';
 import { invalidateForUsers } from '../live/events';
@@ -22,8 +22,7 @@ async function invalidateCorrespondents(ctx: Context, userId: string): Promise<v
 }
 
 /** Erases what must outlive the `users` row in a blank form. Foreign keys delete the rest. */
-async function deleteAccount(ctx: Context, viewer: Viewer): Promise<void> {
-  const { userId, email, companyId } = viewer;
+async function deleteAccount(ctx: Context, { userId, email, companyId }: Viewer): Promise<void> {
   // The lock waits for the user's writes in progress, and makes a repeated request do nothing.
   const user = await ctx.db
     .selectFrom('users')
@@ -34,8 +33,8 @@ async function deleteAccount(ctx: Context, viewer: Viewer): Promise<void> {
   if (!user) return;
 
   await invalidateCorrespondents(ctx, userId);
-  await eraseApplications(ctx, viewer);
   if (companyId) await eraseCompany(ctx, companyId, email);
+  else await eraseSentApplications(ctx, userId);
   await deleteFilesOfUser(ctx, userId);
   await ctx.db
     .updateTable('reports')

@@ -3,7 +3,6 @@ import { defineStrings } from '@portal/domain/strings';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/any-of';
-import type { Viewer } from '../auth/sessions';
 import { clearRankings } from '../desk/rankings';
 import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
@@ -42,20 +41,10 @@ async function eraseContent(ctx: Context, applications: LockedApplication[]): Pr
   await invalidateForUsers(ctx, userIds, APPLICATION_TOPICS);
 }
 
-async function eraseReceivedApplications(ctx: Context, companyId: string): Promise<void> {
-  // This update waits for any application in progress, which holds a share lock on its job.
-  const jobs = await ctx.db
-    .updateTable('jobs')
-    .set({ questions: '[]' })
-    .where('companyId', '=', companyId)
-    .returning('id')
-    .execute();
-  const isOwnJob = isAnyOf(
-    'jobId',
-    jobs.map(({ id }) => id),
-  );
-  const applications = await lockApplications(ctx, isOwnJob);
-  await ctx.db.deleteFrom('pendingRejections').where(isOwnJob).execute();
+export async function eraseReceivedApplications(ctx: Context, companyId: string): Promise<void> {
+  const applications = await lockApplications(ctx, sql`jobs.company_id = ${companyId}`);
+  const ids = applications.map(({ id }) => id);
+  await ctx.db.deleteFrom('pendingRejections').where(isAnyOf('applicationId', ids)).execute();
   await eraseContent(ctx, applications);
 
   // The notice outlives the account, so it names neither the company nor the job.
@@ -68,8 +57,6 @@ async function eraseReceivedApplications(ctx: Context, companyId: string): Promi
   );
 }
 
-/** Call in the transaction that deletes the account, before it deletes the `users` row. */
-export async function eraseApplications(ctx: Context, viewer: Viewer): Promise<void> {
-  if (viewer.companyId) await eraseReceivedApplications(ctx, viewer.companyId);
-  else await eraseContent(ctx, await lockApplications(ctx, sql`seeker_id = ${viewer.userId}`));
+export async function eraseSentApplications(ctx: Context, seekerId: string): Promise<void> {
+  await eraseContent(ctx, await lockApplications(ctx, sql`seeker_id = ${seekerId}`));
 }

@@ -100,8 +100,25 @@ export function getOwnJob(
     .executeTakeFirstOrThrow(() => createNotFoundError('job'));
 }
 
+/**
+ * Makes a hold, an edit or the deletion of the viewer's company wait for the current transaction.
+ * Call it before locking any job, because those writes lock the company and then its jobs.
+ */
+export async function lockOwnCompany(ctx: Context & { companyId: string }): Promise<void> {
+  await ctx.db
+    .selectFrom('companies')
+    .select('id')
+    .where((eb) => eb.and({ id: ctx.companyId, isDeleted: false }))
+    .forShare()
+    .executeTakeFirstOrThrow(() => createNotFoundError('company'));
+}
+
 /** Returns a job of the viewer's company, locked until the current transaction ends. */
-export function lockOwnJob(ctx: Context & { companyId: string }, id: string): Promise<JobRow> {
+export async function lockOwnJob(
+  ctx: Context & { companyId: string },
+  id: string,
+): Promise<JobRow> {
+  await lockOwnCompany(ctx);
   return ctx.db
     .selectFrom('jobs')
     .selectAll()

@@ -19,6 +19,7 @@ import { feedProcedures } from './feed';
 import {
   applicantCountColumn,
   buildEffectiveStatus,
+  lockOwnCompany,
   lockOwnJob,
   selectJobCards,
   unansweredCountColumn,
@@ -40,6 +41,7 @@ async function createJob(
   fields: JobInput,
   requestId: string | undefined,
 ): Promise<JobRow> {
+  await lockOwnCompany(ctx);
   const job = await ctx.db
     .insertInto('jobs')
     .values({ companyId: ctx.companyId, requestId, updatedAt: ctx.clock.now() })

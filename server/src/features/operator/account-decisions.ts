@@ -5,7 +5,6 @@ import type { CompanyModeration } from '../../db/types';
 import { createError, createNotFoundError } from '../../errors';
 import { operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
-import { indexSeekers } from '../candidates/index-seekers';
 import { invalidateForUsers } from '../live/events';
 import { getAddressHash, setAddressBlocked } from '../trust/blocked-addresses';
 import { holdCompany, releaseCompany } from '../trust/company-standing';
@@ -31,7 +30,6 @@ export async function setSuspension(
   if (suspensionReason && ctx.settings.operatorEmails.includes(email))
     throw createError('CONFLICT', t('isOperator'));
   await setAddressBlocked(ctx, getAddressHash(ctx, email), suspensionReason !== null);
-  await indexSeekers(ctx, [userId]);
   await invalidateForUsers(ctx, [userId], ['auth.me']);
   return email;
 }
@@ -53,8 +51,8 @@ export const accountDecisionProcedures = {
     .input(validateInput(decisionSchema))
     .mutation(({ ctx, input: { id, reason } }) =>
       runInTransaction(ctx, async (ctx) => {
-        const company = await lockCompanyOf(ctx, id);
         const email = await setSuspension(ctx, id, reason);
+        const company = await lockCompanyOf(ctx, id);
         if (company && company.moderation !== 'fraud')
           await holdCompany(ctx, company.id, 'suspended');
         await resolveReports(ctx, (eb) => eb('reportedUserId', '=', id));
@@ -71,9 +69,9 @@ export const accountDecisionProcedures = {
     .input(validateInput(decisionSchema))
     .mutation(({ ctx, input: { id, reason } }) =>
       runInTransaction(ctx, async (ctx) => {
+        const email = await setSuspension(ctx, id, null);
         const company = await lockCompanyOf(ctx, id);
         if (company?.moderation === 'fraud') throw createError('CONFLICT', t('isFraud'));
-        const email = await setSuspension(ctx, id, null);
         if (company?.moderation === 'suspended') await releaseCompany(ctx, company.id);
         await recordDecision(ctx, {
           action: 'restore_account',

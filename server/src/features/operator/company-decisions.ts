@@ -28,6 +28,14 @@ async function decideCompany(
   reason: string,
   isFraud: boolean,
 ): Promise<void> {
+  // The owner is locked before the company, in the order that account deletion uses.
+  await ctx.db
+    .selectFrom('users')
+    .innerJoin('companies', 'companies.ownerUserId', 'users.id')
+    .select('users.id')
+    .where('companies.id', '=', id)
+    .forNoKeyUpdate('users')
+    .execute();
   const company = await ctx.db
     .selectFrom('companies')
     .leftJoin('deletedCompanies', 'deletedCompanies.companyId', 'companies.id')

@@ -72,15 +72,16 @@ async function screenText(ctx: Context, job: JobRow): Promise<Moderation> {
   );
 }
 
-/** Holds or releases a saved job by its text and its company's standing. Only an operator undoes a removal. */
+/**
+ * Holds or releases a saved job by its text and its company's standing. Only an operator undoes a
+ * removal. The caller has locked the company.
+ */
 export async function screenJob(ctx: Context, job: JobRow): Promise<JobRow> {
   if (job.status === 'draft' || job.moderation === 'removed') return job;
-  // The lock makes a simultaneous hold of the company wait for this job, and then include it.
   const company = await ctx.db
     .selectFrom('companies')
     .select(['ownerUserId', 'moderation'])
     .where('id', '=', job.companyId)
-    .forShare()
     .executeTakeFirstOrThrow();
   const result = company.moderation ? getCompanyHold() : await screenText(ctx, job);
   if (result.moderation === job.moderation && result.moderationReason === job.moderationReason)

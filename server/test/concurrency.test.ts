@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { COMPANY } from '../../test/builders';
+import { createDesk } from '../../test/desk-builders';
+import { signInOperator } from '../../test/trust-builders';
+import { startTestServer } from './support/test-server';
+
+const server = await startTestServer();
+const { operator } = (await signInOperator(server)).api;
+const reason = 'Asked applicants for money at the venue.';
+
+async function countBlockedQueries() {
+  const { rows } = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`.execute(server.db);
+  return rows.length;
+}
+
+/**
+ * Makes `requests` overlap: each starts once the one before it is blocked by the lock on row `id`
+ * of `table`, or by an earlier request. Returns 'OK' or the error code of each.
+ */
+async function overlapRequests(table, id, requests) {
+  const results = [];
+  await server.db.transaction().execute(async (db) => {
+    await db.selectFrom(table).where('id', '=', id).select('id').forNoKeyUpdate().execute();
+    for (const sendRequest of requests) {
+      results.push(
+        sendRequest().then(
+          () => 'OK',
+          (error) => error.data.code,
+        ),
+      );
+      await expect.poll(countBlockedQueries, { interval: 5, timeout: 10_000 }).toBe(results.length);
+    }
+  });
+  return Promise.all(results);
+}
+
+test('a job and its company are saved at the same time', async () => {
+  const { employer, jobId } = await createDesk(server);
+
+  const results = await overlapRequests('jobs', jobId, [
+    () => employer.api.jobs.update.mutate({ id: jobId, title: 'Cashier' }),
+    () => employer.api.companies.save.mutate({ ...COMPANY, name: 'Renamed Foods' }),
+  ]);
+
+  expect(results).toEqual(['OK', 'OK']);
+});
+
+test('a company is marked as fraud while its owner deletes the account', async () => {
+  const { employer, jobId } = await createDesk(server);
+
+  const results = await overlapRequests('jobs', jobId, [
+    () => employer.api.account.delete.mutate(),
+    () => operator.markFraud.mutate({ id: employer.companyId, reason }),
+  ]);
+
+  expect(results).toEqual(['OK', 'OK']);
+});
+
+test("an edit that waits for the account's deletion does not write its text back", async () => {
+  const { employer, jobId } = await createDesk(server);
+
+  await overlapRequests('jobs', jobId, [
+    () => employer.api.account.delete.mutate(),
+    () => employer.api.jobs.update.mutate({ id: jobId, title: 'Cashier' }),
+  ]);
+
+  expect((await server.guest.api.jobs.get.query({ id: jobId })).title).toBe('Deleted job');
+});
