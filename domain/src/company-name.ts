@@ -1,14 +1,15 @@
-// Letters and digits that pass for a Latin letter, and Hausa's hooked letters.
+import { foldText } from './fold-text';
+
+// Letters and digits that pass for a Latin letter.
 const LOOKALIKES: Record<string, string> = {
   a: 'аα',
-  b: 'вβɓ',
+  b: 'вβ',
   c: 'с',
-  d: 'ɗ',
   e: 'еε',
   h: 'нη',
   i: 'l1іι',
   j: 'ј',
-  k: 'кκƙ',
+  k: 'кκ',
   m: 'мμ',
   n: 'ν',
   o: '0оο',
@@ -16,7 +17,7 @@ const LOOKALIKES: Record<string, string> = {
   s: 'ѕ',
   t: 'тτ',
   x: 'хχ',
-  y: 'уυƴ',
+  y: 'уυ',
   z: 'ζ',
 };
 
@@ -43,10 +44,8 @@ const FILLER_WORDS = new Set([
 
 /** Reduces `name` to what a reader would take for it, so that "ZENITH Bank Plc." equals "Zenith Bank". */
 export function getCompanyNameKey(name: string): string {
-  const words = name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}\p{Cf}.]/gu, '')
+  const words = foldText(name)
+    .replace(/[\p{Cf}.]/gu, '')
     .split(/[^\p{L}\p{N}]+/u);
   const distinctiveText =
     words.filter((word) => !FILLER_WORDS.has(word)).join('') || words.join('');
@@ -57,10 +56,7 @@ export function getCompanyNameKey(name: string): string {
 
 /** Removes case, tone marks, hooks, spaces and punctuation, for searching by part of a name. */
 export function getCompanySearchText(name: string): string {
-  const letters = name
-    .normalize('NFKD')
-    .toLowerCase()
+  return foldText(name)
     .replaceAll('&', 'and')
     .replace(/[^\p{L}\p{N}]/gu, '');
-  return letters.replace(/[ɓɗƙƴ]/g, (letter) => LATIN_LETTERS.get(letter) ?? letter);
 }

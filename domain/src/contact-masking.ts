@@ -34,7 +34,7 @@ const DIGIT_SEQUENCE = /(?:\+|\((?=\d{2,4}\)))?\p{Nd}(?:[ \p{Pd}().]{0,3}\p{Nd})
 const YEAR = /\b(?:19|20)\d\d\b/g;
 const MIN_PHONE_DIGIT_COUNT = 9;
 
-/** Recognises landlines and foreign numbers. Years do not count, unless a "+" leads the sequence. */
+/** Recognizes landlines and foreign numbers. Years do not count, unless a "+" leads the sequence. */
 function isPhoneNumber(digitSequence: string): boolean {
   const text = digitSequence.startsWith('+') ? digitSequence : digitSequence.replace(YEAR, '');
   return (text.match(/\p{Nd}/gu) ?? []).length >= MIN_PHONE_DIGIT_COUNT;

@@ -39,26 +39,26 @@ export function isSamePoint(first: Point | null, second: Point | null): boolean 
   return first?.lat === second?.lat && first?.lng === second?.lng;
 }
 
-/** Returns the smallest bounds that contain the circle of `radiusKm` around `centre`. */
-export function getBoundsAround(centre: Point, radiusKm: number): Bounds {
+/** Returns the smallest bounds that contain the circle of `radiusKm` around `center`. */
+export function getBoundsAround(center: Point, radiusKm: number): Bounds {
   const latOffset = radiusKm / KM_PER_DEGREE;
-  const lngOffset = radiusKm / getKmPerDegreeOfLongitude(centre.lat);
+  const lngOffset = radiusKm / getKmPerDegreeOfLongitude(center.lat);
   return {
-    south: centre.lat - latOffset,
-    west: centre.lng - lngOffset,
-    north: centre.lat + latOffset,
-    east: centre.lng + lngOffset,
+    south: center.lat - latOffset,
+    west: center.lng - lngOffset,
+    north: center.lat + latOffset,
+    east: center.lng + lngOffset,
   };
 }
 
 /** Returns the largest circle that fits at the centre of `bounds`. */
 export function getInscribedArea({ south, west, north, east }: Bounds): Area {
-  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const radiusKm = Math.min(
-    getDistanceKm(centre, { ...centre, lat: north }),
-    getDistanceKm(centre, { ...centre, lng: east }),
+    getDistanceKm(center, { ...center, lat: north }),
+    getDistanceKm(center, { ...center, lng: east }),
   );
-  return { ...centre, radiusKm };
+  return { ...center, radiusKm };
 }
 
 /** Rounds to five decimal places, which is about a metre. */

@@ -5,7 +5,7 @@ const UNPRINTABLE =
   /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffe\uffff\ud800-\udfff]/gu;
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 
-/** Normalises typed or pasted text: line feeds only, no unprintable characters, NFC, trimmed. */
+/** Normalizes typed or pasted text: line feeds only, no unprintable characters, NFC, trimmed. */
 export function cleanText(text: string): string {
   return text.replace(LINE_BREAK, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
 }

@@ -7,11 +7,11 @@ import {
 import { getEffectiveStatus } from '@portal/domain/job-rules';
 import { getResumeContent, getResumeGaps } from '@portal/domain/resumes';
 import { defineStrings } from '@portal/domain/strings';
-import { runInTransaction, type Context } from '../../context';
+import { runInTransaction } from '../../context';
 import { createError, createNotFoundError } from '../../errors';
 import { seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
-import type { Viewer } from '../auth/sessions';
+import type { ViewerContext } from '../auth/sessions';
 import { reportNewApplicant } from '../desk/employer-notices';
 import { invalidateForUsers } from '../live/events';
 import { getOwnResume, lockResumes } from '../resumes/save';
@@ -23,10 +23,7 @@ const t = defineStrings('applyProcedure', {
   nameMissing: 'Add your name to your profile before you apply',
 });
 
-async function createSnapshot(
-  ctx: Context & { viewer: Viewer },
-  resumeId: string,
-): Promise<ResumeSnapshot> {
+async function createSnapshot(ctx: ViewerContext, resumeId: string): Promise<ResumeSnapshot> {
   const resume = await getOwnResume(ctx, resumeId);
   const gaps = getResumeGaps(resume);
   if (gaps.length > 0) throw createError('BAD_REQUEST', gaps.map((gap) => gap.message).join('. '));

@@ -1,13 +1,9 @@
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { createNotFoundError } from '../../errors';
+import type { ViewerContext } from '../auth/sessions';
 import { employerStage } from '../desk/applicants';
 import { findWarning } from './employer-text';
-import {
-  isInvitationInForce,
-  isOwnApplication,
-  selectApplications,
-  type ViewerContext,
-} from './queries';
+import { isInvitationInForce, isOwnApplication, selectApplications } from './queries';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
 function selectApplicationDetail(ctx: ViewerContext) {

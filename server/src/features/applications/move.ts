@@ -4,12 +4,8 @@ import type { TRPCError } from '@trpc/server';
 import type { Expression, SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import { createError, createNotFoundError } from '../../errors';
-import {
-  isOwnApplication,
-  lockApplications,
-  type LockedApplication,
-  type ViewerContext,
-} from './queries';
+import type { ViewerContext } from '../auth/sessions';
+import { isOwnApplication, lockApplications, type LockedApplication } from './queries';
 import { findPendingRejections, scheduleRejections } from './rejections';
 import { publishStageChange } from './stage-change';
 

@@ -2,13 +2,11 @@ import type { JobStatus } from '@portal/domain/jobs';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../errors';
-import type { Viewer } from '../auth/sessions';
+import type { Viewer, ViewerContext } from '../auth/sessions';
 import { buildEffectiveStatus } from '../jobs/queries';
 
 /** The queries that show an application or a count of applications. */
 export const APPLICATION_TOPICS = ['applications', 'desk', 'jobs.mine', 'jobs.get', 'favourites'];
-
-export type ViewerContext = Context & { viewer: Viewer };
 
 /** Null once the snapshot is erased. */
 export const fullNameColumn = sql<string | null>`resume_snapshot ->> 'fullName'`.as('fullName');

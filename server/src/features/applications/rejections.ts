@@ -7,8 +7,9 @@ import { runInTransaction, type Context } from '../../context';
 import { isAnyOf } from '../../db/any-of';
 import { createError } from '../../errors';
 import type { Task } from '../../task-queue';
+import type { ViewerContext } from '../auth/sessions';
 import { invalidateForUsers } from '../live/events';
-import { APPLICATION_TOPICS, lockApplications, type ViewerContext } from './queries';
+import { APPLICATION_TOPICS, lockApplications } from './queries';
 import { publishStageChange } from './stage-change';
 
 const t = defineStrings('rejections', {

@@ -5,9 +5,10 @@ import { runInTransaction } from '../../context';
 import { createError } from '../../errors';
 import { companyProcedure, seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import type { ViewerContext } from '../auth/sessions';
 import { notify } from '../notices/notify';
 import { createInvalidMoveError, lockOwnApplicant, moveApplicants } from './move';
-import { lockOwnApplication, type LockedApplication, type ViewerContext } from './queries';
+import { lockOwnApplication, type LockedApplication } from './queries';
 import { changeStage } from './stage-change';
 import { buildEmployerNotice } from './stage-notices';
 

@@ -15,6 +15,9 @@ export interface Viewer {
   isOperator: boolean;
 }
 
+export type ViewerContext = Context & { viewer: Viewer };
+export type CompanyContext = Context & { companyId: string };
+
 /** Creates a session and returns its signed token. */
 export async function createSession(ctx: Context, userId: string): Promise<string> {
   const expiresAt = addMilliseconds(ctx.clock.now(), SIGN_IN_LIMITS.sessionLifetimeDays * DAY_MS);

@@ -6,6 +6,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { createCursorError, createPage, type Page } from '../../db/paging';
 import { formatTermQuery, matchesKeyword } from '../../db/text-search';
+import type { CompanyContext } from '../auth/sessions';
 import { isVisibleToCompany } from './access';
 
 const SCANNED_ROW_COUNT = 2_000;
@@ -101,7 +102,7 @@ function parseCursor(cursor: string | null | undefined): { tier: number; sequenc
 
 /** Returns one page of the candidates whom the company may see, by tier and then newest first. */
 export async function searchCandidates(
-  ctx: Context & { companyId: string },
+  ctx: CompanyContext,
   criteria: CandidateCriteria,
   cursor: string | null | undefined,
 ): Promise<Page<CandidateCard>> {

@@ -8,9 +8,8 @@ export async function publishCompanyChange(ctx: Context, companyId: string): Pro
     .select('id')
     .where('companyId', '=', companyId)
     .execute();
-  if (jobs.length > 0)
-    await publishJobChanges(
-      ctx,
-      jobs.map(({ id }) => id),
-    );
+  await publishJobChanges(
+    ctx,
+    jobs.map(({ id }) => id),
+  );
 }

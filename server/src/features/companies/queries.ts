@@ -2,7 +2,7 @@ import { getCompanySearchText } from '@portal/domain/company-name';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { rowCount } from '../../db/count';
-import { getResponseRate } from '../desk/response-rate';
+import { responseRateColumn } from '../desk/response-rate';
 import { isJobListed } from '../jobs/queries';
 
 export const COMPANY_COLUMNS = [
@@ -44,12 +44,9 @@ export function selectPublicCompanies(ctx: Context) {
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
 export async function getCompany(ctx: Context, id: string) {
-  const [company, responseRate] = await Promise.all([
-    selectPublicCompanies(ctx)
-      .select(['sizeBand', 'address', 'website'])
-      .where('id', '=', id)
-      .executeTakeFirst(),
-    getResponseRate(ctx, id),
-  ]);
-  return company ? { ...company, responseRate } : null;
+  const company = await selectPublicCompanies(ctx)
+    .select(['sizeBand', 'address', 'website', responseRateColumn])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return company ?? null;
 }

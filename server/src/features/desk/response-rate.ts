@@ -1,21 +1,18 @@
 import { addMilliseconds, DAY_MS } from '@portal/domain/dates';
-import { RESPONSE_RATE_RULES, type ResponseRate } from '@portal/domain/response-rate';
-import { sql } from 'kysely';
+import { RESPONSE_RATE_RULES } from '@portal/domain/response-rate';
+import { expressionBuilder, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { runInTransaction, type Context } from '../../context';
+import type { DB } from '../../db/types';
 import type { Task } from '../../task-queue';
 
-/** Returns null until the company has enough applications that are old enough to count. */
-export async function getResponseRate(
-  ctx: Context,
-  companyId: string,
-): Promise<ResponseRate | null> {
-  const responseRate = await ctx.db
+/** A column of `companies`. Null until the company has enough applications old enough to count. */
+export const responseRateColumn = jsonObjectFrom(
+  expressionBuilder<DB, 'companies'>()
     .selectFrom('responseRates')
     .select(['answeredPercent', 'medianDays'])
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  return responseRate ?? null;
-}
+    .whereRef('responseRates.companyId', '=', 'companies.id'),
+).as('responseRate');
 
 async function replaceResponseRates(ctx: Context): Promise<void> {
   const { minApplicationCount, minAgeDays, maxAgeDays } = RESPONSE_RATE_RULES;

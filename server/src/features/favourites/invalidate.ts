@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/any-of';
 import { invalidateForUsers } from '../live/events';
 
 /** Refreshes the screens of the seekers who saved any of `jobIds`. */
@@ -6,7 +7,7 @@ export async function invalidateFavourites(ctx: Context, jobIds: string[]): Prom
   const favourites = await ctx.db
     .selectFrom('favourites')
     .select('seekerId')
-    .where((eb) => eb('jobId', '=', eb.fn.any(eb.val(jobIds))))
+    .where(isAnyOf('jobId', jobIds))
     .execute();
   await invalidateForUsers(
     ctx,

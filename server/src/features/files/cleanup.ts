@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@portal/domain/dates';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Task } from '../../task-queue';
 
@@ -15,10 +15,7 @@ export const deleteFileTask: Task = {
 };
 
 /** Makes the matching files unreadable and unusable now, and queues the removal of their content. */
-async function deleteFiles(
-  ctx: Context,
-  condition: ReturnType<typeof sql<boolean>>,
-): Promise<void> {
+async function deleteFiles(ctx: Context, condition: RawBuilder<boolean>): Promise<void> {
   const files = await ctx.db
     .updateTable('files')
     .set({ ownerUserId: null, name: '' })

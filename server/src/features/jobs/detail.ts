@@ -1,9 +1,10 @@
 import { getApplyRefusal } from '@portal/domain/applications';
 import { getLagosDate } from '@portal/domain/dates';
 import { getPublicQuestion } from '@portal/domain/questions';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { createKeyedHash } from '../../keyed-hash';
 import type { RequestContext } from '../../trpc';
+import { responseRateColumn } from '../desk/response-rate';
 import { invalidateForUsers } from '../live/events';
 import { applicantCountColumn, selectJobCards, viewCountColumn } from './queries';
 
@@ -53,15 +54,8 @@ export async function viewJob(ctx: RequestContext, id: string) {
       'companies.website',
       'companies.ownerUserId',
       applicantCountColumn,
+      responseRateColumn,
     ])
-    .select((eb) =>
-      jsonObjectFrom(
-        eb
-          .selectFrom('responseRates')
-          .select(['answeredPercent', 'medianDays'])
-          .whereRef('responseRates.companyId', '=', 'jobs.companyId'),
-      ).as('responseRate'),
-    )
     .$if(viewer?.role === 'employer', (query) => query.select(viewCountColumn))
     .$if(viewer?.role === 'seeker', (query) =>
       query.select((eb) =>

@@ -4,6 +4,7 @@ import { feedFilterSchema, MAX_WATCHED_JOB_COUNT, type FeedFilter } from '@porta
 import { PAGE_SIZE } from '@portal/domain/limits';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/any-of';
 import { createCursorError, createPage, type Page } from '../../db/paging';
 import { guestProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
@@ -25,7 +26,7 @@ function matchesFeed(
       sql`(jobs.state = ${state} or jobs.is_nationwide or ${state} = any(jobs.other_states))`,
     );
   if (discipline) conditions.push(sql`jobs.discipline = ${discipline}`);
-  if (disciplines?.length) conditions.push(sql`jobs.discipline = any(${disciplines})`);
+  if (disciplines?.length) conditions.push(isAnyOf('jobs.discipline', disciplines));
   if (jobType) conditions.push(sql`jobs.job_type = ${jobType}`);
   if (companyId) conditions.push(sql`jobs.company_id = ${companyId}`);
   return sql`${sql.join(conditions, sql` and `)}`;

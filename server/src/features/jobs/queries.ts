@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { rowCount } from '../../db/count';
 import type { DB, Jobs } from '../../db/types';
 import { createNotFoundError } from '../../errors';
+import type { CompanyContext } from '../auth/sessions';
 
 export type JobRow = Selectable<Jobs>;
 
@@ -90,7 +91,7 @@ export type JobCard = Awaited<
 
 /** Returns a job of the viewer's company with its effective status, without its long texts. */
 export function getOwnJob(
-  ctx: Context & { companyId: string },
+  ctx: CompanyContext,
   id: string,
 ): Promise<Pick<JobRow, 'id' | 'title' | 'status' | 'publishedAt' | 'questions'>> {
   return ctx.db
@@ -104,7 +105,7 @@ export function getOwnJob(
  * Makes a hold, an edit or the deletion of the viewer's company wait for the current transaction.
  * Call it before locking any job, because those writes lock the company and then its jobs.
  */
-export async function lockOwnCompany(ctx: Context & { companyId: string }): Promise<void> {
+export async function lockOwnCompany(ctx: CompanyContext): Promise<void> {
   await ctx.db
     .selectFrom('companies')
     .select('id')
@@ -114,10 +115,7 @@ export async function lockOwnCompany(ctx: Context & { companyId: string }): Prom
 }
 
 /** Returns a job of the viewer's company, locked until the current transaction ends. */
-export async function lockOwnJob(
-  ctx: Context & { companyId: string },
-  id: string,
-): Promise<JobRow> {
+export async function lockOwnJob(ctx: CompanyContext, id: string): Promise<JobRow> {
   await lockOwnCompany(ctx);
   return ctx.db
     .selectFrom('jobs')

@@ -7,11 +7,12 @@ import {
   type JobStatus,
 } from '@portal/domain/jobs';
 import { defineStrings } from '@portal/domain/strings';
-import { runInTransaction, type Context } from '../../context';
+import { runInTransaction } from '../../context';
 import { fetchPageById } from '../../db/paging';
 import { createError, createNotFoundError } from '../../errors';
 import { companyProcedure, createRouter, guestProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import type { CompanyContext } from '../auth/sessions';
 import { assertCanRepost } from '../trust/screen-job';
 import { closeJobs } from './close';
 import { viewJob } from './detail';
@@ -32,8 +33,6 @@ const t = defineStrings('jobsRouter', {
   draft: 'This job is still a draft. Publish it first',
   closed: 'This job is closed. Reopen it instead',
 });
-
-type CompanyContext = Context & { companyId: string };
 
 /** A repeated `requestId` updates the job that the first request created. */
 async function createJob(

@@ -1,5 +1,6 @@
 import { getEffectiveStatus, getPublishErrors } from '@portal/domain/job-rules';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/any-of';
 import { FieldValidationError } from '../../errors';
 import { recordJobEvents } from '../applications/events';
 import { updateRankings } from '../desk/rankings';
@@ -18,7 +19,7 @@ export async function publishJobChanges(ctx: Context, jobIds: string[]): Promise
     .selectFrom('jobs')
     .innerJoin('companies', 'companies.id', 'jobs.companyId')
     .select(['companies.ownerUserId', 'jobs.status'])
-    .where((eb) => eb('jobs.id', '=', eb.fn.any(eb.val(jobIds))))
+    .where(isAnyOf('jobs.id', jobIds))
     .execute();
   await invalidateForUsers(
     ctx,

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { fetchPageById, type Page } from '../../db/paging';
-import { getCounterpart, type ViewerContext } from './thread';
+import type { ViewerContext } from '../auth/sessions';
+import { getCounterpart } from './thread';
 
 // Badges show "99+" above 99, so counting further would be wasted work.
 const MAX_UNREAD_COUNT = 100;

@@ -9,7 +9,8 @@ import { invalidateForUsers } from '../live/events';
 import { consentProcedures } from './consent';
 import { buildUnreadCount, fetchThreadPage, selectMessages } from './queries';
 import { sendProcedure } from './send';
-import { getThread, getThreadIds, getThreadPath, lockThread } from './thread';
+import { getThread, getThreadPath, lockThread } from './thread';
+import { getThreadIds } from './thread-ids';
 
 export const messagesRouter = createRouter({
   ...consentProcedures,

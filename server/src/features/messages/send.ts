@@ -12,11 +12,13 @@ import { createError } from '../../errors';
 import { userProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { postponeNoResponse } from '../applications/reminders';
+import type { ViewerContext } from '../auth/sessions';
 import { consumeDailyLimit } from '../candidates/daily-limits';
 import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
 import { selectMessages, type Message } from './queries';
-import { getThreadIds, getThreadPath, lockThread, type Thread, type ViewerContext } from './thread';
+import { getThreadPath, lockThread, type Thread } from './thread';
+import { getThreadIds } from './thread-ids';
 
 const t = defineStrings('sendMessage', { noticeTitle: 'New message from {{name}}' });
 

@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS, MINUTE_MS } from '@portal/domain/dates';
 import { Expo, type ExpoPushReceipt } from 'expo-server-sdk';
 import { splitIntoBatches } from '../../batches';
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/any-of';
 import type { Task } from '../../task-queue';
 import { shouldDeliverOn } from './preferences';
 
@@ -107,7 +108,7 @@ export async function enqueuePushNotifications(ctx: Context, noticeIds: string[]
     .innerJoin('sessions', 'sessions.userId', 'notices.userId')
     .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
     .select(['notices.id as noticeId', 'token'])
-    .where((eb) => eb('notices.id', '=', eb.fn.any(eb.val(noticeIds))))
+    .where(isAnyOf('notices.id', noticeIds))
     .where('sessions.expiresAt', '>', createdAt)
     .where(shouldDeliverOn('push'))
     .forKeyShare('pushTokens')

@@ -4,13 +4,13 @@ import { runInTransaction } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import type { ViewerContext } from '../auth/sessions';
 import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
 import { setAddressBlocked } from '../trust/blocked-addresses';
 import { getContactIds, holdCompany, releaseCompany } from '../trust/company-standing';
 import { setSuspension } from './account-decisions';
 import { recordDecision, resolveReports } from './decisions';
-import type { OperatorContext } from './log';
 
 const t = defineStrings('companyDecisions', {
   warningTitle: 'Warning: we removed {{company}} for fraud',
@@ -23,7 +23,7 @@ const t = defineStrings('companyDecisions', {
 
 /** Marks a company as fraud or clears it. This works for 90 days after its owner deletes the account. */
 async function decideCompany(
-  ctx: OperatorContext,
+  ctx: ViewerContext,
   id: string,
   reason: string,
   isFraud: boolean,

@@ -2,8 +2,9 @@ import { defineStrings } from '@portal/domain/strings';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { DB } from '../../db/types';
+import type { ViewerContext } from '../auth/sessions';
 import { notify } from '../notices/notify';
-import { logOperatorAction, type OperatorContext } from './log';
+import { logOperatorAction } from './log';
 
 const getNoticeTitle = defineStrings('decisionTitles', {
   take_down_job: 'We removed your job: {{subject}}',
@@ -29,7 +30,7 @@ interface Decision {
 
 /** Logs a decision and tells the owner its reason. */
 export async function recordDecision(
-  ctx: OperatorContext,
+  ctx: ViewerContext,
   { action, subject, ownerUserId, reason }: Decision,
 ): Promise<void> {
   await logOperatorAction(ctx, { action, subject, reason, aboutUserId: ownerUserId });

@@ -1,9 +1,8 @@
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/any-of';
 import type { OperatorAction } from '../../db/types';
-import type { Viewer } from '../auth/sessions';
+import type { ViewerContext } from '../auth/sessions';
 import { invalidateForUsers } from '../live/events';
-
-export type OperatorContext = Context & { viewer: Viewer };
 
 interface LogEntry {
   action: OperatorAction;
@@ -18,7 +17,7 @@ export async function invalidateOperatorConsole(ctx: Context): Promise<void> {
   const operators = await ctx.db
     .selectFrom('users')
     .select('id')
-    .where((eb) => eb('email', '=', eb.fn.any(eb.val(ctx.settings.operatorEmails))))
+    .where(isAnyOf('email', ctx.settings.operatorEmails))
     .execute();
   await invalidateForUsers(
     ctx,
@@ -28,7 +27,7 @@ export async function invalidateOperatorConsole(ctx: Context): Promise<void> {
 }
 
 /** Call in the transaction of the action. */
-export async function logOperatorAction(ctx: OperatorContext, entry: LogEntry): Promise<void> {
+export async function logOperatorAction(ctx: ViewerContext, entry: LogEntry): Promise<void> {
   await ctx.db
     .insertInto('operatorLog')
     .values({ ...entry, operatorEmail: ctx.viewer.email, createdAt: ctx.clock.now() })

@@ -4,8 +4,9 @@ import { runInTransaction } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import type { ViewerContext } from '../auth/sessions';
 import { invalidateForEveryone } from '../live/events';
-import { logOperatorAction, type OperatorContext } from '../operator/log';
+import { logOperatorAction } from '../operator/log';
 
 interface ChangedArticle {
   id: string;
@@ -14,9 +15,9 @@ interface ChangedArticle {
 
 /** Runs `write` in a transaction that also logs `action` and refreshes every reader. */
 function changeArticle(
-  ctx: OperatorContext,
+  ctx: ViewerContext,
   action: 'save_article' | 'delete_article',
-  write: (ctx: OperatorContext) => Promise<ChangedArticle | undefined>,
+  write: (ctx: ViewerContext) => Promise<ChangedArticle | undefined>,
 ): Promise<ChangedArticle> {
   return runInTransaction(ctx, async (ctx) => {
     const article = await write(ctx);

@@ -10,7 +10,7 @@ import { validateInput } from '../../validation';
 import { invalidateForUsers } from '../live/events';
 import { stopSharingDetails } from '../messages/consent';
 
-const COMPANY_COLUMNS = [
+const COMPANY_NAME_COLUMNS = [
   'companies.id as companyId',
   'companies.name',
   'companies.logoKey',
@@ -42,7 +42,7 @@ export const privacyRouter = createRouter({
         .innerJoin('companies', 'companies.id', 'resumeViews.companyId')
         .select([
           'companies.id',
-          ...COMPANY_COLUMNS,
+          ...COMPANY_NAME_COLUMNS,
           'lastViewedAt',
           sql<boolean>`exists (select from hidden_companies
             where company_id = companies.id and seeker_id = ${ctx.viewer.userId})`.as('isHidden'),
@@ -61,7 +61,7 @@ export const privacyRouter = createRouter({
     const query = ctx.db
       .selectFrom('hiddenCompanies')
       .innerJoin('companies', 'companies.id', 'hiddenCompanies.companyId')
-      .select(['hiddenCompanies.id', ...COMPANY_COLUMNS, 'companies.state', 'companies.city'])
+      .select(['hiddenCompanies.id', ...COMPANY_NAME_COLUMNS, 'companies.state', 'companies.city'])
       .where('seekerId', '=', ctx.viewer.userId);
     return fetchPageById(query, 'hiddenCompanies.id', input.cursor);
   }),

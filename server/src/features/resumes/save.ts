@@ -2,18 +2,16 @@ import { LIMITS } from '@portal/domain/limits';
 import { getResumeContent, getResumeGaps, type ResumeContent } from '@portal/domain/resumes';
 import { appendSuffix } from '@portal/domain/text';
 import type { Insertable, Selectable } from 'kysely';
-import type { Context } from '../../context';
 import type { Resumes } from '../../db/types';
 import { createNotFoundError } from '../../errors';
-import type { Viewer } from '../auth/sessions';
+import type { ViewerContext } from '../auth/sessions';
 import { assertOwnsFile } from '../files/ownership';
 import { publishSeekerChange } from '../profiles/changes';
 
-type SeekerContext = Context & { viewer: Viewer };
 type Resume = Selectable<Resumes> & { pdfName: string | null };
 
-/** Serialises one seeker's resume writes until the current transaction ends. */
-export async function lockResumes(ctx: SeekerContext): Promise<void> {
+/** Serializes one seeker's resume writes until the current transaction ends. */
+export async function lockResumes(ctx: ViewerContext): Promise<void> {
   await ctx.db
     .selectFrom('seekerProfiles')
     .select('userId')
@@ -22,7 +20,7 @@ export async function lockResumes(ctx: SeekerContext): Promise<void> {
     .execute();
 }
 
-export function getOwnResume(ctx: SeekerContext, id: string): Promise<Resume> {
+export function getOwnResume(ctx: ViewerContext, id: string): Promise<Resume> {
   return ctx.db
     .selectFrom('resumes')
     .leftJoin('files', 'files.key', 'resumes.pdfKey')
@@ -32,7 +30,7 @@ export function getOwnResume(ctx: SeekerContext, id: string): Promise<Resume> {
     .executeTakeFirstOrThrow(() => createNotFoundError('resume'));
 }
 
-async function buildRow(ctx: SeekerContext, content: ResumeContent): Promise<Insertable<Resumes>> {
+async function buildRow(ctx: ViewerContext, content: ResumeContent): Promise<Insertable<Resumes>> {
   const seekerId = ctx.viewer.userId;
   await assertOwnsFile(ctx, seekerId, { kind: 'resume', field: 'pdfKey', key: content.pdfKey });
   return {
@@ -47,7 +45,7 @@ async function buildRow(ctx: SeekerContext, content: ResumeContent): Promise<Ins
 
 /** Call in a transaction. A repeated `requestId` updates the resume that the first request created. */
 export async function createResume(
-  ctx: SeekerContext,
+  ctx: ViewerContext,
   content: ResumeContent,
   requestId?: string,
 ): Promise<Resume> {
@@ -77,7 +75,7 @@ export async function createResume(
 
 /** Call in a transaction, after `lockResumes`. */
 export async function updateResume(
-  ctx: SeekerContext,
+  ctx: ViewerContext,
   resume: Resume,
   editorId: string | null,
 ): Promise<Resume> {

@@ -16,7 +16,7 @@ const MAX_NOTICES_PER_RUN = 5_000;
 
 /** Selects the applications that reached the interview stage and whose question has no answer. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
-export function selectUnansweredApplications(ctx: Context) {
+export function selectOpenPaymentQuestions(ctx: Context) {
   return ctx.db
     .selectFrom('applications')
     .innerJoin('applicationEvents', (join) =>
@@ -36,7 +36,7 @@ export const askPaymentQuestionTask: Task = {
   run: (ctx) =>
     runInTransaction(ctx, async (ctx) => {
       const now = ctx.clock.now();
-      const applications = await selectUnansweredApplications(ctx)
+      const applications = await selectOpenPaymentQuestions(ctx)
         .innerJoin('companies', 'companies.id', 'jobs.companyId')
         .leftJoin('interviews', 'interviews.applicationId', 'applications.id')
         .select(['companies.name', 'companies.ownerUserId'])

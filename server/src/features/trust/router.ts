@@ -6,7 +6,7 @@ import { runInTransaction } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { createRouter, guestProcedure, seekerProcedure, userProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
-import { selectUnansweredApplications } from './payment-question';
+import { selectOpenPaymentQuestions } from './payment-question';
 import { createReport } from './reports';
 
 const t = defineStrings('trustRouter', {
@@ -26,7 +26,7 @@ export const trustRouter = createRouter({
   isPaymentQuestionOpen: seekerProcedure
     .input(validateInput(applicationSchema))
     .query(async ({ ctx, input }) => {
-      const application = await selectUnansweredApplications(ctx)
+      const application = await selectOpenPaymentQuestions(ctx)
         .where('applications.id', '=', input.applicationId)
         .where('seekerId', '=', ctx.viewer.userId)
         .executeTakeFirst();
@@ -37,7 +37,7 @@ export const trustRouter = createRouter({
     .input(validateInput(applicationSchema.shape({ wasAskedToPay: flagSchema.required() })))
     .mutation(({ ctx, input }) =>
       runInTransaction(ctx, async (ctx) => {
-        const { id, companyId } = await selectUnansweredApplications(ctx)
+        const { id, companyId } = await selectOpenPaymentQuestions(ctx)
           .where('applications.id', '=', input.applicationId)
           .where('seekerId', '=', ctx.viewer.userId)
           .executeTakeFirstOrThrow(() => createNotFoundError('question'));
