@@ -7,10 +7,9 @@ import {
   createMultiChoiceSchema,
   lineSchema,
 } from './fields';
+import { LIMITS } from './limits';
 import { STATES } from './states';
 import { defineStrings } from './strings';
-
-const MAX_SKILL_COUNT = 20;
 
 const t = defineStrings('candidates', {
   maximumBelowMinimum: 'The most years cannot be below the fewest',
@@ -21,7 +20,7 @@ const t = defineStrings('candidates', {
   minimumYears: '{{minimum}}+ yrs',
 });
 
-const yearsSchema = createIntegerSchema(0, 60);
+const yearsSchema = createIntegerSchema(0, LIMITS.yearsExperience);
 
 /** There is no `openToWorkOnly` field: only seekers who are open to work can be found. */
 export const candidateCriteriaSchema = object({
@@ -37,7 +36,7 @@ export const candidateCriteriaSchema = object({
       return typeof expMax !== 'number' || typeof expMin !== 'number' || expMax >= expMin;
     },
   ),
-  skills: createListSchema(lineSchema.defined(), MAX_SKILL_COUNT),
+  skills: createListSchema(lineSchema.defined(), LIMITS.searchedSkillCount),
 });
 
 export type CandidateCriteria = InferType<typeof candidateCriteriaSchema>;

@@ -14,9 +14,6 @@ import { LIMITS } from './limits';
 import { STATES } from './states';
 import { defineEnumeration, defineStrings, type ValueOf } from './strings';
 
-/** The limit of one selection. A move by filter has none. */
-const MAX_SELECTED_COUNT = 5_000;
-
 const t = defineStrings('desk', { selectionRequired: 'Choose the applicants, or give a filter' });
 
 export const APPLICANT_SORTS = defineEnumeration('applicantSorts', {
@@ -30,7 +27,7 @@ export const applicantFilterSchema = object({
   stages: createMultiChoiceSchema(STAGES),
   mustHaves: createChoiceSchema(MUST_HAVE_STATUSES),
   state: createChoiceSchema(STATES),
-  minYears: createIntegerSchema(0, 60),
+  minYears: createIntegerSchema(0, LIMITS.yearsExperience),
 });
 export type ApplicantFilter = InferType<typeof applicantFilterSchema>;
 
@@ -38,13 +35,13 @@ export const moveApplicantsSchema = object({
   jobId: idSchema,
   stage: string().oneOf(EMPLOYER_STAGES).required(),
   message: stageMessageSchema,
-  ids: createListSchema(idSchema, MAX_SELECTED_COUNT).when('filter', {
+  ids: createListSchema(idSchema, LIMITS.selectedApplicantCount).when('filter', {
     is: undefined,
     then: (schema: Schema<string[] | undefined>) =>
       schema.defined(() => t('selectionRequired')) as typeof schema,
   }),
   filter: applicantFilterSchema.optional().default(undefined),
-  excludedIds: createListSchema(idSchema, MAX_SELECTED_COUNT),
+  excludedIds: createListSchema(idSchema, LIMITS.selectedApplicantCount),
   /** Excludes the applications that arrived after the one with this id. */
   upToId: idSchema.optional(),
 });

@@ -132,7 +132,7 @@ export const nairaSchema = number()
   .typeError(() => t('notAmount'))
   .integer()
   .min(1)
-  .max(1_000_000_000)
+  .max(LIMITS.salaryNgn)
   .nullable();
 
 export const dateSchema = string()

@@ -48,7 +48,7 @@ export const invitationSchema = object({
   time: string()
     .required(() => t('timeRequired'))
     .matches(/^([01]\d|2[0-3]):[0-5]\d$/, { message: () => t('notTime') }),
-  durationMinutes: createIntegerSchema(5, 480).nonNullable().default(60),
+  durationMinutes: createIntegerSchema(5, LIMITS.interviewMinutes).nonNullable().default(60),
   link: companySchema.fields.website as ReturnType<typeof lineSchema.nullable>,
   address: lineSchema.default('').when('link', {
     is: (link: unknown) => !link,

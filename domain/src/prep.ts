@@ -4,8 +4,6 @@ import { LIMITS } from './limits';
 import { defineStrings } from './strings';
 import { cleanLine, deduplicateLines } from './text';
 
-export const MAX_CHECKLIST_ITEM_COUNT = 30;
-
 const t = defineStrings('prep', {
   titleRequired: 'Enter a title',
   bodyRequired: 'Write the article',
@@ -31,8 +29,8 @@ export const articleSchema = object({
   checklist: createTextSchema(LIMITS.paragraphLength)
     .test(
       'itemCount',
-      () => t('tooManyItems', { count: MAX_CHECKLIST_ITEM_COUNT }),
-      (checklist = '') => parseChecklist(checklist).length <= MAX_CHECKLIST_ITEM_COUNT,
+      () => t('tooManyItems', { count: LIMITS.checklistItemCount }),
+      (checklist = '') => parseChecklist(checklist).length <= LIMITS.checklistItemCount,
     )
     .test(
       'itemLength',

@@ -7,6 +7,7 @@ import {
   flagSchema,
   lineSchema,
 } from './fields';
+import { LIMITS } from './limits';
 import { STATES } from './states';
 import { defineEnumeration, defineStrings, type ValueOf } from './strings';
 
@@ -19,7 +20,7 @@ export const profileSchema = object({
   state: createChoiceSchema(STATES).nullable(),
   city: lineSchema,
   disciplines: createMultiChoiceSchema(DISCIPLINES),
-  yearsExperience: createIntegerSchema(0, 60),
+  yearsExperience: createIntegerSchema(0, LIMITS.yearsExperience),
   openToWork: flagSchema.nullable(),
 });
 

@@ -7,11 +7,11 @@ import {
   lineSchema,
   tokenSchema,
 } from './fields';
+import { LIMITS } from './limits';
 import { formatInteger } from './numbers';
 import { defineEnumeration, defineStrings, type Option, type ValueOf } from './strings';
 
-export const MAX_QUESTION_COUNT = 5;
-const MAX_OPTION_COUNT = 12;
+export const MAX_QUESTION_COUNT = LIMITS.questionCount;
 const MAX_NUMBER = 999_999_999;
 
 const t = defineStrings('questions', {
@@ -36,7 +36,7 @@ type QuestionType = ValueOf<typeof QUESTION_TYPES>;
 
 const YES_OR_NO = defineEnumeration<string>('yesOrNo', { yes: 'Yes', no: 'No' });
 
-const optionsSchema = createListSchema(lineSchema.required(), MAX_OPTION_COUNT);
+const optionsSchema = createListSchema(lineSchema.required(), LIMITS.questionOptionCount);
 
 const questionFieldsSchema = object({
   id: tokenSchema.required(),

@@ -4,8 +4,8 @@ import {
   lineSchema,
   pageInputSchema,
 } from '@portal/domain/fields';
-import { PAGE_SIZE } from '@portal/domain/limits';
-import { getCurrentTicks, MAX_CHECKLIST_ITEM_COUNT, parseChecklist } from '@portal/domain/prep';
+import { LIMITS, PAGE_SIZE } from '@portal/domain/limits';
+import { getCurrentTicks, parseChecklist } from '@portal/domain/prep';
 import { expressionBuilder, sql, type AliasedExpression } from 'kysely';
 import { runInTransaction } from '../../context';
 import { createCursorError, createPage } from '../../db/paging';
@@ -17,7 +17,7 @@ import type { Viewer } from '../auth/sessions';
 import { editorProcedures } from './editor';
 
 const ticksSchema = idInputSchema.shape({
-  tickedItems: createListSchema(lineSchema.defined(), MAX_CHECKLIST_ITEM_COUNT),
+  tickedItems: createListSchema(lineSchema.defined(), LIMITS.checklistItemCount),
 });
 
 /** The column is null for a guest, and for a user who has never ticked the article's checklist. */
