@@ -105,6 +105,8 @@ test("a seeker's download has their data and none of the employer's notes", asyn
     profile: [{ fullName: seekerMarker }],
     resumes: [{ title: seekerMarker }],
     applications: [{ coverNote: seekerMarker }],
+    conversations: [{ companyName: employerMarker }, { companyName: employerMarker }],
+    blockedCompanies: [],
   });
   expect(text).not.toContain(`${employerMarker} on ${seekerMarker}`);
 });

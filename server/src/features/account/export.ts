@@ -68,6 +68,13 @@ function selectSeekerData({ db }: Context, seekerId: string): Sections {
       .selectFrom('notices')
       .select(['title', 'body', 'createdAt'])
       .where('userId', '=', seekerId),
+    conversations: companies
+      .innerJoin('conversations', 'companyId', 'companies.id')
+      .select(['conversations.id', 'applicationId', 'detailsSharedAt'])
+      .where('seekerId', '=', seekerId),
+    blockedCompanies: companies
+      .innerJoin('blocks', 'companyId', 'companies.id')
+      .where((eb) => eb.and({ seekerId, blockerRole: 'seeker' })),
     hiddenFrom: companies
       .innerJoin('hiddenCompanies', 'companyId', 'companies.id')
       .where('seekerId', '=', seekerId),
