@@ -59,4 +59,5 @@ export type Spacing = 0 | 4 | 8 | 12 | 16 | 20 | 24 | 32 | 48;
 export const RADII = { small: 6, control: 10, card: 14, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 44;
+export const NARROW_MAX_WIDTH = 260;
 export const DESKTOP_MIN_WIDTH = 1024;

@@ -6,7 +6,7 @@ import { Image, StyleSheet } from 'react-native';
 import { SERVER_URL } from '@/platform/server';
 import { Stack } from './layout';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useIsNarrow } from './theme';
 
 interface AvatarProps {
   name: string;
@@ -18,6 +18,7 @@ interface AvatarProps {
 /** The initials stay visible until a logo has loaded over them. */
 export function Avatar({ name, logoKey, size = 44, shape = 'square' }: AvatarProps): ReactNode {
   const colors = useColors();
+  if (useIsNarrow()) return null;
   const borderRadius = shape === 'circle' ? RADII.pill : RADII.control;
   return (
     <Stack

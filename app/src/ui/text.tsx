@@ -30,7 +30,7 @@ export function Text({
       style={[
         TYPE_SCALE[size],
         { fontWeight: WEIGHTS[weight], color: colors[color], textAlign: align },
-        fill ? { flex: 1 } : { flexShrink: 1 },
+        fill ? { flex: 1 } : { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         style,
       ]}
     />

@@ -1,6 +1,7 @@
 import {
   COLORS,
   DESKTOP_MIN_WIDTH,
+  NARROW_MAX_WIDTH,
   type ColorName,
   type Colors,
 } from '@portal/domain/design-tokens';
@@ -21,4 +22,10 @@ export function useColors(): Colors {
 
 export function useIsDesktop(): boolean {
   return useWindowDimensions().width >= DESKTOP_MIN_WIDTH;
+}
+
+/** True when large text or page zoom leaves no width for decoration beside the text. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale <= NARROW_MAX_WIDTH;
 }

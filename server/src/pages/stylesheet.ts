@@ -2,6 +2,7 @@ import {
   COLORS,
   DESKTOP_MIN_WIDTH,
   MIN_TARGET_SIZE,
+  NARROW_MAX_WIDTH,
   RADII,
   TYPE_SCALE,
   type Colors,
@@ -34,7 +35,7 @@ const ELEMENTS = `
   }
   main { flex: 1; }
   h1 { ${declareFont('display')} letter-spacing: -.02em; }
-  h2 { ${declareFont('heading')} }
+  h2, .card h1 { ${declareFont('heading')} }
   h3 { ${declareFont('body')} }
   a { color: inherit; text-decoration: none; }
   a:active, button:active { opacity: .7; }
@@ -129,7 +130,7 @@ const PAGES = `
   .pattern .accent { fill: var(--accent); color: var(--brand); }
   .pattern .bright { fill: var(--onBrand); color: var(--brand); }
   .employers { gap: 16px; padding: 24px; border-radius: ${RADII.card}px; }
-  .pay { color: var(--primary); font-weight: 700; ${declareFont('heading')} }
+  .pay { color: var(--primary); font-weight: 700; }
   .facts { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; padding-top: 12px; border-top: 1px solid var(--border); }
   .prose { white-space: pre-line; }
   .prose * + h2 { margin-top: 12px; }
@@ -141,9 +142,15 @@ const PAGES = `
   .actions :first-child { flex: 1; }
 `;
 
-const WIDE_SCREENS = `
+const BREAKPOINTS = `
+  @media (max-width: ${NARROW_MAX_WIDTH}px) {
+    .avatar { display: none; }
+    .search, .facts { grid-template-columns: 1fr; }
+  }
   @media (min-width: 700px) {
     .grid { grid-template-columns: repeat(auto-fill, minmax(300px, 1fr)); gap: 16px; }
+    .card h1 { ${declareFont('display')} }
+    .pay { ${declareFont('heading')} }
     .search { display: flex; }
     .search label { flex: 1; }
     .search label:first-child { flex: 1.8; }
@@ -169,4 +176,4 @@ const WIDE_SCREENS = `
 `;
 
 /** Every page has this inline, so that one response is enough to show it. */
-export const STYLESHEET = minifyCss(ELEMENTS + LAYOUT + COMPONENTS + PAGES + WIDE_SCREENS);
+export const STYLESHEET = minifyCss(ELEMENTS + LAYOUT + COMPONENTS + PAGES + BREAKPOINTS);

@@ -56,7 +56,8 @@ export function FieldRow({
     <Row wrap gap={16} align="flex-start">
       {Children.map(
         children,
-        (child) => child && <View style={{ flexGrow: 1, flexBasis: minWidth }}>{child}</View>,
+        (child) =>
+          child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>{child}</View>,
       )}
     </Row>
   );
