@@ -1,13 +1,14 @@
 import { MIN_TARGET_SIZE } from '@portal/domain/design-tokens';
+import { formatInteger } from '@portal/domain/numbers';
 import type { Option } from '@portal/domain/strings';
 import type { ReactNode } from 'react';
 import { Row } from './layout';
-import { Text } from './text';
+import { MutedText, Text } from './text';
 import { useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface TabsProps<Value> {
-  options: Option<Value>[];
+  options: (Option<Value> & { count?: number })[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -39,6 +40,9 @@ export function Tabs<Value extends string>({
           >
             <Text weight="medium" color={isSelected ? 'primary' : 'textMuted'}>
               {option.label}
+              {option.count !== undefined && (
+                <MutedText>{` ${formatInteger(option.count)}`}</MutedText>
+              )}
             </Text>
           </Touchable>
         );

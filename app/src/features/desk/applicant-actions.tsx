@@ -7,6 +7,7 @@ import { createStringsHook } from '@/i18n';
 import { ActionMenu } from '@/ui/action-menu';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
+import { Row, Stack } from '@/ui/layout';
 import { ScreenFooter } from '@/ui/screen';
 import { InvitationSheet } from './invitation-sheet';
 import { MoveSheet } from './move-sheet';
@@ -72,16 +73,17 @@ export function ApplicantActions({
     <>
       {application.resumeSnapshot && canMoveTo(stage, 'rejected') && (
         <ScreenFooter>
-          <ButtonRow
-            trailing={
-              menuActions.length > 0 && (
-                <ActionMenu label={t('more')} title={name} actions={menuActions} />
-              )
-            }
-          >
-            <Button {...describeAction('rejected')} variant="danger" requiresNetwork />
-            <Button {...describeAction(mainAction)} requiresNetwork />
-          </ButtonRow>
+          <Row gap={4}>
+            <Stack fill>
+              <ButtonRow>
+                <Button {...describeAction('rejected')} variant="danger" requiresNetwork />
+                <Button {...describeAction(mainAction)} requiresNetwork />
+              </ButtonRow>
+            </Stack>
+            {menuActions.length > 0 && (
+              <ActionMenu label={t('more')} title={name} actions={menuActions} />
+            )}
+          </Row>
         </ScreenFooter>
       )}
       {openAction === 'invite' && (

@@ -11,11 +11,12 @@ import { MessageButton } from '@/features/messages/message-button';
 import { ResumeView } from '@/features/resumes/resume-view';
 import { createStringsHook } from '@/i18n';
 import { Avatar } from '@/ui/avatar';
+import { ButtonRow } from '@/ui/button-row';
 import { DownloadButton } from '@/ui/download-button';
-import { FieldRow } from '@/ui/form/field';
 import { Card, Row, Stack } from '@/ui/layout';
 import { ScreenBody } from '@/ui/screen';
 import { Heading, joinDetails, MutedText, Text } from '@/ui/text';
+import { useIsDesktop } from '@/ui/theme';
 import { ApplicantActions } from './applicant-actions';
 import { FitReasons } from './fit-reasons';
 import { NoteCard } from './note-card';
@@ -29,6 +30,7 @@ const useStrings = createStringsHook('applicantDetail', {
 
 export default function ApplicantDetail({ application }: { application: Application }): ReactNode {
   const t = useStrings();
+  const isDesktop = useIsDesktop();
   const { id, coverNote, interview, events, resumeSnapshot: snapshot } = application;
   const name = snapshot?.fullName ?? t('deletedUser');
 
@@ -45,7 +47,7 @@ export default function ApplicantDetail({ application }: { application: Applicat
           <Row gap={12} align="flex-start">
             <Avatar name={name} shape="circle" />
             <Stack fill>
-              <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+              <Row wrap style={{ rowGap: 0 }}>
                 <Heading selectable>{name}</Heading>
                 <StageBadge stage={application.stage} />
               </Row>
@@ -53,6 +55,7 @@ export default function ApplicantDetail({ application }: { application: Applicat
                 <MutedText>{joinDetails([snapshot.headline, formatLocation(snapshot)])}</MutedText>
               )}
             </Stack>
+            {snapshot && <MessageButton applicationId={id} isIconOnly={!isDesktop} />}
           </Row>
           {snapshot && (
             <FitReasons answers={application.answers} reasons={application.fitReasons ?? []} />
@@ -75,8 +78,7 @@ export default function ApplicantDetail({ application }: { application: Applicat
                 <Text selectable>{snapshot.email}</Text>
                 {snapshot.phone !== null && <Text selectable>{snapshot.phone}</Text>}
               </Stack>
-              <FieldRow minWidth={180}>
-                <MessageButton applicationId={id} />
+              <ButtonRow justify="flex-start">
                 {snapshot.pdfKey ? (
                   <DownloadButton
                     label={t('pdf')}
@@ -85,7 +87,7 @@ export default function ApplicantDetail({ application }: { application: Applicat
                   />
                 ) : null}
                 <ExportPdfButton source="application" id={id} name={name} />
-              </FieldRow>
+              </ButtonRow>
             </Card>
             <NoteCard applicationId={id} savedText={application.note ?? ''} />
           </>

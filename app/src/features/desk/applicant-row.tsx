@@ -1,11 +1,11 @@
 import { formatAge } from '@portal/domain/dates';
+import { MIN_TARGET_SIZE, RADII } from '@portal/domain/design-tokens';
 import type { FitReason } from '@portal/domain/fit';
 import { STATES } from '@portal/domain/states';
 import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InvitationBadge, StageBadge } from '@/features/applications/stage-badge';
 import { createStringsHook } from '@/i18n';
-import { Badge } from '@/ui/badge';
 import { Checkbox } from '@/ui/form/checkbox';
 import { Row, useCardStyle } from '@/ui/layout';
 import { joinDetails, MutedText, Text } from '@/ui/text';
@@ -23,7 +23,7 @@ const useStrings = createStringsHook('applicantRow', {
   skills_other: '{{count}} skills',
 });
 
-function FitBadges({
+function FitSummary({
   reasons,
   mustHaveCount,
 }: {
@@ -35,16 +35,23 @@ function FitBadges({
   const metCount = metReasons.filter(({ kind }) => kind === 'mustHave').length;
   const skills = metReasons.flatMap((reason) => (reason.kind === 'skills' ? reason.matches : []));
   return (
-    <>
+    <Row wrap style={{ rowGap: 0 }}>
       {mustHaveCount > 0 && (
-        <Badge
-          label={t('mustHaves', { metCount, total: mustHaveCount })}
-          tone={metCount === mustHaveCount ? 'success' : 'warning'}
-        />
+        <Text
+          size="caption"
+          weight="bold"
+          color={metCount === mustHaveCount ? 'primary' : 'warning'}
+        >
+          {t('mustHaves', { metCount, total: mustHaveCount })}
+        </Text>
       )}
-      {metReasons.some(({ kind }) => kind === 'role') && <Badge label={t('similarRole')} />}
-      {skills.length > 0 && <Badge label={t('skills', { count: skills.length })} />}
-    </>
+      <MutedText size="caption">
+        {joinDetails([
+          metReasons.some(({ kind }) => kind === 'role') && t('similarRole'),
+          skills.length > 0 && t('skills', { count: skills.length }),
+        ])}
+      </MutedText>
+    </Row>
   );
 }
 
@@ -80,11 +87,16 @@ export const ApplicantRow = memo(function ApplicantRow({
         onSelect={onOpen && (() => onOpen(id))}
         style={[useCardStyle(isCurrent), styles.card]}
       >
-        <Row>
-          <Text fill weight="bold" numberOfLines={1}>
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+          <Text weight="bold" numberOfLines={1}>
             {name}
           </Text>
-          <StageBadge stage={stage} />
+          <Row wrap gap={4}>
+            {stage === 'interview' && invitationResponse && (
+              <InvitationBadge response={invitationResponse} />
+            )}
+            <StageBadge stage={stage} />
+          </Row>
         </Row>
         <MutedText numberOfLines={1}>
           {joinDetails([
@@ -93,14 +105,9 @@ export const ApplicantRow = memo(function ApplicantRow({
             applicant.headline || formatAge(applicant.createdAt, new Date()),
           ])}
         </MutedText>
-        <Row wrap gap={4}>
-          {stage === 'interview' && invitationResponse && (
-            <InvitationBadge response={invitationResponse} />
-          )}
-          {fullName !== null && (
-            <FitBadges reasons={applicant.fitReasons ?? []} mustHaveCount={mustHaveCount} />
-          )}
-        </Row>
+        {fullName !== null && (
+          <FitSummary reasons={applicant.fitReasons ?? []} mustHaveCount={mustHaveCount} />
+        )}
       </Touchable>
       <View style={styles.checkbox}>
         <Checkbox
@@ -115,7 +122,7 @@ export const ApplicantRow = memo(function ApplicantRow({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 4, padding: 12, paddingLeft: 48 },
+  card: { padding: 8, paddingLeft: MIN_TARGET_SIZE, borderRadius: RADII.control },
   // The checkbox is the link's sibling, because controls may not nest.
-  checkbox: { position: 'absolute', top: 3, left: 13, width: 44 },
+  checkbox: { position: 'absolute', top: 0, left: 1 },
 });

@@ -1,8 +1,7 @@
-import { ACTIVE_STAGES, STAGES } from '@portal/domain/applications';
+import { ACTIVE_STAGES, STAGES, type Stage } from '@portal/domain/applications';
 import { APPLICANT_SORTS, applicantFilterSchema } from '@portal/domain/desk';
 import { createChoiceSchema } from '@portal/domain/fields';
 import { MUST_HAVE_STATUSES } from '@portal/domain/fit';
-import { formatInteger } from '@portal/domain/numbers';
 import { STATES } from '@portal/domain/states';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -19,7 +18,6 @@ import { sumStageCounts, type Summary } from './desk-data';
 const useStrings = createStringsHook('deskFilters', {
   active: 'Active',
   all: 'All',
-  tab: '{{label}} {{total}}',
   search: 'Search resumes',
   mustHaves: 'Must-haves',
   state: 'State',
@@ -46,10 +44,14 @@ interface DeskFiltersProps {
 function StageTabs({ state, summary, onChange }: DeskFiltersProps): ReactNode {
   const t = useStrings();
   const counts = summary?.stageCounts;
+  // A desktop has room for the empty stages too, so its tabs keep their positions after a move.
+  const fixedStages: Stage[] = useIsDesktop() ? [...ACTIVE_STAGES, 'rejected'] : [];
   const tabs = [
     { value: 'active' as const, label: t('active'), stages: ACTIVE_STAGES },
     ...STAGES.getOptions()
-      .filter(({ value }) => counts?.[value] || value === state.stage)
+      .filter(
+        ({ value }) => fixedStages.includes(value) || counts?.[value] || value === state.stage,
+      )
       .map((option) => ({ ...option, stages: [option.value] })),
     { value: 'all' as const, label: t('all'), stages: STAGES.values },
   ];
@@ -58,9 +60,8 @@ function StageTabs({ state, summary, onChange }: DeskFiltersProps): ReactNode {
       <Tabs
         options={tabs.map(({ value, label, stages }) => ({
           value,
-          label: counts
-            ? t('tab', { label, total: formatInteger(sumStageCounts(counts, stages)) })
-            : label,
+          label,
+          count: counts && sumStageCounts(counts, stages),
         }))}
         value={state.stage ?? 'active'}
         onChange={(stage) => onChange({ stage: stage === 'active' ? undefined : stage })}

@@ -21,6 +21,7 @@ import { MessageField, messageFormSchema, useLastMessage } from './message-field
 
 const useStrings = createStringsHook('moveSheet', {
   title: 'Move {{subject}} to {{stage}}?',
+  rejectionTitle: 'Reject {{subject}}?',
   applicants_one: '1 applicant',
   applicants_other: '{{total}} applicants',
   stageCount: '{{total}} at {{stage}}',
@@ -79,7 +80,7 @@ export function MoveSheet({ target, stage, onMoved, onClose }: MoveSheetProps): 
   const subject = name ?? t('applicants', { count, total: formatInteger(count) });
   return (
     <Sheet
-      title={t('title', { subject, stage: stageLabel })}
+      title={t(isRejection ? 'rejectionTitle' : 'title', { subject, stage: stageLabel })}
       onClose={onClose}
       footer={
         <SubmitButton

@@ -32,7 +32,7 @@ export function SelectionBar({ selection, matchCount }: SelectionBarProps): Reac
   return (
     <>
       {matchCount > 0 && (
-        <Row wrap justify="space-between" style={{ paddingLeft: 29, paddingRight: 16 }}>
+        <Row wrap justify="space-between" style={{ paddingLeft: 27, paddingRight: 16 }}>
           <Checkbox
             label={t('selectAll', { total: formatInteger(matchCount) })}
             isChecked={selection.isAll}

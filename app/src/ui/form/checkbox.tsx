@@ -28,15 +28,17 @@ export function Checkbox({ label, hint, isChecked, onChange, ...props }: Checkbo
       role="checkbox"
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={styles.row}
+      style={[styles.row, !label && styles.unlabelled]}
     >
       <View style={[styles.box, boxColors]}>
         {isChecked && <Icon source={Check} size={16} color="onPrimary" />}
       </View>
-      <Stack style={{ flexShrink: 1 }}>
-        <Text>{label}</Text>
-        {hint ? <MutedText>{hint}</MutedText> : null}
-      </Stack>
+      {label !== '' && (
+        <Stack style={{ flexShrink: 1 }}>
+          <Text>{label}</Text>
+          {hint ? <MutedText>{hint}</MutedText> : null}
+        </Stack>
+      )}
     </Touchable>
   );
 }
@@ -55,6 +57,7 @@ export function CheckboxField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', gap: 12, paddingVertical: 10 },
+  unlabelled: { width: MIN_TARGET_SIZE, justifyContent: 'center' },
   box: {
     width: 24,
     height: 24,
