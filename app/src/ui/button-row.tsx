@@ -6,18 +6,15 @@ import { useIsDesktop } from './theme';
 interface ButtonRowProps {
   /** The side that the buttons keep to on desktops. */
   justify?: 'flex-start' | 'flex-end';
-  /** An icon button after the others, which keeps its size. */
-  trailing?: ReactNode;
   children: ReactNode;
 }
 
 /** Buttons that fill each line on phones, and keep their own width on desktops. */
-export function ButtonRow({ justify = 'flex-end', trailing, children }: ButtonRowProps): ReactNode {
+export function ButtonRow({ justify = 'flex-end', children }: ButtonRowProps): ReactNode {
   const cellStyle = useIsDesktop() ? styles.desktopCell : styles.phoneCell;
   return (
     <Row wrap justify={justify}>
       {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
-      {trailing}
     </Row>
   );
 }

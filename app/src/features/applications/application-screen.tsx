@@ -100,6 +100,7 @@ function SubmittedContent({ application }: { application: Application }): ReactN
       <ResumeView resume={resumeSnapshot} />
       <ButtonRow justify="flex-start">
         <ExportPdfButton source="application" id={id} name={resumeSnapshot.fullName} />
+        {canWithdraw(application.stage) && <EndApplicationButton id={id} action="withdraw" />}
       </ButtonRow>
     </>
   );
@@ -122,7 +123,6 @@ function ApplicationDetail({ application }: { application: Application }): React
         <ButtonRow justify="flex-start">
           {application.resumeSnapshot && <MessageButton applicationId={id} />}
           {stage === 'offered' && <EndApplicationButton id={id} action="declineOffer" />}
-          {canWithdraw(stage) && <EndApplicationButton id={id} action="withdraw" />}
         </ButtonRow>
         <Timeline events={application.events} />
         <PaymentQuestion applicationId={id} />

@@ -8,6 +8,7 @@ import { useAccount } from '@/features/auth/session';
 import { createStringsHook } from '@/i18n';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ApplySheet } from './apply-sheet';
 
 const useStrings = createStringsHook('applyButton', { apply: 'Apply', applied: 'Applied' });
@@ -24,7 +25,6 @@ export function ApplyButton({ job }: { job: Outputs['jobs']['get'] }): ReactNode
   function renderButton(): ReactNode {
     if (job.applyRefusal === 'alreadyApplied')
       return <Button label={t('applied')} icon={Check} variant="secondary" onPress={openSheet} />;
-    if (job.applyRefusal) return <Banner message={APPLY_REFUSALS.getLabel(job.applyRefusal)} />;
     if (!isSetUp)
       return (
         <Button
@@ -38,7 +38,11 @@ export function ApplyButton({ job }: { job: Outputs['jobs']['get'] }): ReactNode
 
   return (
     <>
-      {renderButton()}
+      {job.applyRefusal && job.applyRefusal !== 'alreadyApplied' ? (
+        <Banner message={APPLY_REFUSALS.getLabel(job.applyRefusal)} />
+      ) : (
+        <ButtonRow>{renderButton()}</ButtonRow>
+      )}
       {action === 'apply' && isSetUp && isFocused && (
         <ApplySheet job={job} onClose={() => router.setParams({ action: undefined })} />
       )}

@@ -1,5 +1,6 @@
 import { companySchema, INDUSTRIES, SIZE_BANDS } from '@portal/domain/companies';
 import { getUploadPath } from '@portal/domain/files';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { api, type Outputs } from '@/api/client';
@@ -9,7 +10,7 @@ import { PlaceFields } from '@/features/places/place-fields';
 import { createStringsHook } from '@/i18n';
 import { pickImage } from '@/platform/file-picker';
 import { Avatar } from '@/ui/avatar';
-import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { SelectField } from '@/ui/form/select-field';
 import { SubmitButton } from '@/ui/form/submit';
@@ -67,7 +68,7 @@ export function CompanyForm({
             autoComplete="organization"
             autoCapitalize="words"
           />
-          <Row gap={16} wrap>
+          <Row gap={12} wrap>
             <Avatar name={name} logoKey={logoKey} size={64} />
             <Stack style={{ flexShrink: 1 }}>
               <UploadButton<StoredFile>
@@ -78,9 +79,10 @@ export function CompanyForm({
               />
             </Stack>
             {logoKey ? (
-              <Button
+              <IconButton
                 label={t('removeLogo')}
-                variant="quiet"
+                icon={Trash}
+                color="textMuted"
                 onPress={() => form.setValue('logoKey', null)}
               />
             ) : null}

@@ -96,9 +96,12 @@ function JobActions({ job }: { job: Job }): ReactNode {
           />
         </ButtonRow>
       ) : (
-        <ButtonRow trailing={<FavouriteButton jobId={job.id} title={job.title} />}>
-          <ApplyButton job={job} />
-        </ButtonRow>
+        <Row gap={4}>
+          <Stack fill>
+            <ApplyButton job={job} />
+          </Stack>
+          <FavouriteButton jobId={job.id} title={job.title} />
+        </Row>
       )}
     </ScreenFooter>
   );

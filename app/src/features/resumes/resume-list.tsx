@@ -8,6 +8,7 @@ import { PAGING } from '@/api/paging';
 import { ImportCvButton } from '@/features/cv/import-button';
 import { createStringsHook } from '@/i18n';
 import { Badge } from '@/ui/badge';
+import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { Row, Stack } from '@/ui/layout';
 import { LinkCard } from '@/ui/link-card';
@@ -80,11 +81,11 @@ export function ResumeList({ header }: { header: ReactNode }): ReactNode {
           {header}
           {count > 0 && (
             <>
-              <Row wrap justify="space-between">
-                <Text weight="bold">{t('count', { count })}</Text>
-                <CreateResumeButton variant="quiet" />
-              </Row>
-              <ImportCvButton variant="secondary" />
+              <ButtonRow justify="flex-start">
+                <ImportCvButton variant="secondary" />
+                <CreateResumeButton variant="secondary" />
+              </ButtonRow>
+              <Text weight="bold">{t('count', { count })}</Text>
             </>
           )}
         </>

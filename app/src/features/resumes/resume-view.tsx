@@ -33,9 +33,11 @@ export function ResumeView({ resume }: { resume: Omit<ResumeContent, 'pdfKey'> }
       {resume.experience.length > 0 && (
         <Section title={t('experience')}>
           {resume.experience.map((entry, index) => (
-            <Stack key={index}>
-              <Text weight="bold">{entry.role}</Text>
-              <MutedText>{joinDetails([entry.employer, formatPeriod(entry)])}</MutedText>
+            <Stack key={index} gap={4}>
+              <Stack>
+                <Text weight="bold">{entry.role}</Text>
+                <MutedText>{joinDetails([entry.employer, formatPeriod(entry)])}</MutedText>
+              </Stack>
               <RichText text={entry.details} />
             </Stack>
           ))}
