@@ -16,6 +16,7 @@ export const LIMITS = {
   /** Applicants named by id in one move. A move by filter has no limit. */
   selectedApplicantCount: 5_000,
   interviewMinutes: 480,
+  cvTextLength: 100_000,
   batchCallCount: 20,
   requestBytes: 1024 * 1024,
   fileBytes: 5 * 1024 * 1024,
