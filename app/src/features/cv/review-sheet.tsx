@@ -74,6 +74,20 @@ export default function ReviewSheet({
     if (account) setAccount({ ...account, name: fullName });
   });
 
+  // iOS freezes when nested modals unmount together, so this sheet replaces the review.
+  if (isDiscarding) {
+    return (
+      <ConfirmSheet
+        title={t('discard')}
+        message={t('discardMessage')}
+        confirmLabel={t('confirmDiscard')}
+        isDestructive
+        isLocal
+        onConfirm={onDiscard}
+        onClose={() => setIsDiscarding(false)}
+      />
+    );
+  }
   return (
     <Sheet
       title={t('title')}
@@ -102,17 +116,6 @@ export default function ReviewSheet({
         <ReviewOverview form={form} draft={pendingImport} />
       )}
       <Button label={t('discard')} variant="quiet" onPress={() => setIsDiscarding(true)} />
-      {isDiscarding && (
-        <ConfirmSheet
-          title={t('discard')}
-          message={t('discardMessage')}
-          confirmLabel={t('confirmDiscard')}
-          isDestructive
-          isLocal
-          onConfirm={onDiscard}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
     </Sheet>
   );
 }

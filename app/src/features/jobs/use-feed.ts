@@ -24,13 +24,12 @@ export function useFeed(filter: FeedFilter): Feed {
     .slice(0, MAX_WATCHED_JOB_COUNT)
     .map((job) => job.id);
 
-  // With initial data that never goes stale, only a live event or a reconnection fetches this.
-  const { data: changes } = useQuery({
+  // This runs once after the feed loads, to count a job that was published during that request.
+  const { data: changes = NO_CHANGES } = useQuery({
     queryKey: trpc.jobs.feedChanges.queryKey({ ...filter, jobIds: jobIds.slice(0, 1) }),
     queryFn: () => api.jobs.feedChanges.query({ ...filter, jobIds }),
     enabled: query.data !== undefined,
     subscribed: useIsFocused(),
-    initialData: NO_CHANGES,
     staleTime: Infinity,
   });
 

@@ -22,7 +22,7 @@ const useStrings = createStringsHook('threadsScreen', {
   emptyTitle: 'No messages yet',
   emptySeeker: 'Apply for a job, then write to the employer from your application.',
   emptyEmployer: 'Write to an applicant from their application, or find a candidate.',
-  findJobs: 'Find jobs',
+  browse: 'Browse jobs',
   findCandidates: 'Find candidates',
   selectTitle: 'Choose a conversation',
   selectMessage: 'Its messages will show here.',
@@ -74,7 +74,7 @@ export const ThreadsScreen = guardScreen('user', function ThreadsScreen({ accoun
               message={t(isEmployer ? 'emptyEmployer' : 'emptySeeker')}
             >
               <Button
-                label={t(isEmployer ? 'findCandidates' : 'findJobs')}
+                label={t(isEmployer ? 'findCandidates' : 'browse')}
                 href={isEmployer ? '/candidates' : '/jobs'}
               />
             </EmptyState>

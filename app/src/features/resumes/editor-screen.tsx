@@ -24,7 +24,7 @@ import { useAutosave } from './use-autosave';
 
 const useStrings = createStringsHook('resumeEditor', {
   title: 'Edit resume',
-  complete: 'Ready to apply with',
+  complete: 'Ready to send',
   draft: 'Draft. {{gap}}',
   saved: 'Saved',
   saving: 'Saving…',

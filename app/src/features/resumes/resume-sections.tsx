@@ -17,7 +17,7 @@ import { Heading } from '@/ui/text';
 
 const useStrings = createStringsHook('resumeSections', {
   title: 'Resume title',
-  titleHint: 'The kind of work that it is for, such as "Accountant".',
+  titleHint: 'The kind of work that it is for, such as “Accountant”.',
   summary: 'Summary',
   summaryHint: 'Two or three sentences on what you do well. At least 50 characters.',
   experience: 'Experience',
