@@ -47,7 +47,7 @@ function parseLine(line: string): TextBlock {
     };
   }
   const numbered = NUMBER.exec(line);
-  if (numbered) {
+  if (numbered && parseSpans(line.replace(NUMBER, '')).length > 0) {
     return {
       type: 'listItem',
       marker: numbered.slice(1).join(''),
