@@ -1,3 +1,4 @@
+import type { Spacing } from '@portal/domain/design-tokens';
 import { PAGE_SIZE } from '@portal/domain/limits';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
@@ -16,6 +17,8 @@ export interface PagedListProps<Item> {
   empty: ReactElement;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** The space between items. */
+  gap?: Spacing;
   ref?: Ref<FlatList<Item>>;
 }
 
@@ -25,6 +28,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  gap = 12,
   ref,
 }: PagedListProps<Item>): ReactNode {
   const t = useUiStrings();
@@ -51,7 +55,7 @@ export function PagedList<Item extends { id: string }>({
       windowSize={11}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { gap }]}
       refreshing={isRefreshing && !query.isPaused}
       onRefresh={refreshList}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
@@ -73,4 +77,4 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: 16, paddingTop: 8, gap: 12 } });
+const styles = StyleSheet.create({ content: { padding: 16, paddingTop: 8 } });
