@@ -88,7 +88,7 @@ export function getClearingChanges(names: FilterName[]): SearchFilter {
 }
 
 /** Removes empty fields and sorts the disciplines, so that equal searches have equal values. */
-export function normaliseFilter(filter: SearchFilter): SearchFilter {
+export function normalizeFilter(filter: SearchFilter): SearchFilter {
   const disciplines = DISCIPLINES.values.filter((value) => filter.disciplines?.includes(value));
   const entries = Object.entries({ ...filter, disciplines: disciplines.length > 0 && disciplines });
   return Object.fromEntries(entries.filter(([, value]) => value || value === 0));
@@ -96,7 +96,7 @@ export function normaliseFilter(filter: SearchFilter): SearchFilter {
 
 /** Returns the path of the app's search screen for `criteria`. */
 export function getSearchPath(criteria: SearchCriteria): string {
-  const parameters = Object.entries(normaliseFilter(criteria)).map(
+  const parameters = Object.entries(normalizeFilter(criteria)).map(
     ([name, value]) => `${getScreenParameterName(name)}=${encodeURIComponent(String(value))}`,
   );
   return `/search?${parameters.join('&')}`;

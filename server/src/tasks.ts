@@ -1,12 +1,21 @@
-import { ALERT_TASKS } from './features/alerts/tasks';
-import { DESK_TASKS } from './features/desk/tasks';
+import { deleteExpiredDataTask } from './features/account/retention-task';
+import { sendAlertsTask } from './features/alerts/tasks';
+import { sendDueRejectionsTask } from './features/applications/rejections';
+import {
+  sendInterviewRemindersTask,
+  sendNoResponseNoticesTask,
+} from './features/applications/reminders';
+import {
+  sendApplicantDigestsTask,
+  sendUnansweredRemindersTask,
+} from './features/desk/employer-notices';
+import { refreshResponseRatesTask } from './features/desk/response-rate';
+import { deleteFileTask } from './features/files/cleanup';
 import { closeExpiredJobsTask } from './features/jobs/close';
 import { mailNoticeTask } from './features/notices/mail-task';
-import { deleteExpiredDataTask } from './features/account/retention-task';
-import { deleteFileTask } from './features/files/cleanup';
 import { readPushReceiptsTask, sendPushBatchTask } from './features/notices/push';
-import { askPaymentQuestionTask } from './features/trust/payment-question';
 import { reindexJobsTask } from './features/search/index-jobs';
+import { askPaymentQuestionTask } from './features/trust/payment-question';
 import type { Task } from './task-queue';
 
 export const TASKS: Task[] = [
@@ -18,6 +27,11 @@ export const TASKS: Task[] = [
   readPushReceiptsTask,
   reindexJobsTask,
   sendPushBatchTask,
-  ...ALERT_TASKS,
-  ...DESK_TASKS,
+  sendAlertsTask,
+  sendDueRejectionsTask,
+  sendInterviewRemindersTask,
+  sendNoResponseNoticesTask,
+  sendApplicantDigestsTask,
+  sendUnansweredRemindersTask,
+  refreshResponseRatesTask,
 ];

@@ -17,6 +17,22 @@ export function parseIdCursor(cursor: string): string {
   return cursor;
 }
 
+/** Parses a cursor of the form "sortKey_id", whose sort key has up to `maxDigitCount` digits. */
+export function parseKeysetCursor(
+  cursor: string,
+  maxDigitCount: number,
+): [sortKey: number, id: string] {
+  const [, sortKey = '', id] = /^(\d+)_(\d{1,18})$/.exec(cursor) ?? [];
+  if (!id || sortKey.length > maxDigitCount) throw createCursorError();
+  return [Number(sortKey), id];
+}
+
+/** Parses a cursor whose sort key is a time in milliseconds. */
+export function parseTimeCursor(cursor: string): [time: Date, id: string] {
+  const [timeMs, id] = parseKeysetCursor(cursor, 13);
+  return [new Date(timeMs), id];
+}
+
 /** Builds a page from up to PAGE_SIZE + 1 rows. The extra row shows that another page exists. */
 export function createPage<Item>(rows: Item[], getCursor: (lastItem: Item) => string): Page<Item> {
   const items = rows.slice(0, PAGE_SIZE);

@@ -1,6 +1,6 @@
 import { ALERT_FREQUENCIES, getNextDueTime, getProfileFilter } from '@portal/domain/alerts';
 import { createChoiceSchema, idInputSchema, pageInputSchema } from '@portal/domain/fields';
-import { normaliseFilter, searchFilterSchema, type SearchFilter } from '@portal/domain/search';
+import { normalizeFilter, searchFilterSchema, type SearchFilter } from '@portal/domain/search';
 import { sql } from 'kysely';
 import { object } from 'yup';
 import { fetchPageById } from '../../db/paging';
@@ -34,7 +34,7 @@ export const alertsRouter = createRouter({
       .values({
         ...schedule,
         seekerId: ctx.viewer.userId,
-        criteria: JSON.stringify(normaliseFilter(input.criteria)),
+        criteria: JSON.stringify(normalizeFilter(input.criteria)),
         createdAt: now,
         checkedAt: now,
       })
@@ -59,7 +59,7 @@ export const alertsRouter = createRouter({
       .select(['disciplines', 'state', 'yearsExperience'])
       .where('userId', '=', ctx.viewer.userId)
       .executeTakeFirst();
-    const filter = normaliseFilter(getProfileFilter(profile ?? {}));
+    const filter = normalizeFilter(getProfileFilter(profile ?? {}));
     const [page, alert] = await Promise.all([
       searchJobs(ctx, { ...filter, ...input }),
       ctx.db

@@ -3,6 +3,7 @@ import { addMilliseconds, MINUTE_MS } from '@portal/domain/dates';
 import type { SearchFilter } from '@portal/domain/search';
 import { sql, type Selectable } from 'kysely';
 import { runInTransaction, type Context } from '../../context';
+import { isAnyOf } from '../../db/any-of';
 import type { JobAlerts } from '../../db/types';
 import type { Task } from '../../task-queue';
 import { selectJobCards } from '../jobs/queries';
@@ -36,7 +37,7 @@ async function prepareNotice(ctx: Context, alert: Alert): Promise<NewNotice | un
   const jobIds = await claimNewJobIds(ctx, alert);
   if (jobIds.length === 0) return undefined;
   const jobs = await selectJobCards(ctx)
-    .where(sql<boolean>`jobs.id = any(${jobIds})`)
+    .where(isAnyOf('jobs.id', jobIds))
     .orderBy('jobs.publishedAt', 'desc')
     .limit(MAX_LISTED_JOB_COUNT)
     .execute();
@@ -86,5 +87,3 @@ export const sendAlertsTask: Task = {
     } while (batchSize === ALERTS_PER_TRANSACTION);
   },
 };
-
-export const ALERT_TASKS: Task[] = [sendAlertsTask];

@@ -4,7 +4,7 @@ import { PAGE_SIZE } from '@portal/domain/limits';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/any-of';
-import { createCursorError, createPage, fetchPageById } from '../../db/paging';
+import { createPage, fetchPageById, parseKeysetCursor } from '../../db/paging';
 import { matchesKeyword } from '../../db/text-search';
 import { fullNameColumn } from '../applications/queries';
 
@@ -52,9 +52,8 @@ export function selectApplicants(
 }
 
 function isAfterFitCursor(cursor: string): RawBuilder<boolean> {
-  const match = /^(\d{1,6})_(\d{1,18})$/.exec(cursor);
-  if (!match) throw createCursorError();
-  return sql`(rankings.fit_score, rankings.application_id) < (${match[1]}, ${match[2]})`;
+  const [fitScore, id] = parseKeysetCursor(cursor, 6);
+  return sql`(rankings.fit_score, rankings.application_id) < (${fitScore}, ${id})`;
 }
 
 type PageQuery = ApplicantFilter & { jobId: string; sort?: ApplicantSort; cursor?: string | null };

@@ -5,7 +5,7 @@ import { PAGE_SIZE } from '@portal/domain/limits';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/any-of';
-import { createCursorError, createPage, type Page } from '../../db/paging';
+import { createPage, parseTimeCursor, type Page } from '../../db/paging';
 import { guestProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { isJobListed, selectJobCards, type JobCard } from './queries';
@@ -33,9 +33,8 @@ function matchesFeed(
 }
 
 function isAfterCursor(cursor: string): RawBuilder<boolean> {
-  const match = /^(\d{1,13})_(\d{1,18})$/.exec(cursor);
-  if (!match) throw createCursorError();
-  return sql`(jobs.published_at, jobs.id) < (${new Date(Number(match[1]))}, ${match[2]})`;
+  const [publishedAt, id] = parseTimeCursor(cursor);
+  return sql`(jobs.published_at, jobs.id) < (${publishedAt}, ${id})`;
 }
 
 /** Returns one page of listed jobs, newest first. */

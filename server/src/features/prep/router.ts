@@ -8,7 +8,7 @@ import { LIMITS, PAGE_SIZE } from '@portal/domain/limits';
 import { getCurrentTicks, parseChecklist } from '@portal/domain/prep';
 import { expressionBuilder, sql, type AliasedExpression } from 'kysely';
 import { runInTransaction } from '../../context';
-import { createCursorError, createPage } from '../../db/paging';
+import { createPage, parseKeysetCursor } from '../../db/paging';
 import type { DB } from '../../db/types';
 import { createNotFoundError } from '../../errors';
 import { createRouter, guestProcedure, userProcedure } from '../../trpc';
@@ -48,9 +48,8 @@ export const prepRouter = createRouter({
         selectTickedItems(await ctx.getViewer()),
       ]);
     if (input.cursor) {
-      const match = /^(\d{1,4})_(\d{1,18})$/.exec(input.cursor);
-      if (!match) throw createCursorError();
-      query = query.where(sql<boolean>`("order", id) > (${match[1]}, ${match[2]})`);
+      const [order, id] = parseKeysetCursor(input.cursor, 4);
+      query = query.where(sql<boolean>`("order", id) > (${order}, ${id})`);
     }
     const rows = await query
       .orderBy('order')

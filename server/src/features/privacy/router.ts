@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '@portal/domain/limits';
 import { sql, type RawBuilder } from 'kysely';
 import { object } from 'yup';
 import { runInTransaction } from '../../context';
-import { createCursorError, createPage, fetchPageById } from '../../db/paging';
+import { createPage, fetchPageById, parseTimeCursor } from '../../db/paging';
 import { createNotFoundError } from '../../errors';
 import { createRouter, seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
@@ -18,9 +18,8 @@ const COMPANY_NAME_COLUMNS = [
 ] as const;
 
 function isViewAfterCursor(cursor: string): RawBuilder<boolean> {
-  const [, timestamp, companyId] = /^(\d{1,13})_(\d{1,18})$/.exec(cursor) ?? [];
-  if (!companyId) throw createCursorError();
-  return sql`(last_viewed_at, company_id) < (${new Date(Number(timestamp))}, ${companyId})`;
+  const [viewedAt, companyId] = parseTimeCursor(cursor);
+  return sql`(last_viewed_at, company_id) < (${viewedAt}, ${companyId})`;
 }
 
 export const privacyRouter = createRouter({
