@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import pg from 'pg';
 import type { Database } from './db/connection';
 import type { RateLimiter } from './rate-limiter';
 import type { Clock } from './services/clock';
@@ -28,14 +29,33 @@ export interface Context extends Services {
   tasks: TaskQueue;
 }
 
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
+// Deleting an account cascades to most tables, so it can cause either error in a concurrent write.
+const RETRYABLE_SQL_STATES = { deadlock: '40P01', foreignKeyViolation: '23503' };
+
+function isRetryableError(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    Object.values(RETRYABLE_SQL_STATES).includes(error.code ?? '')
+  );
+}
+
 /**
  * Runs `action` with a copy of `ctx` whose `db` is a transaction. Tasks and live events that it
  * creates take effect only if the transaction commits. A nested call joins the outer transaction.
+ * `action` runs again after a retryable error, so it must have no effect outside the database.
  */
-export function runInTransaction<Ctx extends Context, Result>(
+export async function runInTransaction<Ctx extends Context, Result>(
   ctx: Ctx,
   action: (ctx: Ctx) => Promise<Result>,
 ): Promise<Result> {
   if (ctx.db.isTransaction) return action(ctx);
-  return ctx.db.transaction().execute((db) => action({ ...ctx, db }));
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await ctx.db.transaction().execute((db) => action({ ...ctx, db }));
+    } catch (error) {
+      if (attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT || !isRetryableError(error)) throw error;
+      ctx.logger.warn({ err: error }, 'retrying transaction');
+    }
+  }
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { COMPANY } from '../../test/builders';
-import { createDesk } from '../../test/desk-builders';
+import { applyToJob, COMPANY, createSeeker } from '../../test/builders';
+import { createApplication, createDesk } from '../../test/desk-builders';
 import { signInOperator } from '../../test/trust-builders';
 import { startTestServer } from './support/test-server';
 
@@ -17,13 +17,13 @@ async function countBlockedQueries() {
 }
 
 /**
- * Makes `requests` overlap: each starts once the one before it is blocked by the lock on row `id`
- * of `table`, or by an earlier request. Returns 'OK' or the error code of each.
+ * Makes `requests` overlap: each starts once the one before it is blocked by a lock on the job's
+ * row, or by an earlier request. Returns 'OK' or the error code of each.
  */
-async function overlapRequests(table, id, requests) {
+async function overlapRequests(jobId, requests) {
   const results = [];
   await server.db.transaction().execute(async (db) => {
-    await db.selectFrom(table).where('id', '=', id).select('id').forNoKeyUpdate().execute();
+    await db.selectFrom('jobs').where('id', '=', jobId).select('id').forNoKeyUpdate().execute();
     for (const sendRequest of requests) {
       results.push(
         sendRequest().then(
@@ -40,7 +40,7 @@ async function overlapRequests(table, id, requests) {
 test('a job and its company are saved at the same time', async () => {
   const { employer, jobId } = await createDesk(server);
 
-  const results = await overlapRequests('jobs', jobId, [
+  const results = await overlapRequests(jobId, [
     () => employer.api.jobs.update.mutate({ id: jobId, title: 'Cashier' }),
     () => employer.api.companies.save.mutate({ ...COMPANY, name: 'Renamed Foods' }),
   ]);
@@ -51,7 +51,7 @@ test('a job and its company are saved at the same time', async () => {
 test('a company is marked as fraud while its owner deletes the account', async () => {
   const { employer, jobId } = await createDesk(server);
 
-  const results = await overlapRequests('jobs', jobId, [
+  const results = await overlapRequests(jobId, [
     () => employer.api.account.delete.mutate(),
     () => operator.markFraud.mutate({ id: employer.companyId, reason }),
   ]);
@@ -62,10 +62,33 @@ test('a company is marked as fraud while its owner deletes the account', async (
 test("an edit that waits for the account's deletion does not write its text back", async () => {
   const { employer, jobId } = await createDesk(server);
 
-  await overlapRequests('jobs', jobId, [
+  await overlapRequests(jobId, [
     () => employer.api.account.delete.mutate(),
     () => employer.api.jobs.update.mutate({ id: jobId, title: 'Cashier' }),
   ]);
 
   expect((await server.guest.api.jobs.get.query({ id: jobId })).title).toBe('Deleted job');
+});
+
+test('a seeker applies while the employer deletes the account', async () => {
+  const { employer, jobId } = await createDesk(server);
+  const seeker = await createSeeker(server);
+
+  const results = await overlapRequests(jobId, [
+    () => applyToJob(seeker, jobId),
+    () => employer.api.account.delete.mutate(),
+  ]);
+
+  expect(results).toEqual([expect.stringMatching(/^(OK|CONFLICT)$/), 'OK']);
+});
+
+test("a message that waits for its recipient's deletion is refused", async () => {
+  const { employer, jobId, seeker, id } = await createApplication(server);
+
+  const results = await overlapRequests(jobId, [
+    () => employer.api.account.delete.mutate(),
+    () => seeker.api.messages.send.mutate({ applicationId: id, body: 'Good morning.' }),
+  ]);
+
+  expect(results).toEqual(['OK', 'FORBIDDEN']);
 });
