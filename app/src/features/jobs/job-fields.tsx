@@ -86,13 +86,15 @@ export default function JobFields({ form }: { form: UseFormReturn<JobInput> }): 
   return (
     <>
       <Card title={t('roleSection')}>
-        <TextField control={control} name="title" label={t('title')} autoCapitalize="words" />
-        <SelectField
-          control={control}
-          name="discipline"
-          label={t('discipline')}
-          options={DISCIPLINES.getOptions()}
-        />
+        <FieldRow>
+          <TextField control={control} name="title" label={t('title')} autoCapitalize="words" />
+          <SelectField
+            control={control}
+            name="discipline"
+            label={t('discipline')}
+            options={DISCIPLINES.getOptions()}
+          />
+        </FieldRow>
         <ChoiceField
           control={control}
           name="jobType"
@@ -151,19 +153,21 @@ export default function JobFields({ form }: { form: UseFormReturn<JobInput> }): 
         <CheckboxField control={control} name="hasCommission" label={t('hasCommission')} />
       </Card>
       <Card title={t('personSection')}>
-        <ChoiceField
-          control={control}
-          name="experienceLevel"
-          label={t('experienceLevel')}
-          options={EXPERIENCE_LEVELS.getOptions()}
-        />
-        <SelectField
-          control={control}
-          name="minQualification"
-          label={t('minQualification')}
-          options={QUALIFICATIONS.getOptions()}
-          isOptional
-        />
+        <FieldRow minWidth={320}>
+          <ChoiceField
+            control={control}
+            name="experienceLevel"
+            label={t('experienceLevel')}
+            options={EXPERIENCE_LEVELS.getOptions()}
+          />
+          <SelectField
+            control={control}
+            name="minQualification"
+            label={t('minQualification')}
+            options={QUALIFICATIONS.getOptions()}
+            isOptional
+          />
+        </FieldRow>
         <TextField
           control={control}
           name="requirements"
