@@ -23,6 +23,11 @@ export interface DemoJob {
   ageDays: number;
 }
 
+export interface DemoEvent {
+  ageDays: number;
+  run: () => Promise<unknown>;
+}
+
 /** The state that the seeding steps share. The first employer and seeker are the demo accounts. */
 export class Demo {
   readonly ctx: Context;
@@ -48,6 +53,14 @@ export class Demo {
   /** Dates the calls that follow `dayCount` days before today. */
   setAge(dayCount: number): void {
     this.now = addMilliseconds(this.today, -dayCount * DAY_MS);
+  }
+
+  /** Runs `events` oldest first, so that rows listed by id are also in date order. */
+  async replayEvents(events: DemoEvent[]): Promise<void> {
+    for (const event of events.toSorted((first, second) => second.ageDays - first.ageDays)) {
+      this.setAge(event.ageDays);
+      await event.run();
+    }
   }
 
   async createUser(email: string, role: Role | null): Promise<DemoUser> {

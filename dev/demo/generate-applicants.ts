@@ -41,6 +41,8 @@ const QUESTIONS: Question[] = [
   { id: 'start', type: 'text', text: 'When can you start?' },
 ];
 
+export const SCREENED_JOB_AGE_DAYS = 10;
+
 /** A job with the questions that generated applicants answer. */
 export const SCREENED_JOB = {
   title: 'Accountant',

@@ -1,6 +1,6 @@
 import type { ProfileInput } from '@portal/domain/profiles';
 import type { ExperienceEntry, ResumeContent } from '@portal/domain/resumes';
-import { STATES } from '@portal/domain/states';
+import { STATES, type StateCode } from '@portal/domain/states';
 import { CITIES } from './cities';
 import { COMPANIES } from './companies';
 import type { Random } from './random';
@@ -44,6 +44,13 @@ const POLYTECHNICS = [
   'Federal Polytechnic Nekede',
 ];
 
+const SUMMARY_ENDINGS = [
+  'I am looking for a team where careful work is noticed.',
+  'I meet my deadlines and need little supervision.',
+  'I want a role with more responsibility and room to grow.',
+  'I am known for staying calm when the work is heavy.',
+];
+
 function generateExperience(
   random: Random,
   role: DemoRole,
@@ -63,8 +70,8 @@ function generateExperience(
     role: random.pickOne(role.titles),
     start,
     end: starts[index - 1] ?? null,
-    details: random
-      .pickMany(role.duties, 2)
+    details: role.duties
+      .filter((_, dutyIndex) => dutyIndex % starts.length === index)
       .map((duty) => `• ${duty}`)
       .join('\n'),
   }));
@@ -85,20 +92,23 @@ function generateEducation(
   };
 }
 
+function pickState(random: Random): StateCode {
+  return random.nextBoolean(0.6)
+    ? random.pickOne(['LA', 'LA', 'FC'] as const)
+    : random.pickOne(STATES.values);
+}
+
 export function generateSeeker(
   random: Random,
   role: DemoRole,
   now: Date,
+  { state = pickState(random), yearsExperience = random.nextInteger(0, 9) } = {},
 ): { profile: ProfileInput; resume: ResumeContent } {
   const { givenNames, surnames } = random.pickOne(NAME_GROUPS);
-  const state = random.nextBoolean(0.6)
-    ? random.pickOne(['LA', 'LA', 'FC'] as const)
-    : random.pickOne(STATES.values);
   const city = random.pickOne(CITIES[state]);
-  const yearsExperience = random.nextInteger(0, 9);
   const title = random.pickOne(role.titles);
   const skills = random.pickMany(role.skills, random.nextInteger(3, 5));
-  const headline =
+  const introduction =
     yearsExperience > 1
       ? `${title} with ${yearsExperience} years of experience`
       : `Early-career ${title}`;
@@ -106,7 +116,12 @@ export function generateSeeker(
   return {
     profile: {
       fullName: `${random.pickOne(givenNames)} ${random.pickOne(surnames)}`,
-      headline,
+      headline: random.pickOne([
+        title,
+        title,
+        `${title} | ${skills.at(-1)}`,
+        `${title}, strong in ${skills[0]}`,
+      ]),
       state,
       city,
       disciplines: [role.discipline],
@@ -115,7 +130,7 @@ export function generateSeeker(
     },
     resume: {
       title,
-      summary: `${headline}, based in ${city}. My strongest skills are ${skills.slice(0, 2).join(' and ')}. I am looking for a team where careful work is noticed.`,
+      summary: `${introduction}, based in ${city}. My strongest skills are ${skills.slice(0, 2).join(' and ')}. ${random.pickOne(SUMMARY_ENDINGS)}`,
       experience: generateExperience(random, role, yearsExperience, now),
       education: [
         { ...generateEducation(random, role, city), year: now.getFullYear() - yearsExperience - 1 },

@@ -1,40 +1,53 @@
-import { STATES } from '@portal/domain/states';
-import { COMPANIES } from '../companies';
-import type { Demo } from '../demo';
+import { STATES, type StateCode } from '@portal/domain/states';
+import { COMPANIES, type DemoCompany } from '../companies';
+import type { Demo, DemoJob, DemoUser } from '../demo';
+import { SCREENED_JOB_AGE_DAYS } from '../generate-applicants';
 import { generateJob, pickRole } from '../generate-job';
 
-const JOBS_PER_COMPANY = 10;
+/** Companies take these numbers of jobs in turn. */
+const JOB_COUNTS = [10, 6, 14, 8, 12, 4, 16, 9, 11];
 const BRANCH_JOBS_PER_COMPANY = 3;
+const MAX_JOB_AGE_DAYS = 40;
 
-export default async function seedJobs(demo: Demo): Promise<void> {
-  const { random } = demo;
+interface JobPlan extends Omit<DemoJob, 'id'> {
+  company: DemoCompany;
+  state: StateCode;
+}
+
+/** Returns the open jobs to create, oldest first, because dashboards list jobs by id. */
+function planJobs({ random, employers }: Demo): JobPlan[] {
+  const plans: JobPlan[] = [];
   let branchJobCount = 0;
-  for (const [companyIndex, employer] of demo.employers.entries()) {
-    const company = COMPANIES[companyIndex];
-    if (!company) continue;
-    for (let index = 0; index < JOBS_PER_COMPANY; index++) {
+  for (const [companyIndex, company] of COMPANIES.entries()) {
+    const employer = employers[companyIndex] as DemoUser;
+    const jobCount = JOB_COUNTS[companyIndex % JOB_COUNTS.length] as number;
+    const minAgeDays = companyIndex === 0 ? SCREENED_JOB_AGE_DAYS : 0.02;
+    for (let index = 0; index < jobCount; index++) {
       // Branch jobs cycle through the states, so that every state has some.
       const branchState =
         index < BRANCH_JOBS_PER_COMPANY
           ? STATES.values[branchJobCount++ % STATES.values.length]
           : undefined;
-      const role = pickRole(random, company);
-      const ageDays = 0.02 + 40 * random.nextFraction() ** 1.5;
-      demo.setAge(ageDays);
-      const { id } = await employer.api.jobs.create(
-        generateJob(random, company, role, branchState ?? company.state, demo.today),
-      );
-      await employer.api.jobs.publish({ id });
-      demo.jobs.push({ id, employer, role, ageDays });
+      plans.push({
+        employer,
+        company,
+        state: branchState ?? company.state,
+        role: pickRole(random, company),
+        ageDays: minAgeDays + (MAX_JOB_AGE_DAYS - minAgeDays) * random.nextFraction() ** 1.5,
+      });
     }
-
-    if (companyIndex > 0) continue;
-    demo.setAge(50);
-    const closedJob = await employer.api.jobs.create(
-      generateJob(random, company, pickRole(random, company), company.state, demo.today),
-    );
-    await employer.api.jobs.publish({ id: closedJob.id });
-    await employer.api.jobs.close({ id: closedJob.id });
-    await employer.api.jobs.create({ title: 'Depot Manager', state: 'KN', city: 'Kano' });
   }
+  return plans.sort((first, second) => second.ageDays - first.ageDays);
+}
+
+export default async function seedJobs(demo: Demo): Promise<void> {
+  for (const { employer, company, state, role, ageDays } of planJobs(demo)) {
+    demo.setAge(ageDays);
+    const { id } = await employer.api.jobs.create(
+      generateJob(demo.random, company, role, state, demo.today),
+    );
+    await employer.api.jobs.publish({ id });
+    demo.jobs.push({ id, employer, role, ageDays });
+  }
+  await demo.employers[0]?.api.jobs.create({ title: 'Depot Manager', state: 'KN', city: 'Kano' });
 }

@@ -15,7 +15,12 @@ export default async function seedSeekers(demo: Demo): Promise<void> {
         isDemoAccount ? DEMO_EMAILS.seeker : `seeker${index}@example.com`,
         'seeker',
       );
-      const { profile, resume } = generateSeeker(demo.random, role, demo.today);
+      const { profile, resume } = generateSeeker(
+        demo.random,
+        role,
+        demo.today,
+        isDemoAccount ? { state: 'LA', yearsExperience: 4 } : {},
+      );
       await seeker.api.profiles.save(
         isDemoAccount ? { ...profile, fullName: 'Adaeze Okafor', openToWork: true } : profile,
       );

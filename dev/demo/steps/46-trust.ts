@@ -13,7 +13,7 @@ async function seedVerification(demo: Demo, operator: DemoUser): Promise<void> {
     // The demo employer is among the unverified third, so that verification can be tried.
     if (index % 3 === 0) continue;
     const isPending = index === 1;
-    demo.setAge(isPending ? 1 : 60);
+    demo.setAge(isPending ? 1 : 88 - index);
     const certificate = await storeUpload(demo.ctx, certificatePolicy, {
       viewer,
       name: 'certificate.png',
@@ -47,6 +47,7 @@ async function seedSuspectCompany(demo: Demo): Promise<void> {
   const description =
     'A multinational firm needs smart young people for many positions. No experience is needed. Come for our briefing on Saturday.';
   for (const requirements of ['', 'Come with ₦5,000 for your registration form.']) {
+    demo.setAge(requirements ? 0.5 : 6);
     await api.jobs.publish(
       await api.jobs.create({
         ...place,

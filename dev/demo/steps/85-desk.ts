@@ -4,11 +4,20 @@ import { sendDueRejectionsTask } from '@portal/server/features/applications/reje
 import { sendNoResponseNoticesTask } from '@portal/server/features/applications/reminders';
 import { refreshResponseRatesTask } from '@portal/server/features/desk/response-rate';
 import { sql } from 'kysely';
-import type { Demo, DemoJob } from '../demo';
-import { insertApplicants, SCREENED_JOB } from '../generate-applicants';
+import type { Demo, DemoJob, DemoUser } from '../demo';
+import { insertApplicants, SCREENED_JOB, SCREENED_JOB_AGE_DAYS } from '../generate-applicants';
 
 const APPLICANT_COUNT = 500;
-const SCREENED_JOB_AGE_DAYS = 13;
+/** The stages of the best matches in turn. null leaves an applicant unread. */
+const REVIEW_STAGES = [
+  null,
+  'shortlisted',
+  null,
+  'reviewed',
+  'interview',
+  null,
+  'shortlisted',
+] as const;
 const RATED_COMPANY_COUNT = 10;
 /** Old enough that most of the job's applications count towards a response rate. */
 const MIN_RATED_JOB_AGE_DAYS = 1.5 * RESPONSE_RATE_RULES.minAgeDays;
@@ -46,25 +55,43 @@ async function addAnsweredApplicants(demo: Demo, job: DemoJob): Promise<void> {
   await sendDueRejectionsTask.run(demo.ctx, '');
 }
 
+/** Moves some of the best matches, as a recruiter who has begun to read them would. */
+async function startReview({ api }: DemoUser, jobId: string): Promise<void> {
+  const { items } = await api.applications.forJob({ jobId, sort: 'fit' });
+  for (const [index, { id }] of items.entries()) {
+    const stage = REVIEW_STAGES[index % REVIEW_STAGES.length];
+    if (!stage) continue;
+    await api.desk.markViewed({ id });
+    await api.applications.setStage({ id, stage });
+  }
+}
+
 export default async function seedDesk(demo: Demo): Promise<void> {
   const [demoEmployer] = demo.employers;
   if (!demoEmployer) return;
-  for (const job of demo.jobs.filter(({ employer }) => employer === demoEmployer))
-    await addViews(demo, job, demo.random.nextInteger(8, 30));
+  const ownJobs = demo.jobs.filter(({ employer }) => employer === demoEmployer);
+  for (const job of ownJobs) {
+    await addViews(demo, job, demo.random.nextInteger(15, 40));
+    await addAnsweredApplicants(demo, job);
+  }
 
-  for (const employer of demo.employers.slice(0, RATED_COMPANY_COUNT)) {
+  for (const employer of demo.employers.slice(1, RATED_COMPANY_COUNT)) {
     const job = demo.jobs.find(
       (job) => job.employer === employer && job.ageDays > MIN_RATED_JOB_AGE_DAYS,
     );
     if (job) await addAnsweredApplicants(demo, job);
   }
 
-  // The dashboard lists the newest row first, so this job is created last.
   demo.setAge(SCREENED_JOB_AGE_DAYS);
+  const [oldestJob] = ownJobs;
+  if (oldestJob) await demoEmployer.api.jobs.close({ id: oldestJob.id });
+
+  // The dashboard lists the newest row first, so this job is created last.
   const { id } = await demoEmployer.api.jobs.create(SCREENED_JOB);
   await demoEmployer.api.jobs.publish({ id });
   demo.setAge(0);
   await insertApplicants(demo.ctx, id, APPLICANT_COUNT);
+  await startReview(demoEmployer, id);
   await addViews(demo, { id, ageDays: SCREENED_JOB_AGE_DAYS }, 480);
 
   await sendNoResponseNoticesTask.run(demo.ctx, '');
