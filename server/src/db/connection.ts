@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../settings';
 import { migrateToLatest } from './migrate';
+import { enablePreparedStatements } from './prepared-statements';
 import type { DB } from './types';
 
 export type Database = Kysely<DB>;
@@ -35,7 +36,7 @@ function createPool(config: pg.PoolConfig, logger: FastifyBaseLogger): pg.Pool {
 
 function createQueryBuilder(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

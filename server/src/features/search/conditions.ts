@@ -4,6 +4,7 @@ import { DEFAULT_RADIUS_KM, MAX_EXACT_COUNT, type SearchFilter } from '@portal/d
 import { parseKeyword } from '@portal/domain/terms';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
+import { PREPARED } from '../../db/prepared-statements';
 import { buildTiers, hasTerms, type Condition } from './tiers';
 
 export function isInBounds({ south, west, north, east }: Bounds): Condition {
@@ -65,6 +66,6 @@ export async function countJobs(
 ): Promise<number[]> {
   const counts = conditions.map((condition) => buildCount(condition, maxCount));
   const { rows } = await sql<{ counts: number[] }>`
-    select array[${sql.join(counts)}]::integer[] as counts`.execute(ctx.db);
+    ${PREPARED} select array[${sql.join(counts)}]::integer[] as counts`.execute(ctx.db);
   return rows[0]?.counts ?? [];
 }

@@ -1,6 +1,7 @@
 import { extractWords, getStem } from '@portal/domain/terms';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { PREPARED } from '../../db/prepared-statements';
 
 export const CORRECTABLE_WORD = /^[a-z]{4,24}$/;
 
@@ -56,7 +57,7 @@ function getTranspositions(word: string): string[] {
 /** Returns the other known words that look like `word`, most similar first. */
 export async function findSimilarWords(ctx: Context, word: string): Promise<string[]> {
   const { rows } = await sql<{ word: string }>`
-    select * from search_words
+    ${PREPARED} select word from search_words
     where (word % ${word} or word = any(${getTranspositions(word)})) and word <> ${word}
     order by similarity(word, ${word}) desc, word`.execute(ctx.db);
   return rows.map((row) => row.word);

@@ -2,6 +2,7 @@ import { MAX_EXACT_COUNT, type SearchCriteria } from '@portal/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { createCursorError, createPage, type Page } from '../../db/paging';
+import { PREPARED } from '../../db/prepared-statements';
 import type { JobCard } from '../jobs/queries';
 import { buildCount, matchesFacets } from './conditions';
 import { formatCursor, type SearchCursor } from './cursor';
@@ -27,6 +28,7 @@ async function fetchCountedRows(
   maxCount = MAX_EXACT_COUNT + 1,
 ): Promise<{ rows: RankedRow[]; count: number }> {
   const { rows } = await sql<{ count: number } & (RankedRow | { card: null })>`
+    ${PREPARED}
     with total as materialized (select ${buildCount(isMatch)} as count)
     select * from total left join lateral (
       select * from (${pageQuery}) as page where count between 1 and ${sql.lit(maxCount)} offset 0

@@ -31,7 +31,8 @@ export interface SearchPage extends RankedPage {
 
 async function findRelaxations(ctx: Context, filter: SearchFilter): Promise<Relaxation[]> {
   const names = getActiveFilterNames(filter);
-  if (names.length === 0) return [];
+  // Removing a lone filter shows every job, which needs no count.
+  if (names.length < 2) return [];
   const counts = await countJobs(
     ctx,
     names.map((name) => matchesFilter(ctx, { ...filter, ...getClearingChanges([name]) })),
