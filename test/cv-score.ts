@@ -1,7 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { extractCv } from '@portal/server/features/cv/extract-cv';
-import type { ParsedCv } from '@portal/server/features/cv/parse/parse-cv';
+import { parseCv, type ParsedCv } from '@portal/server/features/cv/parse/parse-cv';
+import { CvRefusalError } from '@portal/server/features/cv/refusals';
 
 interface Truth {
   fullName: string;
@@ -61,6 +62,16 @@ function compareWithTruth(fileName: string, truth: Truth, cv: ParsedCv): FieldRe
   ];
 }
 
+/** A refused file is scored as an empty CV. */
+async function extractCvOrEmpty(path: string): Promise<ParsedCv> {
+  try {
+    return await extractCv(await readFile(path));
+  } catch (error) {
+    if (error instanceof CvRefusalError) return parseCv([]);
+    throw error;
+  }
+}
+
 /**
  * Imports each CV in `directory` that has a NAME.truth.json. A field is correct if it equals the
  * truth, apart from case and punctuation, in the entry at the same index.
@@ -72,7 +83,7 @@ export async function scoreCvs(directory: string): Promise<FieldResult[]> {
     const truthName = fileName.replace(/\.\w+$/, '.truth.json');
     if (!fileNames.includes(truthName)) continue;
     const truth = JSON.parse(await readFile(join(directory, truthName), 'utf8')) as Truth;
-    const cv = await extractCv(await readFile(join(directory, fileName)));
+    const cv = await extractCvOrEmpty(join(directory, fileName));
     results.push(...compareWithTruth(fileName, truth, cv));
   }
   return results;
