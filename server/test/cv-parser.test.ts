@@ -48,6 +48,75 @@ describe('periods', () => {
   });
 });
 
+describe('headings', () => {
+  test.each(['D. CLINICAL EXPERIENCE', '4.0 Employment (with dates)', 'PLACES WORKED WITH DATES'])(
+    '"%s" starts the jobs',
+    (heading) => {
+      expect(importLines('SKILLS', 'Triage', heading, 'Nurse, Oja Clinic').experience).toHaveLength(
+        1,
+      );
+    },
+  );
+
+  test('"CUSTOMER EXPERIENCE" does not start the jobs', () => {
+    expect(importLines('Skills', 'CUSTOMER EXPERIENCE').skills).toEqual(['CUSTOMER EXPERIENCE']);
+  });
+
+  test.each(['K E Y   S K I L L S', 'Tech Stack'])('"%s" starts the skills', (heading) => {
+    expect(importLines(heading, 'Excel').skills).toEqual(['Excel']);
+  });
+
+  test('a skill with examples in parentheses is not a heading', () => {
+    expect(importLines('Skills', 'Computer Skills (Word, Excel)').skills).toHaveLength(1);
+  });
+
+  test('a numbered heading with unknown words is found by its style', () => {
+    expect(importLines('1.0 HOBBIES', 'Chess', '2.0 LABORATORY SKILLS', 'HPLC').skills).toEqual([
+      'HPLC',
+    ]);
+  });
+
+  test('sections with no headings are identified by their content', () => {
+    expect(
+      importLines(
+        'Ada Obi',
+        '2018 – 2020\tTeller, Oja Bank',
+        '2012 – 2016\tB.Sc. Economics',
+        'Bayero University',
+        'Certified Treasury Professional',
+        'Excel · Finacle · Payroll · Sage',
+      ),
+    ).toMatchObject({
+      experience: [{ role: 'Teller' }],
+      education: [{ school: 'Bayero University' }],
+      certifications: ['Certified Treasury Professional'],
+      skills: ['Excel', 'Finacle', 'Payroll', 'Sage'],
+    });
+  });
+
+  test('the first labelled job under no heading keeps its employer', () => {
+    const { experience } = importLines(
+      'Company: Oja Bank',
+      'Post: Teller',
+      '2018 – 2020',
+      'Company: Oja Ltd',
+    );
+
+    expect(experience[0]).toMatchObject({ role: 'Teller', employer: 'Oja Bank' });
+  });
+
+  test('labelled lists under "Additional information" are imported', () => {
+    expect(
+      importLines(
+        'ADDITIONAL INFORMATION',
+        'Certifications: PMP',
+        'Skills: Excel',
+        'Sports: Chess',
+      ),
+    ).toMatchObject({ certifications: ['PMP'], skills: ['Excel'] });
+  });
+});
+
 describe('experience', () => {
   test.each([
     [['Cashier, Ojamart Ltd, Ikeja, Lagos\t2019 – 2021']],
@@ -75,10 +144,77 @@ describe('experience', () => {
     ).toEqual(['Manager @ Oja Bank Plc', 'Teller @ Oja Bank Plc']);
   });
 
-  test('a duty that names years does not start a job', () => {
+  test.each([
+    '• Doubled deposits between 2018 and 2019',
+    'Led the 2018 - 2019 audit with the University of Jos.',
+    '• President’s Club, 2018 – 2019',
+    '• Best Staff of the Year, 2019',
+  ])('the duty "%s" does not start a job', (duty) => {
+    expect(importJobs('Teller, Oja Bank\t2018 – 2020', duty)).toHaveLength(1);
+  });
+
+  test('a comma in a series of words is part of the role', () => {
+    expect(importJobs('Health, Safety and Environment Officer at Kudiline\t2020')).toEqual([
+      'Health, Safety and Environment Officer @ Kudiline',
+    ]);
+  });
+
+  test('a role with a comma stays whole under its employer', () => {
+    expect(importJobs('Oja Bank\tHong Kong', 'Analyst, Private Equity\t2020')).toEqual([
+      'Analyst, Private Equity @ Oja Bank',
+    ]);
+  });
+
+  test('names with no known word follow the order of the other jobs', () => {
+    expect(importJobs('Oja Ltd\t2020', 'Designer', 'Kudiline\t2018', 'Illustrator')).toContain(
+      'Illustrator @ Kudiline',
+    );
+  });
+
+  test("a header starts as far above its dates as the first job's", () => {
     expect(
-      importJobs('Teller, Oja Bank\t2018 – 2020', '• Doubled deposits between 2018 and 2019'),
-    ).toHaveLength(1);
+      importJobs(
+        'Manager',
+        'Oja Hotel',
+        '2020',
+        '• Ran the bar',
+        'Concierge',
+        'Blue Crane',
+        '2018\tKenya',
+      ),
+    ).toContain('Concierge @ Blue Crane');
+  });
+
+  test('a listed name above a dated role is its employer where the first job is listed', () => {
+    expect(
+      importJobs('• Oja Ltd', 'Clerk (2020 – 2022)', '• Kudiline', 'Teller (2018 – 2020)'),
+    ).toContain('Teller @ Kudiline');
+  });
+
+  test('an unknown town after an unknown employer is not the employer', () => {
+    expect(
+      importJobs('Oja Ltd\tSeoul', 'Clerk\t2020', 'Kudiline\tSeoul', 'Teller\t2018'),
+    ).toContain('Teller @ Kudiline');
+  });
+
+  test('a length of service does not separate an employer from its role', () => {
+    expect(importJobs('Kudiline', '5 years 1 month', 'Manager', '2020 – 2025')).toEqual([
+      'Manager @ Kudiline',
+    ]);
+  });
+
+  test("the location of an employer's second role is not an employer", () => {
+    expect(
+      importJobs(
+        'Kudiline',
+        'Manager',
+        '2022',
+        'Cork, Ireland',
+        'Recruiter',
+        '2020',
+        'Cork, Ireland',
+      ),
+    ).toEqual(['Manager @ Kudiline', 'Recruiter @ Kudiline']);
   });
 
   test("a corps member's employer is the place of primary assignment", () => {
@@ -158,6 +294,9 @@ describe('education', () => {
   test.each([
     ['University of Nigeria, Nsukka, Enugu State', 'University of Nigeria'],
     ['Federal Polytechnic, Ilaro, Ogun State', 'Federal Polytechnic, Ilaro'],
+    ['State Primary School, Bori', 'State Primary School, Bori'],
+    ['University of Warwick, Coventry', 'University of Warwick'],
+    ['Universidade do Porto, Porto (Portugal)', 'Universidade do Porto'],
     ['University of California, Berkeley', 'University of California, Berkeley'],
   ])('"%s" is named "%s"', (line, school) => {
     expect(importLines('EDUCATION', line).education).toMatchObject([{ school }]);
@@ -168,6 +307,19 @@ describe('education', () => {
       importLines('EDUCATION', 'University of Lagos', 'M.Sc. Finance\t2020', 'B.Sc. Finance\t2016')
         .education,
     ).toMatchObject([{ school: 'University of Lagos' }, { school: 'University of Lagos' }]);
+  });
+
+  test('a name with no known word above a degree is its school', () => {
+    expect(
+      importLines('EDUCATION', 'University of Lagos', 'MFA Design', 'UC Davis', 'B.A. Art')
+        .education,
+    ).toMatchObject([{ school: 'University of Lagos' }, { school: 'UC Davis' }]);
+  });
+
+  test("a degree does not take the school from another degree's line", () => {
+    expect(
+      importLines('EDUCATION', 'M.Sc. Finance, University of Lagos', 'B.Sc. Finance').education,
+    ).toMatchObject([{ school: 'University of Lagos' }, { school: '' }]);
   });
 
   test('the NYSC certificate is a certification', () => {
@@ -187,6 +339,10 @@ describe('skills', () => {
     ['• C++\t• .NET | UI/UX', ['C++', '.NET', 'UI/UX']],
     ['Ability to plan, organise and lead', ['Ability to plan, organise and lead']],
     ['Languages: English, Hausa', []],
+    ['Digital tools\tRevit / AutoCAD', ['Revit', 'AutoCAD']],
+    ['Design\n• Figma\nOffice\n• Excel', ['Figma', 'Excel']],
+    ['Welding\n• Plumbing', ['Welding', 'Plumbing']],
+    ['C · R · Go', ['C', 'R', 'Go']],
     ['Frontend\tReact, Vue', ['React', 'Vue']],
     ['Negotiation – closes deals with large accounts', ['Negotiation']],
     ['Word, Excel and Sage', ['Word', 'Excel', 'Sage']],
@@ -203,6 +359,8 @@ describe('personal data', () => {
     [['BIO-DATA', 'Surname\t:\tOKON', 'Other names\t:\tEmem Grace']],
     [['Emem Grace', 'Okon']],
     [['OKON, EMEM GRACE']],
+    [['E M E M   G R A C E', 'O K O N']],
+    [['Emem Grace Okon, Tax Advisor']],
     [['OKON Emem Grace, RN']],
   ])('%j gives the name', (lines) => {
     expect(importLines(...lines).fullName).toBe('Emem Grace Okon');
@@ -214,12 +372,36 @@ describe('personal data', () => {
     ).toMatchObject({ state: 'RI', city: 'Port Harcourt' });
   });
 
-  test.each([[['State of Origin', 'Enugu State']], [['Address: Springfield, IL']]])(
-    '%j gives no place',
-    (lines) => {
-      expect(importLines(...lines)).toMatchObject({ state: null, city: '' });
-    },
-  );
+  test('an icon is not part of the address', () => {
+    expect(importLines('⌂ Yaba, Lagos').city).toBe('Yaba');
+  });
+
+  test.each([
+    [['State of Origin', 'Enugu State']],
+    [['State: Enugu']],
+    [['Nationality/State: Nigerian, Enugu']],
+    [['Address: Springfield, IL']],
+  ])('%j gives no place', (lines) => {
+    expect(importLines(...lines)).toMatchObject({ state: null, city: '' });
+  });
+
+  test.each([
+    'NAMES AND ADDRESSES OF REFEREES\nEmeka Nwosu',
+    'REFREES\nEmeka Nwosu',
+    'Referee 1: Emeka Nwosu',
+    'Referees – Emeka Nwosu',
+    'Referees\nAda Obi\nTraining and Development\nEmeka Nwosu',
+  ])('the referee in %j is not imported', (text) => {
+    expect(importLines('CERTIFICATIONS', 'PMP', text).certifications).toEqual(['PMP']);
+  });
+
+  test("a referee's contact line does not end the referees", () => {
+    expect(importLines('Referees', 'Emeka Nwosu', 'Contact: 0802 555 0177').phone).toBeNull();
+  });
+
+  test('a section after the referees is imported', () => {
+    expect(importLines('Referees', 'Emeka Nwosu', 'Key Skills', 'Excel').skills).toEqual(['Excel']);
+  });
 
   test("a referee's name and number are not the seeker's", () => {
     expect(importLines('REFEREES', 'Name: Emeka Nwosu', 'Phone: 0802 555 0177')).toMatchObject({
@@ -228,12 +410,25 @@ describe('personal data', () => {
     });
   });
 
-  test.each(['Status: Single', 'Born 8th Dec. 1991', 'Female, Married, Muslim', 'Religion\tIslam'])(
-    '"%s" is removed from any section',
-    (line) => {
-      expect(importLines('SKILLS', 'Excel', line).skills).toEqual(['Excel']);
-    },
-  );
+  test.each([
+    'Status: Single',
+    'Born 8th Dec. 1991',
+    'Female, Married, Muslim',
+    'Religion\tIslam',
+    'Date and Place of Birth: 4 June 1990, Enugu',
+    'Date/Place of Birth: 4 June 1990, Enugu',
+    'DOB 04/06/1990',
+    '4th June 1990',
+    'Male, 4 June 1990, Married',
+    'Married (2 children)',
+    'Civil status: Married',
+    'Religion Islam',
+    'Religion/Denomination: Anglican',
+    'Home State: Enugu',
+    'I am from Enugu State.',
+  ])('"%s" is removed from any section', (line) => {
+    expect(importLines('SKILLS', 'Excel', line).skills).toEqual(['Excel']);
+  });
 
   test('private facts are removed from a summary', () => {
     expect(

@@ -19,7 +19,7 @@ export interface EducationLine extends Partial<EducationEntry> {
 const PART_BOUNDARY =
   /(?=(?:[,:;] | ?[–—] | - | (?:at|from) | (?:[BM]\.\w+|[HO]ND|NCE|SSCE)\b)(?![^()]*\)))|(?= \([^()]*\)$)/;
 const NOTE =
-  /^(?:[\w ]*(?:course ?work|courses|project|thesis|dissertation|gpa|subjects|activities)\b[\w ]*:|(?:first|second|third) class|(?:upper|lower) credit|distinction|best |president|member|graduated)/i;
+  /^(?:[\w ]*(?:course ?work|courses|project|thesis|dissertation|gpa|subjects|activities)\b[\w ]*:|(?:first|second|third) class|(?:upper|lower) credit|distinction|best |president|member|graduated|dean|.*cum laude)/i;
 const MAX_NAME_WORD_COUNT = 14;
 
 function classifyName(text: string): NameField | null {

@@ -13,6 +13,16 @@ export function isCertificationLine({ text }: Line): boolean {
   return (NYSC.test(text) || PROFESSIONAL_CREDENTIAL.test(text)) && !getQualificationLevel(text);
 }
 
+/** Where schools precede their qualifications, a name directly above a qualification is a school. */
+function inferSchools(lines: EducationLine[]): EducationLine[] {
+  return lines.map((line, index) => {
+    const next = lines[index + 1];
+    const hasSchool = [lines[index - 1], line, next].some((other) => other?.school);
+    const isSchool = next?.qualification && !line.qualification && !hasSchool;
+    return isSchool ? { ...line, school: line.unknownName } : line;
+  });
+}
+
 /** A line starts a new entry when it repeats a field of the current one. */
 function groupLines(lines: EducationLine[]): EducationLine[] {
   const groups: EducationLine[] = [];
@@ -84,13 +94,17 @@ function pairSchoolsWithQualifications(entries: EducationEntry[]): EducationEntr
   return entries.filter((entry) => !pairedAwards.has(entry));
 }
 
+function parseSection(sectionLines: Line[]): EducationEntry[] {
+  const lines = sectionLines
+    .filter((line) => !isCertificationLine(line))
+    .map((line) => parseEducationLine(line.text));
+  const isSchoolFirst = !lines.find((line) => line.school || line.qualification)?.qualification;
+  return isSchoolFirst
+    ? groupLines(inferSchools(lines)).map(createEntry).map(inheritSchool)
+    : groupLines(lines).map(createEntry);
+}
+
 /** `sections` holds the lines of each section about education. */
 export function parseEducation(sections: Line[][]): EducationEntry[] {
-  const entries = sections.flatMap((lines) => {
-    const academicLines = lines.filter((line) => !isCertificationLine(line));
-    return groupLines(academicLines.map((line) => parseEducationLine(line.text)))
-      .map(createEntry)
-      .map(inheritSchool);
-  });
-  return pairSchoolsWithQualifications(entries);
+  return pairSchoolsWithQualifications(sections.flatMap(parseSection));
 }

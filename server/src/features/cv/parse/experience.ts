@@ -1,6 +1,6 @@
 import type { ExperienceEntry } from '@portal/domain/resumes';
 import type { Line } from '../read/document';
-import { parseJobLine, type JobLine } from './job-lines';
+import { parseJobLines, type JobLine } from './job-lines';
 import { formatRole, getRoleScore, resolveJobNames, splitJobNames } from './job-names';
 import { resemblesLocation } from './locations';
 
@@ -30,6 +30,12 @@ function countNames({ names, labelled }: Job): number {
   return counts.reduce((sum, count) => sum + count, Object.keys(labelled).length);
 }
 
+function hasRole({ names, labelled }: Job): boolean {
+  return (
+    Boolean(labelled.role) || names.some((name) => getRoleScore(name) > 0 || splitJobNames(name))
+  );
+}
+
 function repeatsField(job: Job, line: Job): boolean {
   return Boolean(
     (job.period && line.period) ||
@@ -38,8 +44,11 @@ function repeatsField(job: Job, line: Job): boolean {
   );
 }
 
-/** True if `lines` begin with a job's header, and not with a duty that is written in capitals. */
-function startsWithHeader([line, ...nextLines]: Job[], isPeriodFirst: boolean): boolean {
+/**
+ * True if the lines begin with a job's header, and not with a duty that is written in capitals.
+ * `expectedPeriodIndex` is the index of the dated line in the first job's header.
+ */
+function startsWithHeader([line, ...nextLines]: Job[], expectedPeriodIndex: number): boolean {
   if (!line) return false;
   if (line.period || Object.keys(line.labelled).length > 0) return true;
   const dutyIndex = nextLines.findIndex((next) => !isHeaderLine(next));
@@ -47,8 +56,10 @@ function startsWithHeader([line, ...nextLines]: Job[], isPeriodFirst: boolean): 
   const periodIndex = headerLines.findIndex((next) => next.period);
   const hasKnownName = line.names.some((name) => getRoleScore(name) !== 0);
   if (periodIndex === -1) return hasKnownName && countNames(mergeLines([line, ...headerLines])) > 1;
-  if (hasKnownName) return true;
-  return !isPeriodFirst && countNames(mergeLines(headerLines.slice(0, periodIndex + 1))) < 2;
+  if (hasKnownName || periodIndex + 1 === expectedPeriodIndex) return true;
+  return (
+    expectedPeriodIndex !== 0 && countNames(mergeLines(headerLines.slice(0, periodIndex + 1))) < 2
+  );
 }
 
 function completesHeader(job: Job, line: Job): boolean {
@@ -58,19 +69,19 @@ function completesHeader(job: Job, line: Job): boolean {
   return (
     countNames(job) + countNames(line) <= 2 ||
     countNames(line) === 0 ||
-    (!job.period && line.period !== null && countNames(line) < 2)
+    (!job.period && line.period !== null && (countNames(line) < 2 || !hasRole(job)))
   );
 }
 
 function groupJobs(lines: JobLine[]): Job[] {
   const jobs: Job[] = [];
   // A CV lays all of its jobs out like the first.
-  const isPeriodFirst = Boolean(lines.find(isHeaderLine)?.period);
+  const periodIndex = lines.filter(isHeaderLine).findIndex((line) => line.period);
   for (const [index, line] of lines.entries()) {
     const job = jobs.at(-1);
     const upcomingLines = lines.slice(index, index + MAX_HEADER_LINE_COUNT);
     const extendsJob = !isHeaderLine(line) || (job !== undefined && completesHeader(job, line));
-    if (!extendsJob && (!job || startsWithHeader(upcomingLines, isPeriodFirst))) {
+    if (!extendsJob && (!job || startsWithHeader(upcomingLines, periodIndex))) {
       jobs.push(line);
     } else if (job && (extendsJob || job.details.length === 0)) {
       jobs[jobs.length - 1] = mergeLines([job, line]);
@@ -81,8 +92,27 @@ function groupJobs(lines: JobLine[]): Job[] {
   return jobs;
 }
 
-function createEntry({ names, labelled, period, details }: Job): ExperienceEntry {
-  const { role, employer } = resolveJobNames(names, labelled);
+function startsWithEmployer({ names: [first, second] }: Job): boolean {
+  return first !== undefined && second !== undefined && getRoleScore(first) < getRoleScore(second);
+}
+
+/** Where jobs read "employer, role, location", the name after a leading role is a location. */
+function removeTrailingLocations(jobs: Job[]): Job[] {
+  const [firstJob] = jobs;
+  if (!firstJob || !startsWithEmployer(firstJob) || !resemblesLocation(firstJob.names[2] ?? ''))
+    return jobs;
+  return jobs.map((job) => {
+    const [first = '', second = ''] = job.names;
+    const isRoleAndLocation = getRoleScore(first) > 0 && resemblesLocation(second);
+    return isRoleAndLocation ? { ...job, names: job.names.toSpliced(1, 1) } : job;
+  });
+}
+
+function createEntry(
+  { names, labelled, period, details }: Job,
+  isEmployerFirst: boolean,
+): ExperienceEntry {
+  const { role, employer } = resolveJobNames(names, labelled, isEmployerFirst);
   return {
     role: formatRole(role),
     employer,
@@ -93,11 +123,13 @@ function createEntry({ names, labelled, period, details }: Job): ExperienceEntry
 }
 
 export function parseExperience(lines: Line[]): ExperienceEntry[] {
+  const jobs = removeTrailingLocations(groupJobs(parseJobLines(lines)));
+  const isEmployerFirst = jobs.some(startsWithEmployer);
   const entries: ExperienceEntry[] = [];
   // An employer that is named above its role also applies to later roles that name none.
   let sharedEmployer = '';
-  for (const job of groupJobs(lines.map(parseJobLine))) {
-    const entry = createEntry(job);
+  for (const job of jobs) {
+    const entry = createEntry(job, isEmployerFirst);
     if (entry.employer !== '') {
       sharedEmployer = job.names[0]?.startsWith(entry.employer) ? entry.employer : '';
     } else if (entry.role !== '' && sharedEmployer !== '') {

@@ -16,21 +16,24 @@ const SEPARATORS = [
 ];
 /** A rank that a department may follow, as in "Lead, Product Design". */
 const RANK_ONLY = /^(?:head|(?:team )?lead|director|vp|vice president)$/i;
+/** Words that indicate neither a role nor an employer, as in "Governor's Office". */
+const NEUTRAL_WORDS = /human resources|\p{L}+['’]s\b/giu;
+/** The start of a name such as "Health, Safety and Environment Officer". */
+const WORD_SERIES = /^\p{L}+, \p{L}+ (?:and|&) /u;
 const ROLE_ACRONYM = /^(?:.{2,3}|NYSC|SIWES|HVAC|HSSE|QHSE|CCTV)$/;
 const NYSC_ONLY = /^(?:N\.?Y\.?S\.?C\.?|national youth service(?: corps?)?)$/i;
 
+function scoreWords(text: string): number {
+  const words = text.replace(NEUTRAL_WORDS, '');
+  return Number(ROLE_WORD.test(words)) - Number(ORGANIZATION_WORD.test(words));
+}
+
 /** Positive for a likely role and negative for a likely employer. The last word counts double. */
 export function getRoleScore(name: string): number {
-  const mainPart = removeParentheses(name).split(/, | [–—-] | at /)[0] ?? '';
-  const lastWord = mainPart.split(' ').at(-1) ?? '';
+  const [firstPart = '', secondPart = ''] = removeParentheses(name).split(/, | [–—-] | at /);
+  const mainPart = scoreWords(firstPart) === 0 && WORD_SERIES.test(name) ? secondPart : firstPart;
   if (isDepartment(mainPart)) return 0;
-  return [mainPart, lastWord].reduce(
-    (score, text) =>
-      score +
-      Number(ROLE_WORD.test(text)) -
-      Number(ORGANIZATION_WORD.test(text.replace(/human resources/i, ''))),
-    0,
-  );
+  return scoreWords(mainPart) + scoreWords(mainPart.split(' ').at(-1) ?? '');
 }
 
 function isDepartment(name: string): boolean {
@@ -77,21 +80,22 @@ function hasRoleHint(name: string): boolean {
   return isDepartment(name) || /^(?:senior|junior|chief|deputy) | I{1,3}$/i.test(name);
 }
 
-function chooseNames(names: string[]): JobNames {
+function chooseNames(names: string[], isEmployerFirst: boolean): JobNames {
   const [first = '', second] = names;
   if (second === undefined) return splitJobNames(first) ?? classifySingleName(first);
   const splitNames = names
     .map(splitJobNames)
     .find((pair) => pair && getRoleScore(pair.employer) < 0);
   if (splitNames) return splitNames;
-  const [role = '', ...otherNames] = names.toSorted(
+  const orderedNames = isEmployerFirst ? [second, first, ...names.slice(2)] : names;
+  const [role = ''] = orderedNames.toSorted(
     (one, other) =>
       getRoleScore(other) - getRoleScore(one) ||
       Number(hasRoleHint(other)) - Number(hasRoleHint(one)),
   );
-  const [employer = ''] = otherNames.toSorted(
-    (one, other) => getRoleScore(one) - getRoleScore(other),
-  );
+  const [employer = ''] = names
+    .toSpliced(names.indexOf(role), 1)
+    .toSorted((one, other) => getRoleScore(one) - getRoleScore(other));
   return { role, employer };
 }
 
@@ -106,8 +110,15 @@ function removeRedundant(
   return removeRedundant(names.toSpliced(index, 1), minCount, isRedundant);
 }
 
-/** Decides which of the `names` above a job's duties is the role and which is the employer. */
-export function resolveJobNames(names: string[], labelled: Partial<JobNames>): JobNames {
+/**
+ * Decides which of the `names` above a job's duties is the role and which is the employer.
+ * `isEmployerFirst` decides between names that have no known word.
+ */
+export function resolveJobNames(
+  names: string[],
+  labelled: Partial<JobNames>,
+  isEmployerFirst: boolean,
+): JobNames {
   // "Andela, Lagos" has the form of a location, so one is dropped only if enough names remain.
   const minCount = labelled.role || labelled.employer || names.some(splitJobNames) ? 1 : 2;
   const withoutLocations = removeRedundant(names, minCount, resemblesLocation);
@@ -115,7 +126,7 @@ export function resolveJobNames(names: string[], labelled: Partial<JobNames>): J
   const candidates = removeRedundant(withoutLocations, minCount, (name) =>
     NYSC_ONLY.test(removeParentheses(name)),
   );
-  const chosen = chooseNames(candidates);
+  const chosen = chooseNames(candidates, isEmployerFirst);
   const role = labelled.role ?? (chosen.role || (labelled.employer ? chosen.employer : ''));
   const employer = labelled.employer ?? (chosen.employer || (labelled.role ? chosen.role : ''));
   return { role, employer: removeAddress(employer.replace(/^the /, '')) };

@@ -1,8 +1,17 @@
 import type { Line } from '../read/document';
 
+const PRIVATE_LABELS = [
+  /(?:date|day|year|place) (?:\w+ ){0,2}of birth.*|birth ?(?:date|day|place|year)|d ?o ?b|born|age/,
+  /religion|religious (?:affiliation|beliefs?)|denomination|faith/,
+  /marital(?: \w+)?|(?:civil |family )?status|maiden name|(?:no|number) of children/,
+  /(?:state|place|town|country|l ?g ?a) of ori\w+.*|origin|(?:home )?state|(?:state )?l ?g ?a/,
+  /local gov(?:t|ernment)(?: area)?(?: of origin)?|home ?town|permanent (?:home )?address/,
+  /(?:.* of )?next of kin.*|kin s .*/,
+  /sex|gender|tribe|nationality|genotype|blood group|height|weight|health status|nin|bvn/,
+];
+
 const LABELS = {
-  private:
-    /date of birth|birth ?(?:date|day)|d ?o ?b|born|age|place of birth|sex|gender|religion|denomination|marital(?: status)?|status|faith|kin s .*|(?:state|place|town|l ?g ?a) of origin.*|state l ?g ?a|origin|l ?g ?a|local gov(?:t|ernment)(?: area)?(?: of origin)?|home ?town|tribe|nationality|next of kin.*|.* of next of kin|(?:no|number) of children|maiden name|genotype|blood group|height|weight|nin|bvn|health status|permanent (?:home )?address/,
+  private: new RegExp(PRIVATE_LABELS.map((pattern) => pattern.source).join('|')),
   fullName: /(?:full )?names?|names? in full/,
   surname: /surname|last name|family name/,
   firstName: /first ?name|given names?|forenames?/,
@@ -41,6 +50,10 @@ export interface Cell {
 /** Returns the field that `text` names, if the whole text is a label such as "Post held:". */
 export function getLabelField(text: string): LabelField | null {
   if (text.length > MAX_LABEL_LENGTH || /\d|:.*\p{L}/u.test(text)) return null;
+  // A compound label, such as "Nationality/State", joins two labels.
+  const [firstPart = '', secondPart] = text.split(/[/&]/);
+  if (secondPart && getLabelField(firstPart) === 'private' && getLabelField(secondPart))
+    return 'private';
   const label = text
     .toLowerCase()
     .replace('(s)', '')

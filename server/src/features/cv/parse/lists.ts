@@ -1,17 +1,17 @@
 import type { Line } from '../read/document';
 import { LIST_MARKER } from '../read/lines';
 import { parseCell } from './labels';
-import { findPeriod, removePeriod } from './periods';
-import { splitCells, splitOutsideParentheses, trimPunctuation } from './words';
+import { findPeriod, isPeriodOnly } from './periods';
+import { splitCells, splitOutsideParentheses } from './words';
 
 const CATEGORY_LABEL = /^[^:,]{2,40}: /;
-const CATEGORY_CELL = /^[^,\t]+\t(?=\p{L}[^\t(]*,[^\t]*$)/u;
+const CATEGORY_CELL = /^[^,\t]+\t(?=\p{L}[^\t(]*(?:,| [/·|] )[^\t]*$)/u;
 const LIST_INTRODUCTION =
   /^(?:proficien(?:t|cy)|skilled|experienced) (?:in|with) (?:the use of )?(?=.*,)/i;
 /** A sentence of five words or more after a skill's name. */
 const EXPLANATION = /(?::| [–—-]) \p{L}+(?: [\p{Ll}\d]+){3},? .*/u;
 const NOT_SKILLS =
-  /^(?:interests?|hobbies)\b|^(?:spoken )?languages?\b.*\b(?:english|fluent|native|hausa|igbo|yoruba|french)\b/i;
+  /^(?:interests?|hobbies|mother tongue|driving licence(?=\t))\b|^(?:spoken )?languages?\b.*\b(?:english|fluent|native|hausa|igbo|yoruba|french)\b/i;
 /** The commas in "Ability to plan, organise and lead" do not separate skills. */
 const PHRASE_START = /^(?:ability|able|good|excellent|strong|sound|effective|highly|very|I)\b/i;
 
@@ -37,8 +37,18 @@ function splitSkillList(text: string): string[] {
   ];
 }
 
+/** Finds titles such as "Tools" above list items. A single one is more likely the first skill. */
+function findGroupTitles(lines: Line[]): Line[] {
+  const titles = lines.filter(
+    (line, index) => !line.isListItem && lines[index + 1]?.isListItem && !/[,\t|]/.test(line.text),
+  );
+  return titles.length > 1 ? titles : [];
+}
+
 export function parseSkills(lines: Line[]): string[] {
+  const groupTitles = findGroupTitles(lines);
   return lines
+    .filter((line) => !groupTitles.includes(line))
     .filter((line) => !NOT_SKILLS.test(line.text) && !line.text.endsWith(':'))
     .flatMap((line) =>
       splitCells(line.isListItem ? line.text : line.text.replace(CATEGORY_CELL, '')),
@@ -47,7 +57,9 @@ export function parseSkills(lines: Line[]): string[] {
     .flatMap((cell) =>
       splitSkillList(cell.replace(CATEGORY_LABEL, '').replace(LIST_INTRODUCTION, '')),
     )
-    .filter((skill) => /\p{L}/u.test(skill) && !/^e\.?t\.?c\.?$/i.test(skill));
+    .filter(
+      (skill) => /\p{L}/u.test(skill) && !isPeriodOnly(skill) && !/^e\.?t\.?c\.?$/i.test(skill),
+    );
 }
 
 /** Each line is one certification, with its issuer and date. */
@@ -57,10 +69,8 @@ export function parseCertifications(lines: Line[]): string[] {
     const text = splitCells(line.text)
       .map((cell) => parseCell(cell).value)
       .join(', ');
-    const period = findPeriod(text);
-    const isDateOnly = period !== null && trimPunctuation(removePeriod(period)) === '';
-    const isCommaList = period === null && text.split(', ').length > MAX_CERTIFICATION_PART_COUNT;
-    if (isDateOnly && certifications.length > 0)
+    const isCommaList = !findPeriod(text) && text.split(', ').length > MAX_CERTIFICATION_PART_COUNT;
+    if (isPeriodOnly(text) && certifications.length > 0)
       certifications.push(`${certifications.pop()}, ${text}`);
     else certifications.push(...splitOutsideParentheses(text, isCommaList ? /[,;]/ : /;/));
   }

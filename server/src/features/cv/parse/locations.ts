@@ -6,13 +6,15 @@ import { countWords, removeParentheses, splitOutsideParentheses } from './words'
 export const STREET_ADDRESS =
   /^(?:no\.? ?|plot |km |block |flat )?\d+\w?,? .*\b(?:street|str?|road|rd|avenue|close|crescent|way|expressway|lane|drive|estate|layout)\b/i;
 
-const CITY_AND_REGION = /^\p{L}+(?: \p{L}+)?, \p{L}+(?: \p{L}+)?$/u;
+const CITY_AND_REGION = /^\p{L}+(?: \p{L}+)?(?:, \p{L}+(?: \p{L}+)?){1,2}$/u;
 const CITY_AND_STATE_CODE = /, [\p{L} ]+, [A-Z]{2}$/u;
 const ALL_PLACE_WORDS = new RegExp(PLACE_WORD.source, 'giu');
 
 /** Institutions that exist in many towns, so that the town is part of the name. */
 const GENERIC_INSTITUTION =
-  /^(?:(?:the|federal|general|government|community|medical|centre|hospital|polytechnic|university|college|of|education|technology|agriculture|day|girls|science|technical|primary|secondary|school) ?)+$/i;
+  /^(?:(?:the|federal|state|general|government|community|medical|centre|hospital|polytechnic|university|college|of|education|technology|agriculture|day|girls|science|technical|primary|secondary|school) ?)+$/i;
+const UNIVERSITY_SYSTEM =
+  /^(?=.*university).*\b(?:california|colorado|illinois|maryland|massachusetts|nevada|north carolina|texas|wisconsin)(?: state university)?$/i;
 const NIGERIAN_PLACE_KEYS = new Set(
   readGazetteerEntries().flatMap(({ name, aliases = [] }) =>
     [name, ...aliases].map(createPlaceKey),
@@ -52,7 +54,7 @@ function removeLocationSuffix(name: string): string {
 /** True if the town after `name` tells it from others, as in "University of California, Berkeley". */
 function isCampus(name: string, town: string): boolean {
   if (/\d|state$/i.test(town)) return false;
-  return GENERIC_INSTITUTION.test(name) || (/university/i.test(name) && !isPlaceName(town));
+  return GENERIC_INSTITUTION.test(name) || UNIVERSITY_SYSTEM.test(name);
 }
 
 /** Removes the address that follows the name of an employer or a school. */

@@ -1,18 +1,19 @@
 import type { Cv } from '@portal/domain/cv';
 import type { Line } from '../read/document';
+import { formatLine } from '../read/lines';
 import { findAddress, findHeadline, findPhoneNumber } from './contact';
 import { isCertificationLine, parseEducation } from './education';
 import { parseExperience } from './experience';
 import type { SectionKind } from './headings';
-import { parseJobLine } from './job-lines';
 import { formatRole } from './job-names';
 import { attachLabels, parseCell } from './labels';
 import { parseCertifications, parseSkills } from './lists';
-import { findPeriod } from './periods';
+import { isPeriodOnly } from './periods';
 import { findPersonName } from './person-name';
 import { removePrivateData } from './private-data';
 import { getQualificationLevel } from './qualifications';
 import { splitSections, type Section } from './sections';
+import { splitUntitledSections } from './untitled-sections';
 import { countWords, isCapitalized } from './words';
 
 /** What a CV states. A field that it does not state is empty. */
@@ -42,36 +43,17 @@ function classifyLanguages(section: Section): Section {
   return isProgramming ? { ...section, kind: 'skills' } : section;
 }
 
-/** Splits off the jobs that follow the contact details or the summary with no heading. */
-function splitUntitledExperience(section: Section): Section[] {
-  if (section.kind !== 'personal' && section.kind !== 'summary') return [section];
-  const { lines } = section;
-  const periodIndex = lines.findIndex(
-    (line) => findPeriod(line.text)?.isRange && parseJobLine(line).period,
-  );
-  if (periodIndex === -1) return [section];
-  const startIndex = [periodIndex, periodIndex - 1, periodIndex - 2].find((index) => {
-    const [entry] = parseExperience(lines.slice(Math.max(index, 0)));
-    return entry?.role && entry.employer;
-  });
-  const splitIndex = Math.max(startIndex ?? periodIndex, 0);
-  return [
-    { ...section, lines: lines.slice(0, splitIndex) },
-    { kind: 'experience', heading: null, lines: lines.slice(splitIndex) },
-  ];
-}
-
 function findSummary(sections: Section[]): string {
-  const summaryLines = getLines(sections, 'summary').filter((line) => !parseCell(line.text).field);
+  const summaryLines = getLines(sections, 'summary').filter(
+    ({ text }) => !parseCell(text).field && !isPeriodOnly(text),
+  );
   const untitledLines = getLines(sections, 'personal').filter(
     ({ text }) =>
       countWords(text) >= MIN_UNTITLED_SUMMARY_WORD_COUNT &&
       !isCapitalized(text) &&
       !/[@\t|]/.test(text),
   );
-  return (summaryLines.length > 0 ? summaryLines : untitledLines)
-    .map((line) => (line.isListItem ? '• ' : '') + line.text.replaceAll('\t', ' '))
-    .join('\n');
+  return (summaryLines.length > 0 ? summaryLines : untitledLines).map(formatLine).join('\n');
 }
 
 function buildSections(parts: Line[][]): Section[] {
@@ -85,8 +67,7 @@ function buildSections(parts: Line[][]): Section[] {
     .map((section) => ({ ...section, lines: removePrivateData(section.lines) }))
     .map(classifyQualifications)
     .map(classifyLanguages);
-  const hasExperience = sections.some((section) => section.kind === 'experience');
-  return hasExperience ? sections : sections.flatMap(splitUntitledExperience);
+  return splitUntitledSections(sections);
 }
 
 /** `parts` holds the lines of each independent part of a document: header, text boxes and body. */

@@ -25,7 +25,8 @@ const PERIOD = new RegExp(
   'iu',
 );
 
-const DURATION = /^ ?\((?: ?\d+ (?:years?|yrs?|months?|mos?),?)+\)/i;
+/** A length of service, such as "(2 years 4 months)" or "· 2 yrs". */
+export const DURATION = /^[ ·(]*(?:\d+ (?:years?|yrs?|months?|mos?),? ?)+(?:\)|$)/i;
 
 export interface Period {
   /** A month such as "2021-03". A year with no month starts in January and ends in December. */
@@ -87,4 +88,10 @@ export function removePeriod({ textBefore, textAfter }: PeriodMatch): string {
   return isInParentheses
     ? textBefore + textAfter.replace(')', ')\t')
     : `${textBefore}\t${textAfter}`;
+}
+
+/** True if `text` has a date or a date range and no other word. */
+export function isPeriodOnly(text: string): boolean {
+  const period = findPeriod(text);
+  return period !== null && !/[\p{L}\d]/u.test(removePeriod(period));
 }

@@ -17,6 +17,7 @@ const DOCUMENT_TITLE =
 const HONORIFIC =
   /^(?:(?:mr|mrs|miss|ms|dr|engr|barr|arc|pharm|prof|chief|alhaji|hajiya|mallam|pastor)\b\.? ?)+/i;
 const POST_NOMINALS = /(?:, ?(?:[A-Z]{2,5}|[BM]\.? ?(?:Sc|Eng|A)\.?|Ph\.?D\.?|Esq\.?))+$/;
+const HEADLINE_SUFFIX = new RegExp(`(?: [–—-] |, [^,]*${ROLE_WORD.source}).*`, 'iu');
 const NAME = /^[\p{L}\p{M}'’.-]+(?:,? [\p{L}\p{M}'’.-]+){0,4}$/u;
 
 function cleanName(text: string): string {
@@ -25,9 +26,8 @@ function cleanName(text: string): string {
     '',
   );
   // In "BELLO, MUSA" the word after the comma is a first name.
-  return (
-    (/^\S+, \S+$/.test(name) ? name : name.replace(POST_NOMINALS, '')).split(/ [–—-] /)[0] ?? ''
-  );
+  const withoutPostNominals = /^\S+, \S+$/.test(name) ? name : name.replace(POST_NOMINALS, '');
+  return withoutPostNominals.replace(HEADLINE_SUFFIX, '');
 }
 
 function isPersonName(text: string): boolean {

@@ -1,5 +1,5 @@
 import type { Line } from '../read/document';
-import { findKeywordKind, getHeadingKind, type SectionKind } from './headings';
+import { cleanHeading, findKeywordKind, getHeadingKind, type SectionKind } from './headings';
 import { getLabelField, isTableHeader } from './labels';
 import { JOB_SUBHEADING, NYSC, ORGANIZATION_WORD, ROLE_WORD } from './vocabulary';
 import { countWords, isUpperCase } from './words';
@@ -12,11 +12,13 @@ export interface Section {
 }
 
 const PAGE_NUMBER =
-  /^(?:.*\bpage \d+(?: of \d+)?|\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?|\d+ \| p ?a ?g ?e)$/i;
+  /^(?:.*\bpage \d+(?: ?(?:\/|of) ?\d+)?|\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?|\d+ \| p ?a ?g ?e)$/i;
 /** Headings that are never a label, a skill or a subheading inside another section. */
 const UNAMBIGUOUS_HEADING =
   /refere|hobbies|experience|employment|education|objective|personal|attended|certifications|^skills|declaration/i;
-const MAX_HEADING_WORD_COUNT = 5;
+const REFEREE_DETAIL = /contact|training|information/i;
+const TITLE_AND_CONTENT = /^(refere\w+(?= [–—-] )|[^:\t]*)[:\t –—-]*(.*)$/i;
+const MAX_HEADING_WORD_COUNT = 7;
 const MIN_NAME_FONT_SIZE = 16;
 
 function hasSameStyle(first: Line, second: Line): boolean {
@@ -29,20 +31,14 @@ function hasSameStyle(first: Line, second: Line): boolean {
 }
 
 /** Finds a heading with words of its own, such as "Clinical Experience", by its style. */
-function findStyledHeadingKind(title: Line, { heading, lines }: Section): SectionKind | null {
-  const isShortPhrase =
-    countWords(title.text) <= MAX_HEADING_WORD_COUNT && !/[\d,.]/.test(title.text);
-  if (!isShortPhrase || ROLE_WORD.test(title.text) || ORGANIZATION_WORD.test(title.text))
-    return null;
-  if (!heading)
-    return isUpperCase(title.text) && /EXPERIENCE$/.test(title.text) ? 'experience' : null;
-  const isHeadingStyle =
-    hasSameStyle(title, heading) &&
-    lines.length > 0 &&
-    !lines.some((line) => hasSameStyle(line, heading));
-  const isCapitalHeading =
-    hasSameStyle(title, heading) && /(?:EXPERIENCE|SKILLS)$/.test(title.text);
-  return isHeadingStyle || isCapitalHeading ? findKeywordKind(title.text) : null;
+function findStyledHeadingKind(title: Line, { kind, heading, lines }: Section): SectionKind | null {
+  const text = cleanHeading(title.text);
+  if (!heading || !hasSameStyle(title, heading)) return null;
+  if (countWords(text) > MAX_HEADING_WORD_COUNT || /[\d,.]/.test(text)) return null;
+  if (ROLE_WORD.test(text) || ORGANIZATION_WORD.test(text)) return null;
+  const isDistinctStyle = lines.length > 0 && !lines.some((line) => hasSameStyle(line, heading));
+  const isSkillsHeading = kind !== 'skills' && text.endsWith('SKILLS');
+  return isDistinctStyle || isSkillsHeading ? findKeywordKind(text) : null;
 }
 
 /** True if `title` labels a value of the current section, as "Qualification" does under Education. */
@@ -50,7 +46,6 @@ function isFieldOfSection(title: Line, content: string, { kind }: Section): bool
   if (kind === 'experience')
     return NYSC.test(title.text) || /^(?:siwes|internship|industrial training)\b/i.test(title.text);
   if (content === '') return false;
-  if (kind === 'referees') return true;
   return (
     (kind === 'education' || kind === 'qualifications') &&
     /^(?:institution|qualification|certificate)(?: obtained| attended)?$/i.test(title.text)
@@ -67,11 +62,22 @@ function isJobSubheading(title: Line, { kind, lines }: Section): boolean {
   );
 }
 
+/** A referee's own lines, such as "Contact: …" or a department, may read like headings. */
+function endsReferees(title: Line, content: string, { heading, lines }: Section): boolean {
+  const isHeadingStyle = heading !== null && hasSameStyle(title, heading);
+  if (UNAMBIGUOUS_HEADING.test(title.text)) return isHeadingStyle || content === '';
+  const isBodyStyle = lines.some((line) => hasSameStyle(line, title));
+  if (content !== '') return isHeadingStyle && !isBodyStyle && !getLabelField(title.text);
+  return (
+    isUpperCase(title.text) || (isHeadingStyle && !(isBodyStyle && REFEREE_DETAIL.test(title.text)))
+  );
+}
+
 function findSectionKind(title: Line, content: string, current: Section): SectionKind | null {
   const kind = getHeadingKind(title.text);
   if (!kind) return content === '' ? findStyledHeadingKind(title, current) : null;
   const isHeadingStyle = current.heading ? hasSameStyle(title, current.heading) : true;
-  if (current.kind === 'referees' && isHeadingStyle && !getLabelField(title.text)) return kind;
+  if (current.kind === 'referees') return endsReferees(title, content, current) ? kind : null;
   if (isFieldOfSection(title, content, current) || isJobSubheading(title, current)) return null;
   if (isHeadingStyle || kind === 'referees') return kind;
   if (title.isListItem) return null;
@@ -93,7 +99,7 @@ export function splitSections(lines: Line[]): Section[] {
   const sections = [current];
   const nameLine = findNameLine(lines);
   for (const line of lines.filter(({ text }) => !PAGE_NUMBER.test(text))) {
-    const [, titleText = '', content = ''] = /^([^:\t]*)[:\t -]*(.*)$/.exec(line.text) ?? [];
+    const [, titleText = '', content = ''] = TITLE_AND_CONTENT.exec(line.text) ?? [];
     const title = { ...line, text: titleText.trim() };
     const kind = findSectionKind(title, content, current);
     if (!kind) {

@@ -24,7 +24,7 @@ export const ROLE_WORD = createWordPattern(`
 `);
 
 export const SCHOOL_WORD = createWordPattern(`
-  academy college institute polytechnic poly schools? seminary university varsity
+  academy college [eé]cole institut[eo]? polytechnic poly schools? seminary universi\\p{L}+ varsity
   unilag uniben unilorin uniport unical unijos unizik lasu lautech futa futo yabatech oau unn
 `);
 

@@ -37,13 +37,13 @@ export function convertCapitals(text: string, acronym?: RegExp): string {
   });
 }
 
-/** Removes the separators and empty brackets that remain around text cut from a line. */
+/** Removes the separators, icons and empty brackets that remain around text cut from a line. */
 export function trimPunctuation(text: string): string {
   return text
     .replace(/[([][\s,–—-]*[)\]]/g, '')
     .replace(/[ ,;–—-]+\)/g, ')')
     .replace(/ {2,}/g, ' ')
-    .replace(/^(?:[\s,;:|·•)–—-]|\.(?!\p{L}))+|[\s,;:|·•(–—-]+$/gu, '')
+    .replace(/^(?:[\s\p{So},;:|·•)–—-]|\.(?!\p{L}))+|[\s,;:|·•(–—-]+$/gu, '')
     .replace(/^\(([^()]*)\)$/, '$1')
     .replace(/(?<!\b(?:Ltd|Inc|Co|Nig|Sc|Ed|Eng|\p{L}))\.$/u, '');
 }

@@ -1,5 +1,6 @@
 import { getHeadingKind } from '../parse/headings';
 import { getLabelField } from '../parse/labels';
+import { isPeriodOnly } from '../parse/periods';
 import type { PdfPage, TextRun } from './document';
 
 // Lengths in points.
@@ -12,6 +13,14 @@ export interface Column {
   runs: TextRun[];
   /** The x coordinate at which text wraps. */
   right: number;
+}
+
+interface Gutter {
+  x: number;
+  top: number;
+  bottom: number;
+  /** The text on both sides. */
+  runs: TextRun[];
 }
 
 function createColumn(runs: TextRun[], minRight: number): Column {
@@ -36,12 +45,13 @@ function findGutter(runs: TextRun[], x: number, baseline: number): Gutter {
   };
 }
 
-interface Gutter {
-  x: number;
-  top: number;
-  bottom: number;
-  /** The text on both sides. */
-  runs: TextRun[];
+/** True if the left side starts with the dates of the entries on the right, and not with a heading. */
+function isDateColumn({ x, runs }: Gutter): boolean {
+  const [first] = runs
+    .filter((run) => run.left < x && (isSectionHeading(run) || isPeriodOnly(run.text)))
+    .sort((one, other) => one.baseline - other.baseline);
+  if (!first || isSectionHeading(first)) return false;
+  return runs.some((run) => run.left >= x && Math.abs(run.baseline - first.baseline) < TOLERANCE);
 }
 
 function separatesSections({ x, runs }: Gutter): boolean {
@@ -69,7 +79,7 @@ export function findColumns({ runs, width }: PdfPage): Column[] {
     .flatMap(({ left, baseline }) =>
       HEADING_INDENTS.map((indent) => findGutter(runs, left - indent - TOLERANCE, baseline)),
     )
-    .filter(separatesSections)
+    .filter((candidate) => separatesSections(candidate) && !isDateColumn(candidate))
     .sort((first, second) => second.runs.length - first.runs.length);
   if (!gutter) return [createColumn(runs, pageRight)];
   return [

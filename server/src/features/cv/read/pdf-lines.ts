@@ -1,8 +1,10 @@
 import { getHeadingKind, type SectionKind } from '../parse/headings';
 import { DUTY_START } from '../parse/vocabulary';
+import { isUpperCase } from '../parse/words';
 import type { Line, PdfPage, TextRun } from './document';
 import { createLines, LIST_MARKER } from './lines';
 import { findColumns, type Column } from './pdf-columns';
+import { removeHeadersAndFooters } from './pdf-margins';
 
 /** The largest distance between the baselines of one paragraph, as a multiple of the font size. */
 const MAX_LINE_HEIGHT = 1.8;
@@ -58,7 +60,8 @@ function isContinuation(
   if (LIST_MARKER.test(run.text) && !/^[–-] (?:\w+ )?(?:\d{4}|present|date)$/i.test(run.text))
     return false;
   const hasSameFont = lastRun.lastFontKey === run.fontKey;
-  if (hasSameFont && getHeadingKind(`${paragraph.text} ${run.text}`)) return true;
+  const hasSameCase = isUpperCase(paragraph.text) === isUpperCase(run.text);
+  if (hasSameFont && hasSameCase && getHeadingKind(`${paragraph.text} ${run.text}`)) return true;
   if (getHeadingKind(paragraph.text)) return false;
 
   const firstWordLength = run.text.search(/[ -]|$/) + 2;
@@ -121,7 +124,7 @@ function convertRow(row: Paragraph[]): Line[] {
 
 /** Rebuilds the paragraphs and table rows that a PDF stores only as positioned text. */
 export function buildPdfLines(pages: PdfPage[]): Line[] {
-  return pages
+  return removeHeadersAndFooters(pages)
     .flatMap(findColumns)
     .flatMap((column) => groupIntoRows(buildParagraphs(column)))
     .flatMap(convertRow);

@@ -1,7 +1,7 @@
 import { getDocumentProxy } from 'unpdf';
 import { CvRefusalError } from '../refusals';
 import type { PdfPage, TextRun } from './document';
-import { LIST_MARKER } from './lines';
+import { isLetterSpaced, LIST_MARKER } from './lines';
 
 // Distances between two text items, as multiples of the font size.
 const MIN_SPACE_WIDTH = 0.15;
@@ -54,9 +54,11 @@ function joinRuns(run: TextRun, next: TextRun): TextRun {
   // Shadowed and artificially bold text is drawn twice.
   if (isInside && run.text.endsWith(next.text)) return run;
   const hasSpace = next.left - run.right > next.fontSize * MIN_SPACE_WIDTH;
+  // Two spaces keep the boundary between letter-spaced words.
+  const space = isLetterSpaced(run.text) && isLetterSpaced(next.text) ? '  ' : ' ';
   return {
     ...(isListMarker(run) || run.text.length === 1 ? next : run),
-    text: run.text + (hasSpace ? ' ' : '') + next.text,
+    text: run.text + (hasSpace ? space : '') + next.text,
     left: run.left,
     right: Math.max(run.right, next.right),
     lastFontKey: next.fontKey,
