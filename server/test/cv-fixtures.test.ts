@@ -16,6 +16,16 @@ test('every field of the sample CVs is correct, except a name whose surname is f
   ]);
 });
 
+test.each([
+  ['cvs-b', 288],
+  ['cvs-c', 101],
+  ['cvs-d', 92],
+])('the set %s has at least %i correct fields', async (name, minCount) => {
+  const results = await scoreCvs(join(DIRECTORY, '..', name));
+
+  expect(results.filter((result) => result.isCorrect).length).toBeGreaterThanOrEqual(minCount);
+});
+
 describe.each(fileNames)('%s', async (fileName) => {
   const truth = JSON.parse(
     readFileSync(join(DIRECTORY, fileName.replace(/\w+$/, 'truth.json')), 'utf8'),
