@@ -1,3 +1,4 @@
+import { LIMITS } from '@portal/domain/limits';
 import { applyLimits } from './apply-limits';
 import { parseExportedCv } from './parse/exported-cv';
 import { parseCv, type ParsedCv } from './parse/parse-cv';
@@ -7,9 +8,8 @@ import { readPdfPages } from './read/pdf-runs';
 import { readDoc, readDocx } from './read/word';
 import { CvRefusalError } from './refusals';
 
-// In characters. A scanner app's watermark is under the minimum; the maximum is about 30 pages.
+// In characters. A scanner app's watermark is under this minimum.
 const MIN_PAGE_TEXT_LENGTH = 40;
-const MAX_TEXT_LENGTH = 100_000;
 
 function refuseUnreadableFile(error: unknown): never {
   throw error instanceof CvRefusalError ? error : new CvRefusalError('damaged');
@@ -25,7 +25,7 @@ async function extractFromPdf(content: Buffer): Promise<ParsedCv> {
   if (exportedCv) return exportedCv;
   if (pages.every(({ runs }) => countCharacters(runs) < MIN_PAGE_TEXT_LENGTH))
     throw new CvRefusalError('scanned');
-  if (countCharacters(pages.flatMap(({ runs }) => runs)) > MAX_TEXT_LENGTH)
+  if (countCharacters(pages.flatMap(({ runs }) => runs)) > LIMITS.cvTextLength)
     throw new CvRefusalError('tooLarge');
   return parseCv([buildPdfLines(pages)]);
 }
@@ -34,7 +34,7 @@ async function extractFromWord(content: Buffer, readParts: typeof readDocx): Pro
   const parts = await readParts(content).catch(refuseUnreadableFile);
   const textLength = countCharacters(parts.flat());
   if (textLength === 0) throw new CvRefusalError('noText');
-  if (textLength > MAX_TEXT_LENGTH) throw new CvRefusalError('tooLarge');
+  if (textLength > LIMITS.cvTextLength) throw new CvRefusalError('tooLarge');
   return parseCv(parts);
 }
 

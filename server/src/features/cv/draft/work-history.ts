@@ -1,6 +1,5 @@
+import { LIMITS } from '@portal/domain/limits';
 import type { ExperienceEntry } from '@portal/domain/resumes';
-
-const MAX_YEARS_EXPERIENCE = 60;
 
 function getMonthIndex(month: string): number {
   return 12 * Number(month.slice(0, 4)) + Number(month.slice(5));
@@ -16,7 +15,7 @@ export function countYearsWorked(jobs: ExperienceEntry[], currentMonth: string):
   }
   return workedMonths.size === 0
     ? null
-    : Math.min(MAX_YEARS_EXPERIENCE, Math.floor(workedMonths.size / 12));
+    : Math.min(LIMITS.yearsExperience, Math.floor(workedMonths.size / 12));
 }
 
 /** CVs list jobs in either order. An ongoing job is the latest. */

@@ -1,13 +1,12 @@
 import type { CvExportSource } from '@portal/domain/cv-paths';
-import type { Context } from '../../../context';
 import { createNotFoundError } from '../../../errors';
 import { selectApplications } from '../../applications/queries';
-import type { Viewer } from '../../auth/sessions';
+import type { ViewerContext } from '../../auth/sessions';
 import { viewCandidate } from '../../candidates/view-candidate';
 import { getOwnResume } from '../../resumes/save';
 import type { PrintableResume } from './render-pdf';
 
-type LoadResume = (ctx: Context & { viewer: Viewer }, id: string) => Promise<PrintableResume>;
+type LoadResume = (ctx: ViewerContext, id: string) => Promise<PrintableResume>;
 
 /** Each loader throws NOT_FOUND unless the viewer may read the resume. */
 export const RESUME_LOADERS: Record<CvExportSource, LoadResume> = {

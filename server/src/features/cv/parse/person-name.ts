@@ -1,3 +1,4 @@
+import { foldText } from '@portal/domain/fold-text';
 import type { Line } from '../read/document';
 import { getHeadingKind } from './headings';
 import { getLabelField, parseCell, type LabelField } from './labels';
@@ -84,7 +85,7 @@ function findNameByEmail(lines: Line[]): string {
   const mailbox =
     /[\w.]+(?=@)/.exec(cells.find((cell) => cell.includes('@')) ?? '')?.[0].toLowerCase() ?? '';
   const isInMailbox = (word: string): boolean =>
-    word.length > 2 && mailbox.includes(word.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase());
+    word.length > 2 && mailbox.includes(foldText(word));
   return (
     cells.find(
       (cell) => cell.includes(' ') && isPersonName(cell) && cell.split(' ').some(isInMailbox),
