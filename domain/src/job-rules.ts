@@ -17,7 +17,7 @@ const t = defineStrings('jobRules', {
 });
 
 /** A deadline includes its whole day in Lagos. */
-export function hasDeadlinePassed(deadline: string | null | undefined, now: Date): boolean {
+function hasDeadlinePassed(deadline: string | null | undefined, now: Date): boolean {
   return typeof deadline === 'string' && deadline < getLagosDate(now);
 }
 
