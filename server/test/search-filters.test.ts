@@ -12,7 +12,7 @@ const { server, employer, insertJobs, searchJobs, findTitles } = await startSear
 const NOW = server.clock.now();
 const OCCUPATION = 'welder';
 const WORDS = [OCCUPATION, 'crane', 'marine', 'night'];
-const CENTRE = { lat: 6.6, lng: 3.35 };
+const CENTER = { lat: 6.6, lng: 3.35 };
 
 const stateArbitrary = fc.constantFrom('LA', 'KN', 'RI');
 const sharedFields = {
@@ -70,7 +70,7 @@ const FILTER_PREDICATES = {
   qualification: (job, qualification) => getRank(job.minQualification) <= getRank(qualification),
   isOpenToNysc: (job, isRequired) => !isRequired || job.isOpenToNysc,
   isVerifiedOnly: (job, isRequired) => !isRequired || job.companyId !== employer.companyId,
-  radiusKm: (job, radiusKm) => job.workMode !== 'remote' && getDistanceKm(CENTRE, job) <= radiusKm,
+  radiusKm: (job, radiusKm) => job.workMode !== 'remote' && getDistanceKm(CENTER, job) <= radiusKm,
 };
 
 function scanJobs(jobs, filter, words, sort) {
@@ -128,8 +128,8 @@ test('filters, order, count and paging equal a brute-force scan', async () => {
       wordsArbitrary,
       sortArbitrary,
       async (filter, words, sort) => {
-        const centre = filter.radiusKm && { nearLat: CENTRE.lat, nearLng: CENTRE.lng };
-        const criteria = { ...filter, ...centre, keyword: words.join(' '), sort };
+        const center = filter.radiusKm && { nearLat: CENTER.lat, nearLng: CENTER.lng };
+        const criteria = { ...filter, ...center, keyword: words.join(' '), sort };
         const expectedIds = scanJobs(jobs, filter, words, sort).map(({ id }) => id);
 
         const firstPage = await searchJobs(criteria);
