@@ -14,7 +14,7 @@ export interface PickedFile {
 }
 
 export async function pickDocument(mimeTypes: string[]): Promise<PickedFile | undefined> {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
+  const { assets } = await getDocumentAsync({ type: mimeTypes });
   return assets?.[0];
 }
 

@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomBytes } from './random-bytes';
 
 /** Returns 96 random bits as hex. Browsers withhold `randomUUID` from pages served over HTTP. */
 export function createRandomId(): string {
