@@ -6,7 +6,10 @@ const CHUNK_DIRECTORY = '/_expo/static/js/web/';
 async function cacheLoadedChunks(): Promise<void> {
   const urls = performance.getEntriesByType('resource').map((entry) => entry.name);
   await Promise.allSettled(
-    urls.filter((url) => url.includes(CHUNK_DIRECTORY)).map((url) => fetch(url)),
+    urls
+      .filter((url) => url.includes(CHUNK_DIRECTORY))
+      // An unread body keeps the worker busy, which delays the next version's activation.
+      .map((url) => fetch(url).then((response) => response.arrayBuffer())),
   );
 }
 
