@@ -6,6 +6,11 @@ const APPLICATION_ID = process.env.APP_ID ?? 'ng.jobportal.app';
 const serverUrl = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 const linkHost = serverUrl?.protocol === 'https:' ? serverUrl.host : undefined;
 
+if (process.env.EAS_BUILD_PLATFORM === 'android' && !process.env.GOOGLE_MAPS_API_KEY)
+  throw new Error(
+    'GOOGLE_MAPS_API_KEY is not set. Without it, Android crashes when it shows a map',
+  );
+
 const config: ExpoConfig = {
   name: 'Nigerian Job Portal',
   slug: 'nigerian-job-portal',
@@ -28,6 +33,9 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // The system's pickers need no storage permission.
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     intentFilters: linkHost
       ? [
