@@ -2,9 +2,11 @@ import { router, useIsFocused, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/api/connectivity';
+import { FormScrollView } from '@/platform/form-scroll-view';
+import { useSystemBack } from '@/platform/system-back';
 import { usePageTitle } from '@/platform/page-title';
 import { BrandMark } from './brand-mark';
 import { IconButton } from './button';
@@ -12,7 +14,8 @@ import { Icon } from './icon';
 import { Row, Stack, useCardStyle } from './layout';
 import { useUiStrings } from './strings';
 import { Heading, Text } from './text';
-import { useColors, useIsDesktop } from './theme';
+import { useColors, useIsDesktop, useIsNarrow } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const MAX_WIDTHS = { compact: 520, narrow: 760, wide: 1280 };
 
@@ -22,6 +25,8 @@ export interface ScreenProps {
   pageTitle?: string;
   /** Where Back leads when there is no history. A top-level screen has none. */
   parentHref?: Href;
+  /** Runs instead of leaving the screen, for one that has steps. */
+  onBack?: () => void;
   actions?: ReactNode;
   width?: keyof typeof MAX_WIDTHS;
   children: ReactNode;
@@ -35,7 +40,9 @@ export function goBack(parentHref: Href): void {
 export function OfflineBanner(): ReactNode {
   const t = useUiStrings();
   const colors = useColors();
-  if (useIsOnline()) return null;
+  const isOnline = useIsOnline();
+  useAnnouncement(useIsFocused() && !isOnline ? t('offline') : undefined);
+  if (isOnline) return null;
   return (
     <Row
       role="alert"
@@ -59,6 +66,7 @@ export function Screen({
   title,
   pageTitle = title,
   parentHref,
+  onBack = parentHref ? () => goBack(parentHref) : undefined,
   actions,
   width = 'narrow',
   children,
@@ -66,20 +74,19 @@ export function Screen({
   const t = useUiStrings();
   const colors = useColors();
   const isDesktop = useIsDesktop();
+  const isNarrow = useIsNarrow();
   const isFocused = useIsFocused();
   usePageTitle(pageTitle);
+  useSystemBack(onBack);
   return (
-    <KeyboardAvoidingView
+    <SafeAreaView
       role="main"
       aria-hidden={!isFocused}
-      behavior="padding"
+      // The tab bar covers the bottom inset of a top-level screen.
+      edges={parentHref || isDesktop ? undefined : ['top', 'left', 'right']}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      {/* The tab bar covers the bottom inset of a top-level screen. */}
-      <SafeAreaView
-        edges={parentHref || isDesktop ? undefined : ['top', 'left', 'right']}
-        style={styles.fill}
-      >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <OfflineBanner />
         <View style={[styles.column, { maxWidth: MAX_WIDTHS[width] }]}>
           <Row
@@ -89,10 +96,10 @@ export function Screen({
               { paddingLeft: parentHref ? 4 : 16 },
             ]}
           >
-            {parentHref ? (
-              <IconButton label={t('back')} icon={ArrowLeft} onPress={() => goBack(parentHref)} />
+            {onBack ? (
+              <IconButton label={t('back')} icon={ArrowLeft} onPress={onBack} />
             ) : (
-              !isDesktop && <BrandMark />
+              !isDesktop && !isNarrow && <BrandMark />
             )}
             <Heading
               level={1}
@@ -106,21 +113,21 @@ export function Screen({
           </Row>
           {children}
         </View>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 }
 
 /** The scrolling body of a screen or of a detail pane. */
 export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView
+    <FormScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -1,13 +1,17 @@
 import { RADII } from '@portal/domain/design-tokens';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/platform/form-scroll-view';
+import { Modal } from '@/platform/modal';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
 import { useUiStrings } from './strings';
 import { Heading } from './text';
 import { useColors, useIsDesktop } from './theme';
+import { useDebouncedValue } from './use-debounced-value';
 
 interface SheetProps {
   title: string;
@@ -22,29 +26,29 @@ interface SheetProps {
 /** Lets a sheet hide the one that it covers from screen readers. */
 const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
 
-/** A bottom sheet on phones and a centred dialog on desktops. It is open while it is mounted. */
+/**
+ * A bottom sheet on phones and a centred dialog on desktops. It is open while it is mounted and its
+ * screen is focused. Close a nested sheet before its parent: iOS freezes if both unmount together.
+ */
 export function Sheet({ title, onClose, header, footer, children }: SheetProps): ReactNode {
   const t = useUiStrings();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isDesktop = useIsDesktop();
   const [isCovered, setIsCovered] = useState(false);
+  // When the screen loses focus, the debounce lets a nested sheet close first.
+  const wasCovered = useDebouncedValue(isCovered);
+  const isOpen = useIsFocused() || wasCovered;
   const setParentCovered = use(CoverContext);
   useEffect(() => {
-    setParentCovered?.(true);
+    setParentCovered?.(isOpen);
     return () => setParentCovered?.(false);
-  }, [setParentCovered]);
+  }, [setParentCovered, isOpen]);
 
+  if (!isOpen) return null;
   return (
     <CoverContext value={setIsCovered}>
-      <Modal
-        aria-hidden={isCovered}
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label={title}
-        onRequestClose={onClose}
-      >
+      <Modal isCovered={isCovered} transparent aria-label={title} onRequestClose={onClose}>
         <View
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           onStartShouldSetResponder={() => true}
@@ -52,12 +56,15 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
         />
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the panel's bottom inset.
+          keyboardVerticalOffset={-insets.bottom}
           style={[
             styles.container,
             { paddingTop: insets.top + 24, justifyContent: isDesktop ? 'center' : 'flex-end' },
           ]}
         >
           <View
+            onAccessibilityEscape={onClose}
             style={[
               styles.panel,
               isDesktop && styles.dialog,
@@ -70,9 +77,12 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
               <IconButton label={t('close')} icon={X} onPress={onClose} />
             </Row>
             {header !== undefined && <View style={styles.header}>{header}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <FormScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
-            </ScrollView>
+            </FormScrollView>
             {footer ? (
               <Stack gap={8} padding={16} style={{ borderTopWidth: 1, borderColor: colors.border }}>
                 {footer}

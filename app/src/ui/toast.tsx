@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Text } from './text';
 import { useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export function showToast(message: string, type: 'success' | 'notice' | 'error' = 'success'): void {
   Toast.show({ type, text1: message, visibilityTime: type === 'success' ? 3_000 : 8_000 });
@@ -12,11 +13,11 @@ export function showToast(message: string, type: 'success' | 'notice' | 'error' 
 
 function ToastMessage({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
   const colors = useColors();
+  useAnnouncement(isVisible ? text1 : undefined);
   if (!isVisible) return null;
   return (
     <View
       role="alert"
-      aria-live="polite"
       style={[styles.toast, { backgroundColor: type === 'error' ? colors.danger : colors.text }]}
     >
       <Text size="small" weight="medium" color="surface">

@@ -9,7 +9,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+/** Only browsers read these attributes, so phones get them as the selected state. */
+interface SelectionProps {
+  'aria-current'?: boolean | 'page';
+  'aria-pressed'?: boolean;
+}
+
+export interface TouchableProps extends Omit<PressableProps, 'style'>, SelectionProps {
   /** Makes the control a link. */
   href?: Href;
   /** Runs instead of following `href`. The link can still be opened in a new tab. */
@@ -22,11 +28,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 function FeedbackPressable({
   baseStyle,
   ...props
-}: PressableProps & { baseStyle: StyleProp<ViewStyle> }): ReactNode {
+}: PressableProps & SelectionProps & { baseStyle: StyleProp<ViewStyle> }): ReactNode {
   const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       role="button"
+      accessibilityState={{ selected: Boolean(props['aria-current'] ?? props['aria-pressed']) }}
       {...props}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}

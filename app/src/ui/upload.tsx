@@ -1,6 +1,8 @@
+import UploadIcon from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { getErrorMessage } from '@/api/errors';
 import { uploadFile } from '@/api/files';
+import { createStringsHook } from '@/i18n';
 import type { PickedFile } from '@/platform/file-picker';
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
@@ -8,7 +10,10 @@ import { Stack } from './layout';
 import { ProgressBar } from './progress-bar';
 import { useUiStrings } from './strings';
 import { MutedText } from './text';
-import UploadIcon from 'lucide-react-native/icons/upload';
+
+const useStrings = createStringsHook('upload', {
+  unreadable: 'We could not open that file. Save it to this device, then choose it again.',
+});
 
 export interface StoredFile {
   key: string;
@@ -35,7 +40,9 @@ export function UploadButton<Result = StoredFile>({
   ...buttonProps
 }: UploadButtonProps<Result>): ReactNode {
   const t = useUiStrings();
+  const tUpload = useStrings();
   const [transfer, setTransfer] = useState<Transfer>();
+  const [isUnreadable, setIsUnreadable] = useState(false);
 
   async function sendFile(file: PickedFile | undefined): Promise<void> {
     if (!file) return;
@@ -50,6 +57,12 @@ export function UploadButton<Result = StoredFile>({
     }
   }
 
+  function chooseFile(): void {
+    setIsUnreadable(false);
+    // A picker rejects when it cannot copy the file, such as one that is only in cloud storage.
+    pickFile().then(sendFile, () => setIsUnreadable(true));
+  }
+
   if (transfer && transfer.errorMessage === undefined) {
     const label = t('uploading', { name: transfer.file.name });
     return (
@@ -61,6 +74,7 @@ export function UploadButton<Result = StoredFile>({
   }
   return (
     <Stack gap={8}>
+      {isUnreadable && <Banner tone="danger" message={tUpload('unreadable')} />}
       {transfer?.errorMessage !== undefined && (
         <Banner tone="danger" message={transfer.errorMessage}>
           <Button
@@ -76,7 +90,7 @@ export function UploadButton<Result = StoredFile>({
         icon={UploadIcon}
         {...buttonProps}
         requiresNetwork
-        onPress={() => void pickFile().then(sendFile)}
+        onPress={chooseFile}
       />
     </Stack>
   );

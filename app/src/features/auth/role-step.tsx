@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { api, SKIP_INVALIDATION } from '@/api/client';
 import { createStringsHook } from '@/i18n';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Icon } from '@/ui/icon';
 import { LinkCard } from '@/ui/link-card';
 import { ScreenBody, ScreenFooter } from '@/ui/screen';
@@ -60,12 +61,14 @@ export function RoleStep({ initialRole }: { initialRole?: Role }): ReactNode {
             {t(`${role}Confirm`)}
           </Text>
           <MutedText>{t('warning')}</MutedText>
-          <Button
-            label={t('confirm')}
-            requiresNetwork
-            isLoading={chooseRole.isPending}
-            onPress={() => chooseRole.mutate(role)}
-          />
+          <ButtonRow>
+            <Button
+              label={t('confirm')}
+              requiresNetwork
+              isLoading={chooseRole.isPending}
+              onPress={() => chooseRole.mutate(role)}
+            />
+          </ButtonRow>
         </ScreenFooter>
       )}
     </>

@@ -58,6 +58,7 @@ export function SignInScreen(): ReactNode {
     <Screen
       title={t(step)}
       parentHref="/jobs"
+      onBack={step === 'code' ? changeEmail : undefined}
       width={step === 'seeker' || step === 'employer' ? 'narrow' : 'compact'}
     >
       {step === 'email' && <EmailStep nextPath={nextPath} onSent={setEmail} />}

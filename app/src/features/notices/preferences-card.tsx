@@ -1,11 +1,11 @@
 import { CHANNELS, OPTIONAL_CATEGORIES } from '@portal/domain/notices';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { trpc, type Inputs } from '@/api/client';
 import { useIsOnline } from '@/api/connectivity';
 import { createStringsHook } from '@/i18n';
 import { Checkbox } from '@/ui/form/checkbox';
-import { Card, Row } from '@/ui/layout';
+import { Card, Divider, Row, Stack } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { MutedText, Text } from '@/ui/text';
 import { enablePush } from './push';
@@ -14,6 +14,8 @@ const useStrings = createStringsHook('noticePreferences', {
   title: 'Notifications',
   hint: 'Push goes to the phone app. We always send sign-in codes and fraud warnings.',
 });
+
+const COLUMN_WIDTH = 60;
 
 type Preference = Inputs['notices']['setPreference'];
 
@@ -50,24 +52,44 @@ export function PreferencesCard({ isSeeker }: { isSeeker: boolean }): ReactNode 
       {(muted) => (
         <Card title={t('title')} gap={4}>
           <MutedText>{t('hint')}</MutedText>
-          {categories.map(({ value: category, label }) => (
-            <Row key={category} wrap gap={12} style={{ rowGap: 0 }}>
-              <Text size="small" weight="medium" style={{ flexGrow: 1 }}>
+          <Row gap={0} justify="flex-end" aria-hidden>
+            {CHANNELS.getOptions().map(({ value, label }) => (
+              <MutedText
+                key={value}
+                size="caption"
+                weight="medium"
+                align="center"
+                maxFontSizeMultiplier={1.5}
+                style={{ width: COLUMN_WIDTH }}
+              >
                 {label}
-              </Text>
-              {CHANNELS.getOptions().map(({ value: channel, label: channelLabel }) => (
-                <Checkbox
-                  key={channel}
-                  label={channelLabel}
-                  aria-label={`${channelLabel}: ${label}`}
-                  disabled={!isOnline}
-                  isChecked={
-                    !muted.some((entry) => entry.category === category && entry.channel === channel)
-                  }
-                  onChange={(isEnabled) => setPreference.mutate({ category, channel, isEnabled })}
-                />
-              ))}
-            </Row>
+              </MutedText>
+            ))}
+          </Row>
+          {categories.map(({ value: category, label }) => (
+            <Fragment key={category}>
+              <Divider />
+              <Row gap={0}>
+                <Text fill>{label}</Text>
+                {CHANNELS.getOptions().map(({ value: channel, label: channelLabel }) => (
+                  <Stack key={channel} align="center" style={{ width: COLUMN_WIDTH }}>
+                    <Checkbox
+                      label=""
+                      aria-label={`${channelLabel}: ${label}`}
+                      disabled={!isOnline}
+                      isChecked={
+                        !muted.some(
+                          (entry) => entry.category === category && entry.channel === channel,
+                        )
+                      }
+                      onChange={(isEnabled) =>
+                        setPreference.mutate({ category, channel, isEnabled })
+                      }
+                    />
+                  </Stack>
+                ))}
+              </Row>
+            </Fragment>
           ))}
         </Card>
       )}

@@ -14,6 +14,7 @@ import { trpc } from '@/api/client';
 import { createStringsHook } from '@/i18n';
 import { MapView } from '@/platform/map';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Sheet } from '@/ui/sheet';
 import { MutedText } from '@/ui/text';
 import { CentrePin, MapFrame } from './map-frame';
@@ -56,7 +57,11 @@ export function PinSheet({ initialArea, state, onConfirm, onClose }: PinSheetPro
     <Sheet
       title={t('title')}
       onClose={onClose}
-      footer={<Button label={t('confirm')} disabled={!visibleArea} onPress={confirmPin} />}
+      footer={
+        <ButtonRow>
+          <Button label={t('confirm')} disabled={!visibleArea} onPress={confirmPin} />
+        </ButtonRow>
+      }
     >
       <MutedText>{t('hint')}</MutedText>
       <MapFrame height={Math.round(height * MAP_HEIGHT_SHARE)}>
