@@ -11,7 +11,11 @@ async function saveJobInApp() {
   await createResume(seeker);
   await launchApp(`/jobs/${job.id}`, seeker);
   await pressControl('button', 'Add Junior Accountant to favourites');
-  await waitFor(() => expect(storage.getItem('query-cache')).toContain('favouriteId'));
+  await waitFor(() => {
+    // The persister's last write of the previous test can arrive after this test has started.
+    expect(storage.getItem('query-cache')).toContain(seeker.email);
+    expect(storage.getItem('query-cache')).toContain('favouriteId');
+  });
   return { employer, job };
 }
 

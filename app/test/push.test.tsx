@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { clearSession } from '@/features/auth/session';
 import { createEmployer, createResume, createSeeker, publishJob } from '../../test/builders';
 import { launchApp, pressControl, server } from './support/app';
 
@@ -16,6 +17,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   getLastNotificationResponse: jest.fn(() => null),
+  dismissAllNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
 }));
@@ -41,4 +43,14 @@ test('the notification that launched the app opens its screen', async () => {
   await launchApp('/', await createSeeker(server));
 
   expect(await screen.findByText(job.description)).toBeOnTheScreen();
+});
+
+test("the end of a session removes the account's notifications from the tray", async () => {
+  const seeker = await createSeeker(server);
+  await launchApp('/menu', seeker);
+  await screen.findByText(seeker.email);
+
+  await clearSession(seeker.id);
+
+  await waitFor(() => expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled());
 });

@@ -4,11 +4,13 @@ import { createTRPCClient, httpBatchLink, type TRPCLink } from '@trpc/client';
 import { tap } from '@trpc/server/observable';
 import { createTRPCOptionsProxy } from '@trpc/tanstack-react-query';
 import { getAuthorizationHeaders, SERVER_URL } from '@/platform/server';
-import { fetchFromServer } from './connectivity';
+import { fetchFromServer, probeServer } from './connectivity';
 import { invalidateTopics } from './invalidation';
 import { queryClient } from './query-client';
 
 export type { Inputs, Outputs } from '@portal/server/router';
+
+const REQUEST_TIMEOUT_MS = 30_000;
 
 /** Call options for a frequent write whose caller updates the cache itself. */
 export const SKIP_INVALIDATION = { context: { skipInvalidation: true } };
@@ -29,6 +31,11 @@ const invalidationLink: TRPCLink<AppRouter> =
       }),
     );
 
+async function bufferResponse(response: Response): Promise<Response> {
+  if (response.status >= 500) void probeServer();
+  return new Response(await response.text(), { status: response.status });
+}
+
 /** Calls procedures directly. Forms submit through it. */
 export const api = createTRPCClient<AppRouter>({
   links: [
@@ -38,7 +45,12 @@ export const api = createTRPCClient<AppRouter>({
       maxItems: LIMITS.batchCallCount,
       maxURLLength: 7_000,
       headers: getAuthorizationHeaders,
-      fetch: (url, init) => fetchFromServer(url as string, init),
+      fetch: (url, init) =>
+        fetchFromServer(url as string, {
+          ...init,
+          timeoutMs: REQUEST_TIMEOUT_MS,
+          readResponse: bufferResponse,
+        }),
     }),
   ],
 });

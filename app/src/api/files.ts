@@ -1,12 +1,13 @@
 import { getFileTooLargeMessage } from '@portal/domain/files';
 import { LIMITS } from '@portal/domain/limits';
-import { saveResponse } from '@/platform/download';
+import { saveFile, type FileContent } from '@/platform/download';
 import type { PickedFile } from '@/platform/file-picker';
 import { getAuthorizationHeaders, SERVER_URL } from '@/platform/server';
 import { fetchFromServer } from './connectivity';
 import { createResponseError, RefusalError } from './errors';
 
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 3 * 60_000;
 
 /** Posts `file` to `path` and returns the JSON response. XMLHttpRequest reports progress; fetch does not. */
 export function uploadFile<Result>(
@@ -43,8 +44,19 @@ export function uploadFile<Result>(
   });
 }
 
-export async function downloadFile(path: string, fileName: string): Promise<void> {
-  const response = await fetchFromServer(SERVER_URL + path, { headers: getAuthorizationHeaders() });
+async function readFileContent(response: Response): Promise<FileContent> {
   if (!response.ok) throw createResponseError(await response.json());
-  await saveResponse(response, fileName.slice(-80).replace(/[^\p{L}\p{M}\p{N}.]+/gu, '-'));
+  return {
+    bytes: await response.arrayBuffer(),
+    mimeType: response.headers.get('content-type')?.split(';')[0],
+  };
+}
+
+export async function downloadFile(path: string, fileName: string): Promise<void> {
+  const content = await fetchFromServer(SERVER_URL + path, {
+    headers: getAuthorizationHeaders(),
+    timeoutMs: DOWNLOAD_TIMEOUT_MS,
+    readResponse: readFileContent,
+  });
+  await saveFile(content, fileName.slice(-80).replace(/[^\p{L}\p{M}\p{N}.]+/gu, '-'));
 }

@@ -4,7 +4,7 @@ import {
   SESSION_ENDED_CLOSE_CODE,
   type LiveMessage,
 } from '@portal/domain/live';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { openWebSocket, SERVER_URL } from '@/platform/server';
 import { probeServer } from './connectivity';
 import { invalidateLiveQueries, invalidateTopics } from './invalidation';
@@ -17,7 +17,9 @@ export function startLiveConnection(onSessionEnded: () => void): () => void {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
-  let hasMissedEvents = false;
+  let lastActivityAt = 0;
+  // Topics reported in the background wait here, so that unseen screens use no data.
+  const deferredTopics = new Set<string>();
 
   function closeSocket(): void {
     clearTimeout(timer);
@@ -25,7 +27,6 @@ export function startLiveConnection(onSessionEnded: () => void): () => void {
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
     socket = undefined;
-    hasMissedEvents = true;
   }
 
   function scheduleReconnect(): void {
@@ -37,6 +38,7 @@ export function startLiveConnection(onSessionEnded: () => void): () => void {
   }
 
   function restartIdleTimer(): void {
+    lastActivityAt = Date.now();
     clearTimeout(timer);
     timer = setTimeout(scheduleReconnect, 1.5 * PING_INTERVAL_MS);
   }
@@ -47,12 +49,13 @@ export function startLiveConnection(onSessionEnded: () => void): () => void {
     restartIdleTimer();
     socket.onopen = () => {
       failureCount = 0;
-      if (hasMissedEvents) invalidateLiveQueries();
+      invalidateLiveQueries();
     };
     socket.onmessage = (event) => {
       restartIdleTimer();
       const { topics, maxDelayMs } = JSON.parse(event.data as string) as LiveMessage;
-      invalidateTopics(topics, Math.random() * maxDelayMs);
+      if (focusManager.isFocused()) invalidateTopics(topics, Math.random() * maxDelayMs);
+      else for (const topic of topics) deferredTopics.add(topic);
     };
     socket.onclose = (event) => {
       if (event.code === SESSION_ENDED_CLOSE_CODE) onSessionEnded();
@@ -60,12 +63,24 @@ export function startLiveConnection(onSessionEnded: () => void): () => void {
     };
   }
 
+  function resumeConnection(): void {
+    invalidateTopics([...deferredTopics]);
+    deferredTopics.clear();
+    // Phones suspend timers in the background, so the idle timer cannot detect a dead socket there.
+    const isDead = !socket || Date.now() - lastActivityAt > PING_INTERVAL_MS;
+    if (isDead) connectSocket();
+  }
+
   connectSocket();
-  const unsubscribe = onlineManager.subscribe((isOnline) =>
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused) resumeConnection();
+  });
+  const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) =>
     isOnline ? connectSocket() : closeSocket(),
   );
   return () => {
-    unsubscribe();
+    unsubscribeFromFocus();
+    unsubscribeFromNetwork();
     closeSocket();
   };
 }

@@ -33,6 +33,11 @@ export async function getPushToken(
   return (await notifications.getExpoPushTokenAsync({ projectId })).data;
 }
 
+/** Removes this app's delivered notifications from the system's tray. */
+export async function dismissNotifications(): Promise<void> {
+  await (await loadNotifications())?.dismissAllNotificationsAsync();
+}
+
 /** Calls `openPath` for each tapped notification, including the one that launched the app. */
 export function watchNotificationTaps(openPath: (path: string) => void): () => void {
   const subscription = loadNotifications().then((notifications) => {

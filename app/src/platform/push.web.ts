@@ -4,6 +4,10 @@ export function getPushToken(): Promise<null> {
   return Promise.resolve(null);
 }
 
+export function dismissNotifications(): Promise<void> {
+  return Promise.resolve();
+}
+
 export function watchNotificationTaps(): () => void {
   return () => undefined;
 }

@@ -7,6 +7,9 @@ if (!configuredUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the
 
 export const SERVER_URL = configuredUrl.replace(/\/$/, '');
 
+/** Keeps the session cookie out of the phone's cookie jar, which is not secure storage. */
+export const REQUEST_CREDENTIALS: RequestCredentials = 'omit';
+
 let sessionToken = SecureStore.getItem(TOKEN_KEY);
 
 export function getAuthorizationHeaders(): Record<string, string> {

@@ -2,6 +2,8 @@
 
 export const SERVER_URL = window.location.origin;
 
+export const REQUEST_CREDENTIALS = 'same-origin';
+
 export function getAuthorizationHeaders(): Record<string, string> {
   return {};
 }

@@ -1,5 +1,5 @@
 import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot } from 'expo-router';
 import { queryClient } from '@/api/query-client';
@@ -14,12 +14,17 @@ async function killApp() {
   await cleanupAsync();
   queryClient.clear();
   onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+}
+
+function renderApp(path) {
+  // Not `renderRouter`, whose fake timers would discard the timers that the app sets at launch.
+  render(<ExpoRoot context={getMockContext('./src/app')} location={path} />);
 }
 
 export async function relaunchApp(path) {
   await killApp();
-  // Not `renderRouter`, whose fake timers would discard the timers that the app sets at launch.
-  render(<ExpoRoot context={getMockContext('./src/app')} location={path} />);
+  renderApp(path);
 }
 
 /** Starts a new install of the phone app at `path`, signed in as `user` if given. */
@@ -28,7 +33,7 @@ export async function launchApp(path, user?) {
   setAirplaneMode(false);
   await saveSessionToken(user?.token ?? null);
   for (const key of storage.listKeys()) storage.removeItem(key);
-  await relaunchApp(path);
+  renderApp(path);
 }
 
 export async function pressControl(role, name) {

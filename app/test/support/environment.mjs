@@ -2,15 +2,24 @@ import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-
 import { tsImport } from 'tsx/esm/api';
 import WebSocket from 'ws';
 
-/** Gives each test file a production server of its own, and Node's real network classes. */
+async function startServer() {
+  const { startProductionServer } = await tsImport(
+    '../../../test/production-server.ts',
+    import.meta.url,
+  );
+  return startProductionServer();
+}
+
+/** Gives each test file Node's network classes and, unless `hasServer` is false, its own server. */
 export default class ServerEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.hasServer = config.projectConfig.testEnvironmentOptions.hasServer ?? true;
+  }
+
   async setup() {
     await super.setup();
-    const { startProductionServer } = await tsImport(
-      '../../../test/production-server.ts',
-      import.meta.url,
-    );
-    this.server = await startProductionServer();
+    if (this.hasServer) this.server = await startServer();
     this.global.testServer = this.server;
     this.global.nodeNetwork = {
       fetch,
@@ -22,7 +31,7 @@ export default class ServerEnvironment extends ReactNativeEnvironment {
       AbortController,
       WebSocket,
     };
-    this.global.process.env.EXPO_PUBLIC_SERVER_URL = this.server.url;
+    this.global.process.env.EXPO_PUBLIC_SERVER_URL = this.server?.url ?? 'http://server.invalid';
   }
 
   async teardown() {

@@ -3,6 +3,7 @@ import { installNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./network').netInfo);
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => undefined) }));
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => jest.requireActual('./maps'));

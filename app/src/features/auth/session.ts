@@ -4,7 +4,8 @@ import { trpc, type Outputs } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import { QUERY_CACHE_KEY } from '@/api/query-provider';
 import { clearDrafts } from '@/features/drafts/store';
-import { clearDownloads } from '@/platform/download';
+import { clearCachedFiles } from '@/platform/download';
+import { dismissNotifications } from '@/platform/push';
 import { createRandomId } from '@/platform/random-id';
 import { saveSessionToken } from '@/platform/server';
 import { storage } from '@/platform/storage';
@@ -23,7 +24,10 @@ export function useAccount(): Account | null {
 }
 
 export function setAccount(account: Account | null): void {
-  queryClient.setQueryData(trpc.auth.me.queryKey(), account);
+  const queryKey = trpc.auth.me.queryKey();
+  // A slow response from before this change would otherwise overwrite it.
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, account);
 }
 
 export function getHomeHref(account: Account | null): string {
@@ -43,6 +47,9 @@ export async function clearSession(accountId: string): Promise<void> {
   clearDrafts(accountId);
   // Leaves any guarded screen first, so that it does not redirect the next person back to itself.
   router.dismissTo('/jobs');
+  // Leaving the tabs and returning discards their searches and filters.
+  router.replace('/start');
+  router.replace('/jobs');
   await saveSessionToken(null);
   setAccount(null);
 }
@@ -63,7 +70,8 @@ export function watchAccountChanges(): () => void {
     previous = current;
     if (!hasChanged) return;
     storage.removeItem(QUERY_CACHE_KEY);
-    clearDownloads();
+    clearCachedFiles();
+    void dismissNotifications();
     void queryClient.resetQueries({ predicate: ({ queryHash }) => queryHash !== accountQueryHash });
   });
 }

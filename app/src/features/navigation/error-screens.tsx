@@ -13,6 +13,7 @@ const useStrings = createStringsHook('errorScreens', {
   notFoundTitle: 'There is nothing here',
   notFoundMessage: 'The link may be old or mistyped.',
   browseJobs: 'Browse jobs',
+  failed: 'Something went wrong',
   crashTitle: 'This screen did not open',
   crashMessage: 'Check your connection, then reload. Your drafts are safe.',
   reload: 'Reload',
@@ -37,5 +38,15 @@ export function CrashScreen(): ReactNode {
         <Button label={t('reload')} onPress={() => void reloadAppAsync()} />
       </EmptyState>
     </Stack>
+  );
+}
+
+/** Replaces one screen that threw or whose code did not load. The other screens stay usable. */
+export function FailedScreen(): ReactNode {
+  const t = useStrings();
+  return (
+    <Screen title={t('failed')} parentHref="/start">
+      <CrashScreen />
+    </Screen>
   );
 }

@@ -1,9 +1,10 @@
+import '@/platform/polyfills';
 import '@/i18n';
 import { useIsRestoring } from '@tanstack/react-query';
 import { Stack as NavigationStack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { watchConnectivity } from '@/api/connectivity';
+import { watchAppState, watchConnectivity } from '@/api/connectivity';
 import { startLiveConnection } from '@/api/live-connection';
 import { QueryProvider } from '@/api/query-provider';
 import { clearSession, useAccountQuery, watchAccountChanges } from '@/features/auth/session';
@@ -13,6 +14,7 @@ import { registerServiceWorker } from '@/platform/service-worker';
 import { Row, Stack } from '@/ui/layout';
 import { useColors, useIsDesktop } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
+import { FailedScreen } from './error-screens';
 import { OfflineData } from './offline-data';
 import { Sidebar } from './sidebar';
 
@@ -26,6 +28,7 @@ function AppShell(): ReactNode {
 
   useEffect(() => registerServiceWorker(), []);
   useEffect(() => watchConnectivity(), []);
+  useEffect(() => watchAppState(), []);
   useEffect(() => watchAccountChanges(), []);
   // A socket is authenticated when it opens, so each account needs a new one.
   useEffect(() => {
@@ -43,6 +46,7 @@ function AppShell(): ReactNode {
       {isDesktop && <Sidebar />}
       <Stack fill>
         <NavigationStack
+          unstable_screenErrorBoundary={FailedScreen}
           screenOptions={{
             headerShown: false,
             contentStyle: { backgroundColor: colors.background },

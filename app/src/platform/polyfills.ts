@@ -1,0 +1,2 @@
+// Hermes has every method that polyfills.web.ts adds.
+export {};
