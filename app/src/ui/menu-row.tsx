@@ -37,7 +37,9 @@ export function MenuRow({
         <Text color={color} weight={isSelected ? 'medium' : 'regular'}>
           {label}
         </Text>
-        {description ? <MutedText>{description}</MutedText> : null}
+        {description ? (
+          <MutedText color={props.disabled ? 'text' : 'textMuted'}>{description}</MutedText>
+        ) : null}
       </Stack>
       {children}
     </Touchable>

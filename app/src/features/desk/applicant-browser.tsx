@@ -86,6 +86,7 @@ export function ApplicantBrowser({
       />
       <PagedList
         query={listQuery}
+        gap={4}
         empty={
           <EmptyState
             icon={Users}

@@ -1,8 +1,8 @@
 import { QUALIFICATIONS, type JobInput } from '@portal/domain/jobs';
+import { LIMITS } from '@portal/domain/limits';
 import {
   getAnswerOptions,
   isMustHave,
-  MAX_QUESTION_COUNT,
   QUESTION_TYPES,
   type Question,
 } from '@portal/domain/questions';
@@ -149,7 +149,7 @@ export function QuestionFields({ control }: QuestionFieldsProps): ReactNode {
   );
   return (
     <Card title={t('title')} gap={12}>
-      <MutedText>{t('introduction', { count: MAX_QUESTION_COUNT })}</MutedText>
+      <MutedText>{t('introduction', { count: LIMITS.questionCount })}</MutedText>
       {fields.map((field, index) => (
         <Stack key={field.id} gap={12}>
           <Row>
@@ -167,7 +167,7 @@ export function QuestionFields({ control }: QuestionFieldsProps): ReactNode {
           <Divider />
         </Stack>
       ))}
-      {fields.length < MAX_QUESTION_COUNT && (
+      {fields.length < LIMITS.questionCount && (
         <Row wrap style={{ rowGap: 0 }}>
           {presets.map(({ label, ...question }) => (
             <Chip

@@ -20,7 +20,7 @@ const useStrings = createStringsHook('distanceFields', {
   radius: '{{radiusKm}} km',
 });
 
-export function CentrePickerSheet({
+export function CenterPickerSheet({
   onChange,
   onClose,
 }: {
@@ -29,7 +29,7 @@ export function CentrePickerSheet({
 }): ReactNode {
   const t = useStrings();
 
-  function selectCentre({ lat, lng }: Point, nearLabel?: string, placeRadiusKm = 0): void {
+  function selectCenter({ lat, lng }: Point, nearLabel?: string, placeRadiusKm = 0): void {
     const minRadiusKm = Math.max(placeRadiusKm, DEFAULT_RADIUS_KM);
     const radiusKm = RADII_KM.find((radius) => radius >= minRadiusKm) ?? Math.max(...RADII_KM);
     onChange({ nearLat: lat, nearLng: lng, nearLabel, radiusKm });
@@ -38,34 +38,34 @@ export function CentrePickerSheet({
   return (
     <PlacePickerSheet
       title={t('title')}
-      onSelect={(place) => selectCentre(place, place.name, place.radiusKm)}
-      // The centre goes into a URL that may be shared, so it is rounded to about a kilometre.
+      onSelect={(place) => selectCenter(place, place.name, place.radiusKm)}
+      // The center goes into a URL that may be shared, so it is rounded to about a kilometre.
       onSelectPosition={({ lat, lng }) =>
-        selectCentre({ lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) })
+        selectCenter({ lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) })
       }
       onClose={onClose}
     />
   );
 }
 
-/** The centre and the radius of "within N km". */
+/** The center and the radius of "within N km". */
 export function DistanceFields({ form }: { form: UseFormReturn<SearchFilter> }): ReactNode {
   const t = useStrings();
   const [nearLat, nearLabel] = useWatch({ control: form.control, name: ['nearLat', 'nearLabel'] });
-  const hasCentre = nearLat !== undefined;
+  const hasCenter = nearLat !== undefined;
   const applyChanges = (changes: SearchFilter): void =>
     form.reset({ ...form.getValues(), ...changes });
   return (
     <>
       <ClearablePickerField
         label={t('title')}
-        value={hasCentre ? nearLabel || t('ownPosition') : undefined}
+        value={hasCenter ? nearLabel || t('ownPosition') : undefined}
         onClear={() => applyChanges(getClearingChanges(['near']))}
         renderPicker={(closePicker) => (
-          <CentrePickerSheet onChange={applyChanges} onClose={closePicker} />
+          <CenterPickerSheet onChange={applyChanges} onClose={closePicker} />
         )}
       />
-      {hasCentre && (
+      {hasCenter && (
         <ChoiceField
           control={form.control}
           name="radiusKm"

@@ -12,8 +12,8 @@ import { Chip, ChipBar, FilterChip } from '@/ui/chip';
 const FilterSheet = lazy(() =>
   import('./filter-sheet').then((module) => ({ default: module.FilterSheet })),
 );
-const CentrePickerSheet = lazy(() =>
-  import('./distance-fields').then((module) => ({ default: module.CentrePickerSheet })),
+const CenterPickerSheet = lazy(() =>
+  import('./distance-fields').then((module) => ({ default: module.CenterPickerSheet })),
 );
 
 const useStrings = createStringsHook('searchFilterBar', {
@@ -40,7 +40,7 @@ export function SearchFilterBar({
   children,
 }: SearchFilterBarProps): ReactNode {
   const t = useStrings();
-  const [openSheet, setOpenSheet] = useState<'filters' | 'centre'>();
+  const [openSheet, setOpenSheet] = useState<'filters' | 'center'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const activeFilters = describeFilters(filter).filter(
     ({ name }) => showKeyword || name !== 'keyword',
@@ -66,7 +66,7 @@ export function SearchFilterBar({
           />
         ))}
         {!activeFilters.some(({ name }) => name === 'near') && (
-          <Chip label={t('nearby')} icon={LocateFixed} onPress={() => setOpenSheet('centre')} />
+          <Chip label={t('nearby')} icon={LocateFixed} onPress={() => setOpenSheet('center')} />
         )}
         {!filter.state && (
           <FilterChip
@@ -94,7 +94,7 @@ export function SearchFilterBar({
             onClose={closeSheet}
           />
         )}
-        {openSheet === 'centre' && <CentrePickerSheet onChange={onChange} onClose={closeSheet} />}
+        {openSheet === 'center' && <CenterPickerSheet onChange={onChange} onClose={closeSheet} />}
       </Suspense>
     </>
   );
