@@ -12,7 +12,7 @@ const NAME_GROUPS = [
     'Adeyemi Ogunleye Balogun Oyelaran Akinola Fashola Olatunji Ajayi Salami Odukoya',
   ],
   [
-    'Chinedu Ngozi Emeka Adaeze Ifeanyi Amarachi Obinna Nneka Uchenna Kelechi Somto Ijeoma',
+    'Chinedu Ngozi Emeka Adanna Ifeanyi Amarachi Obinna Nneka Uchenna Kelechi Somto Ijeoma',
     'Okafor Nwosu Eze Okeke Umeh Anyanwu Obiora Nnadi Chukwu Onuoha',
   ],
   [

@@ -6,6 +6,7 @@ export const useUiStrings = createStringsHook('ui', {
   cancel: 'Cancel',
   clear: 'Clear',
   done: 'Done',
+  save: 'Save',
   retry: 'Retry',
   search: 'Search',
   choose: 'Choose',

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { trpc } from '@/api/client';
 import { getItems, PAGING } from '@/api/paging';
 import { createStringsHook } from '@/i18n';
-import { Button } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
 import { MenuRow } from '@/ui/menu-row';
 import { QueryView } from '@/ui/query-view';
+import { ShowMoreButton } from '@/ui/show-more-button';
 import { MutedText } from '@/ui/text';
 import { DecisionButton } from './decision-button';
 import { NOT_CACHED } from './query-options';
@@ -17,7 +17,6 @@ const useStrings = createStringsHook('operatorCompanyJobs', {
   held_for_review: 'Held with its company',
   removed: 'Removed',
   empty: 'This company has published no jobs.',
-  showMore: 'Show more jobs',
 });
 
 export function CompanyJobs({ companyId }: { companyId: string }): ReactNode {
@@ -46,14 +45,7 @@ export function CompanyJobs({ companyId }: { companyId: string }): ReactNode {
               />
             </Row>
           ))}
-          {query.hasNextPage && (
-            <Button
-              label={t('showMore')}
-              variant="quiet"
-              isLoading={query.isFetchingNextPage}
-              onPress={() => void query.fetchNextPage()}
-            />
-          )}
+          <ShowMoreButton query={query} />
         </Stack>
       )}
     </QueryView>

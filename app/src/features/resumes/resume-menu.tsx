@@ -17,10 +17,7 @@ import { useAccount } from '@/features/auth/session';
 import { createStringsHook } from '@/i18n';
 import { ActionMenu } from '@/ui/action-menu';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
-import { SubmitButton } from '@/ui/form/submit';
-import { TextField } from '@/ui/form/text-field';
-import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
-import { Sheet } from '@/ui/sheet';
+import { NameSheet } from '@/ui/form/name-sheet';
 import { showToast } from '@/ui/toast';
 import { getResumeDraft } from './draft-sync';
 
@@ -34,7 +31,6 @@ const useStrings = createStringsHook('resumeMenu', {
   setDefault: 'Set as default',
   delete: 'Delete',
   title: 'Resume title',
-  save: 'Save',
   deleteTitle: 'Delete this resume?',
   deleteMessage: 'This cannot be undone. Applications that you sent with it stay as they are.',
   deleteDefaultMessage:
@@ -43,36 +39,7 @@ const useStrings = createStringsHook('resumeMenu', {
 
 export type ResumeSummary = Outputs['resumes']['list']['items'][number];
 
-const renameSchema = object({ title: lineSchema.required() });
-
-function RenameSheet({
-  resume,
-  onClose,
-}: {
-  resume: ResumeSummary;
-  onClose: () => void;
-}): ReactNode {
-  const t = useStrings();
-  const form = useSchemaForm(renameSchema, { title: resume.title });
-  const submitForm = createSubmitHandler(form, ({ title }) =>
-    api.resumes.update.mutate({ id: resume.id, title }).then(onClose),
-  );
-  return (
-    <Sheet
-      title={t('rename')}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={t('save')} onPress={submitForm} />}
-    >
-      <TextField
-        control={form.control}
-        name="title"
-        label={t('title')}
-        autoFocus
-        onSubmitEditing={submitForm}
-      />
-    </Sheet>
-  );
-}
+const renameSchema = object({ name: lineSchema.required() });
 
 export function ResumeMenu({ resume }: { resume: ResumeSummary }): ReactNode {
   const t = useStrings();
@@ -123,7 +90,16 @@ export function ResumeMenu({ resume }: { resume: ResumeSummary }): ReactNode {
           },
         ]}
       />
-      {sheet === 'rename' && <RenameSheet resume={resume} onClose={() => setSheet(undefined)} />}
+      {sheet === 'rename' && (
+        <NameSheet
+          title={t('rename')}
+          label={t('title')}
+          schema={renameSchema}
+          initialName={resume.title}
+          onSave={(name) => api.resumes.update.mutate({ id: resume.id, title: name })}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
       {sheet === 'delete' && (
         <ConfirmSheet
           title={t('deleteTitle')}

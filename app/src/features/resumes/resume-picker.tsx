@@ -7,13 +7,14 @@ import { trpc } from '@/api/client';
 import { getItems, PAGING } from '@/api/paging';
 import { ImportCvButton } from '@/features/cv/import-button';
 import { createStringsHook } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Field } from '@/ui/form/field';
 import { Row, Stack } from '@/ui/layout';
 import { MenuRow } from '@/ui/menu-row';
 import type { PagedQuery } from '@/ui/paged-list';
 import { QueryPlaceholder } from '@/ui/query-view';
+import { ShowMoreButton } from '@/ui/show-more-button';
 import { MutedText } from '@/ui/text';
 import { CreateResumeButton } from './create-resume-button';
 import type { ResumeSummary } from './resume-menu';
@@ -23,7 +24,6 @@ const useStrings = createStringsHook('resumePicker', {
   untitled: 'Untitled resume',
   edit: 'Edit {{title}}',
   empty: 'You need a resume to apply. Import your CV from a PDF or Word file, or write one.',
-  showMore: 'Show more resumes',
 });
 
 interface ResumeChoice {
@@ -77,14 +77,7 @@ export function ResumePicker({
           />
         </Row>
       ))}
-      {query.hasNextPage && (
-        <Button
-          label={t('showMore')}
-          variant="quiet"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
       <ButtonRow justify="flex-start">
         <ImportCvButton variant={resumeId ? 'quiet' : 'primary'} onSaved={selectResume} />
         <CreateResumeButton variant={resumeId ? 'quiet' : 'secondary'} />

@@ -1,4 +1,4 @@
-import { formatCriteria } from '@portal/domain/candidates';
+import { formatCriteria, searchNameSchema } from '@portal/domain/candidates';
 import { formatDate } from '@portal/domain/dates';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
@@ -16,17 +16,18 @@ import { ActionMenu } from '@/ui/action-menu';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { EmptyState } from '@/ui/empty-state';
+import { NameSheet } from '@/ui/form/name-sheet';
 import { LinkCard } from '@/ui/link-card';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { MutedText, Text } from '@/ui/text';
-import { SearchNameSheet } from './name-sheet';
 
 const useStrings = createStringsHook('savedSearches', {
   title: 'Saved searches',
   allCandidates: 'All candidates',
   savedOn: 'Saved {{date}}',
   actions: 'Actions for {{name}}',
+  name: 'Search name',
   run: 'Run',
   rename: 'Rename',
   delete: 'Delete',
@@ -78,8 +79,10 @@ function SavedSearchCard({
         <MutedText>{formatCriteria(criteria) || t('allCandidates')}</MutedText>
       </LinkCard>
       {sheet === 'rename' && (
-        <SearchNameSheet
+        <NameSheet
           title={t('rename')}
+          label={t('name')}
+          schema={searchNameSchema}
           initialName={name}
           onSave={(newName) => api.savedSearches.rename.mutate({ id, name: newName })}
           onClose={() => setSheet(undefined)}

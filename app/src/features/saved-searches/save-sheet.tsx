@@ -1,14 +1,19 @@
-import { formatCriteria, type CandidateCriteria } from '@portal/domain/candidates';
+import {
+  formatCriteria,
+  searchNameSchema,
+  type CandidateCriteria,
+} from '@portal/domain/candidates';
 import { LIMITS } from '@portal/domain/limits';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { createStringsHook } from '@/i18n';
 import { createRandomId } from '@/platform/random-id';
+import { NameSheet } from '@/ui/form/name-sheet';
 import { showToast } from '@/ui/toast';
-import { SearchNameSheet } from './name-sheet';
 
 const useStrings = createStringsHook('saveSearchSheet', {
   title: 'Save this search',
+  name: 'Search name',
   saved: 'Added to your saved searches',
 });
 
@@ -28,8 +33,10 @@ export function SaveSearchSheet({
   }
 
   return (
-    <SearchNameSheet
+    <NameSheet
       title={t('title')}
+      label={t('name')}
+      schema={searchNameSchema}
       initialName={formatCriteria(criteria).slice(0, LIMITS.lineLength)}
       onSave={saveSearch}
       onClose={onClose}

@@ -26,7 +26,7 @@ export function TextInput({ label, hasError = false, style, ...props }: TextInpu
       style={[
         useControlStyle(hasError),
         styles.input,
-        { outlineColor: colors.primary },
+        { outlineColor: hasError ? colors.danger : colors.primary },
         props.multiline && styles.multiline,
         style,
       ]}

@@ -1,29 +1,31 @@
-import { searchNameSchema } from '@portal/domain/candidates';
 import type { ReactNode } from 'react';
-import { createStringsHook } from '@/i18n';
-import { SubmitButton } from '@/ui/form/submit';
-import { TextField } from '@/ui/form/text-field';
-import { createSubmitHandler, useSchemaForm } from '@/ui/form/use-schema-form';
-import { Sheet } from '@/ui/sheet';
+import type { ObjectSchema } from 'yup';
+import { Sheet } from '../sheet';
+import { useUiStrings } from '../strings';
+import { SubmitButton } from './submit';
+import { TextField } from './text-field';
+import { createSubmitHandler, useSchemaForm } from './use-schema-form';
 
-const useStrings = createStringsHook('searchNameSheet', { name: 'Search name', save: 'Save' });
-
-interface SearchNameSheetProps {
+interface NameSheetProps {
   title: string;
+  label: string;
+  schema: ObjectSchema<{ name: string }>;
   initialName: string;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onSave: (name: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function SearchNameSheet({
+export function NameSheet({
   title,
+  label,
+  schema,
   initialName,
   onSave,
   onClose,
-}: SearchNameSheetProps): ReactNode {
-  const t = useStrings();
-  const form = useSchemaForm(searchNameSchema, { name: initialName });
+}: NameSheetProps): ReactNode {
+  const t = useUiStrings();
+  const form = useSchemaForm(schema, { name: initialName });
   const submitForm = createSubmitHandler(form, ({ name }) => onSave(name).then(onClose));
   return (
     <Sheet
@@ -34,7 +36,7 @@ export function SearchNameSheet({
       <TextField
         control={form.control}
         name="name"
-        label={t('name')}
+        label={label}
         autoFocus
         selectTextOnFocus
         onSubmitEditing={submitForm}
