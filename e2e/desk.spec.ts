@@ -13,6 +13,7 @@ import {
   expectNoAxeViolations,
   fillField,
   getVisibleText,
+  PHONE,
 } from './fixtures';
 
 const NEXT_WEEK = getLagosDate(addMilliseconds(new Date(), 7 * DAY_MS));
@@ -139,10 +140,11 @@ test('the keys continue past the first page', async ({ openDesk }) => {
   const { page } = await openDesk(25, DESKTOP);
   const lastRow = page.getByRole('link', { name: /must-haves/ }).nth(24);
 
+  // The list mounts further rows only when the browser is idle, so the presses have an interval.
   await expect(async () => {
     await page.keyboard.press('j');
     expect(await lastRow.and(page.locator('[aria-current="true"]')).count()).toBe(1);
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [100], timeout: 60_000 });
 
   await expect(lastRow).toBeInViewport();
 });
@@ -166,6 +168,16 @@ test('the desk and its chart are accessible on a phone', async ({ openDesk }) =>
 
   await expect(getHeading(page, 'Applications each day')).toBeVisible();
   await expectNoAxeViolations(page);
+});
+
+test('the chart fits a phone at 200% zoom', async ({ server, openPage }) => {
+  const { employer, jobId } = await createDesk(server);
+  const viewport = { ...PHONE, width: PHONE.width / 2 };
+
+  const page = await openPage(`/employer/jobs/${jobId}/statistics`, { user: employer, viewport });
+
+  const { x, width } = await getHeading(page, 'Views each day').boundingBox();
+  expect(x + width).toBeLessThan(viewport.width);
 });
 
 test('an employer adds a ready question as a must-have', async ({ server, openPage }) => {

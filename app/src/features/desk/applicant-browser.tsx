@@ -1,7 +1,7 @@
 import type { ApplicantFilter } from '@portal/domain/desk';
 import { useIsFocused } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode, type RefCallback } from 'react';
 import type { View } from 'react-native';
 import { getItems } from '@/api/paging';
 import { createStringsHook } from '@/i18n';
@@ -29,6 +29,19 @@ const useStrings = createStringsHook('applicantBrowser', {
 
 const SHORTCUTS_STORAGE_KEY = 'desk-shortcuts';
 
+/** Returns a ref that scrolls to its row once for each `id`, even if the list mounts the row late. */
+function useScrollIntoView(id: string | undefined): RefCallback<View> {
+  const scrolledIdRef = useRef<string>(undefined);
+  return useCallback(
+    (row) => {
+      if (!row || scrolledIdRef.current === id) return;
+      scrolledIdRef.current = id;
+      scrollIntoView(row);
+    },
+    [id],
+  );
+}
+
 interface ApplicantBrowserProps {
   jobId: string;
   filter: ApplicantFilter;
@@ -50,8 +63,7 @@ export function ApplicantBrowser({
   const summary = summaryQuery.isPlaceholderData ? undefined : summaryQuery.data;
   const selection = useSelection(jobId, filter, getItems(listQuery.data), summary);
   const { current, openApplicant, moveBy } = useCurrentApplicant(listQuery, isDesktop);
-  const currentRowRef = useRef<View>(null);
-  useEffect(() => scrollIntoView(currentRowRef.current), [current?.id]);
+  const currentRowRef = useScrollIntoView(current?.id);
 
   const [hasShortcuts, setHasShortcuts] = useState(
     () => storage.getItem(SHORTCUTS_STORAGE_KEY) !== 'off',
