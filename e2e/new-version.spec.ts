@@ -57,15 +57,16 @@ const test = base.extend({
     await expect(getVisibleText(page, OLD_TITLE)).toBeVisible();
     await waitForServiceWorker(page);
     await site.deployNextBuild();
-    await page.evaluate(async () => {
-      const { serviceWorker } = navigator;
-      const controllerChange = new Promise(
-        (resolve) => (serviceWorker.oncontrollerchange = resolve),
-      );
-      // The browser makes this check by itself, some seconds after each navigation.
-      await (await serviceWorker.ready).update();
-      await controllerChange;
+    await page.evaluate(() => {
+      navigator.serviceWorker.oncontrollerchange = () => (window.hasNewController = true);
     });
+    // The browser makes this check by itself, some seconds after each navigation.
+    const checkForUpdate = () =>
+      page.evaluate(async () => {
+        await (await navigator.serviceWorker.ready).update();
+        return window.hasNewController;
+      });
+    await expect.poll(checkForUpdate).toBe(true);
     await provide(page);
   },
 });
