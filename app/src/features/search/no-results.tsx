@@ -37,7 +37,7 @@ export function NoResults({ filter, relaxations = [], onChange }: NoResultsProps
             onPress={() => onChange(getClearingChanges([name]))}
           />
         ))}
-        {relaxations.length === 0 && labels.size > 1 && (
+        {relaxations.length === 0 && labels.size > 0 && (
           <Button
             label={t('showAll')}
             onPress={() => onChange(getClearingChanges(getActiveFilterNames(filter)))}
