@@ -7,6 +7,7 @@ import { Icon, type IconSource } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
 import { TONES, useColors, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const ICONS: Record<Tone, IconSource> = {
   neutral: Info,
@@ -29,6 +30,7 @@ export function Banner({
   children,
 }: BannerProps): ReactNode {
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

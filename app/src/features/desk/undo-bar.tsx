@@ -11,6 +11,7 @@ import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { invalidateApplicants, type Summary, type SummaryQuery } from './desk-data';
 
 const useStrings = createStringsHook('undoBar', {
@@ -55,6 +56,12 @@ function PendingRejection({
   const canUndo = seconds > 0 && !undo.isSuccess;
   const undoBatch = (): void => undo.mutate({ jobId, batchId });
   useShortcuts([{ key: 'u', onPress: undoBatch }], hasShortcut && canUndo);
+  const message = t('rejected', {
+    count,
+    total: formatInteger(count),
+    name: fullName ?? t('deletedUser'),
+  });
+  useAnnouncement(canUndo ? message : undefined);
 
   if (!canUndo) return null;
   return (
@@ -69,11 +76,7 @@ function PendingRejection({
     >
       <Stack fill>
         <Text role="alert" size="small" weight="bold" color="warning" numberOfLines={2}>
-          {t('rejected', {
-            count,
-            total: formatInteger(count),
-            name: fullName ?? t('deletedUser'),
-          })}
+          {message}
         </Text>
         <Text size="small" color="warning">
           {t('countdown', { seconds })}

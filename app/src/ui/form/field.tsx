@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Row, Stack } from '../layout';
 import { useUiStrings } from '../strings';
 import { MutedText, Text } from '../text';
+import { useAnnouncement } from '../use-announcement';
 
 interface FieldLabels {
   label: string;
@@ -25,6 +26,7 @@ export function Field({
   children,
 }: FieldLabels & { error?: string; children: ReactNode }): ReactNode {
   const t = useUiStrings();
+  useAnnouncement(error);
   return (
     <Stack gap={4}>
       <Row>
