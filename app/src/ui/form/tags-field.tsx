@@ -31,7 +31,7 @@ export function TagsField<Values extends FieldValues>({
   // Typed text is part of the value at once, because tapping a phone's submit button causes no blur.
   const [typing, setTyping] = useState<{ text: string; earlierTags: string[] }>();
   const text = typing?.text ?? '';
-  const tags = typing?.earlierTags ?? ((value ?? []) as string[]);
+  const tags: string[] = typing?.earlierTags ?? value ?? [];
   // An invalid item makes `error` an array with one entry for each item.
   const error = [fieldState.error].flat().find(Boolean)?.message;
 
