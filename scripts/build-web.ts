@@ -7,15 +7,12 @@ import { PREFETCH_LIST_FILE_NAME } from '@portal/server/http/web-app';
 import { WEB_APP_DIRECTORY } from '@portal/server/paths';
 import { build } from 'esbuild';
 import { runExpo } from './expo';
-import { extractChunks, findChunkPaths, getOutputPath } from './web-chunks';
-import { bundleShell } from './web-shell';
+import { extractChunks, findChunkPaths, getOutputPath, listShellAssetPaths } from './web-chunks';
 
 // A module's name is its path under app/src, without route groups or the extension.
 
-/** These join the entry script. Otherwise each nested route costs a round trip. */
-const SHELL_MODULES = ['app/_layout', 'app/start', 'app/jobs'];
 /** The light pages prefetch these, because their links open them. */
-const PREFETCH_MODULES = ['app/sign-in', 'app/jobs/[id]'];
+const PREFETCH_MODULES = ['app/_layout', 'app/start', 'app/jobs', 'app/sign-in', 'app/jobs/[id]'];
 /** The service worker also precaches these. It caches any other chunk at its first use. */
 const OFFLINE_MODULES = [
   'app/menu',
@@ -59,8 +56,10 @@ export async function buildWeb(): Promise<void> {
   await rm(getOutputPath('metadata.json'), { force: true });
 
   const chunks = await extractChunks();
-  const entryPath = await bundleShell(findChunkPaths(chunks, SHELL_MODULES));
-  const prefetchPaths = new Set([entryPath, ...findChunkPaths(chunks, PREFETCH_MODULES)]);
+  const prefetchPaths = new Set([
+    ...(await listShellAssetPaths()),
+    ...findChunkPaths(chunks, PREFETCH_MODULES),
+  ]);
   const offlinePaths = new Set([...prefetchPaths, ...findChunkPaths(chunks, OFFLINE_MODULES)]);
   await writeFile(getOutputPath(PREFETCH_LIST_FILE_NAME), JSON.stringify([...prefetchPaths]));
   await buildServiceWorker([SHELL_PATH, '/icon.svg', '/manifest.json', ...offlinePaths]);

@@ -1,8 +1,9 @@
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { SHELL_PATH } from '@portal/domain/server-paths';
 import { WEB_APP_DIRECTORY } from '@portal/server/paths';
 
-export const CHUNK_DIRECTORY = '/_expo/static/js/web';
+const CHUNK_DIRECTORY = '/_expo/static/js/web';
 const SOURCE_MAP_COMMENT = /\n\/\/# (sourceMappingURL|debugId)=.*/g;
 
 export interface Chunk {
@@ -14,6 +15,12 @@ export interface Chunk {
 
 export function getOutputPath(relativePath: string): string {
   return path.join(WEB_APP_DIRECTORY, relativePath);
+}
+
+/** Returns the URL paths of the scripts and stylesheets that the app's HTML loads. */
+export async function listShellAssetPaths(): Promise<string[]> {
+  const html = await readFile(getOutputPath(SHELL_PATH), 'utf8');
+  return html.match(/\/_expo\/[^"]+/g) ?? [];
 }
 
 /** Reads each chunk's module list from its source map, then removes the map from the export. */

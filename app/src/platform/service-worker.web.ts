@@ -1,6 +1,7 @@
 import { SERVICE_WORKER_PATH, SHELL_PATH } from '@portal/domain/server-paths';
 
 const CHUNK_DIRECTORY = '/_expo/static/js/web/';
+const SHELL_SCRIPTS = 'script[src*="/entry-"], script[src*="/__common-"]';
 
 /** Requests the chunks that loaded before the first worker took control, so that it caches them. */
 async function cacheLoadedChunks(): Promise<void> {
@@ -14,23 +15,24 @@ async function cacheLoadedChunks(): Promise<void> {
 }
 
 /** Reloads the tab if the server has a newer build, and so no longer has this build's chunks. */
-async function reloadIfOutdated(entryPath: string): Promise<void> {
+async function reloadIfOutdated(scriptPaths: string[]): Promise<void> {
   const shell = await fetch(SHELL_PATH)
     .then((response) => (response.ok ? response.text() : null))
     .catch(() => null);
-  if (shell !== null && !shell.includes(entryPath)) window.location.reload();
+  if (shell !== null && !scriptPaths.every((path) => shell.includes(path)))
+    window.location.reload();
 }
 
 export function registerServiceWorker(): void {
-  const entryScript = document.querySelector(`script[src^="${CHUNK_DIRECTORY}entry-"]`);
-  const entryPath = entryScript?.getAttribute('src');
-  // Only an exported build has this script and a worker to register.
-  if (!entryPath) return;
+  const shellScripts = document.querySelectorAll<HTMLScriptElement>(SHELL_SCRIPTS);
+  const scriptPaths = Array.from(shellScripts, (script) => new URL(script.src).pathname);
+  // Only an exported build has these scripts and a worker to register.
+  if (scriptPaths.length === 0) return;
 
   window.addEventListener(
     'error',
     (event) => {
-      if (event.target instanceof HTMLScriptElement) void reloadIfOutdated(entryPath);
+      if (event.target instanceof HTMLScriptElement) void reloadIfOutdated(scriptPaths);
     },
     // A resource's error event does not bubble.
     { capture: true },

@@ -32,10 +32,10 @@ export async function createHttpApp(ctx: Context): Promise<FastifyInstance> {
   });
 
   registerObservability(app, ctx);
+  await registerCompression(app);
   await registerSecurity(app, ctx.settings);
   await app.register(cookie);
   await app.register(formBody);
-  await registerCompression(app);
   await app.register(multipart, { limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 4 } });
   await app.register(websocket, { options: { maxPayload: 1_024 } });
 

@@ -10,6 +10,15 @@ declare module 'fastify' {
   }
 }
 
+// These headers govern only documents, and would add a quarter to the bytes of a feed page.
+const DOCUMENT_HEADERS = [
+  'content-security-policy',
+  'cross-origin-opener-policy',
+  'referrer-policy',
+  'x-frame-options',
+];
+const NON_DOCUMENT_TYPE = /json|javascript|webp/;
+
 /** Browsers send Origin with every write and WebSocket upgrade. Phones and scripts need not. */
 function isCrossSiteRequest(request: FastifyRequest, publicUrl: string): boolean {
   const { origin, host } = request.headers;
@@ -45,6 +54,13 @@ export async function registerSecurity(app: FastifyInstance, settings: Settings)
     xDownloadOptions: false,
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
+  });
+
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (NON_DOCUMENT_TYPE.test(String(reply.getHeader('content-type')))) {
+      for (const name of DOCUMENT_HEADERS) reply.raw.removeHeader(name);
+    }
+    done();
   });
 
   app.addHook('preValidation', (request, _reply, done) => {

@@ -32,6 +32,8 @@ export async function serveWebApp(app: FastifyInstance, directory: string): Prom
     index: false,
     wildcard: false,
     preCompressed: true,
+    acceptRanges: false,
+    lastModified: false,
     cacheControl: false,
     setHeaders: (reply, filePath) => {
       const isImmutable = CONTENT_HASH.test(path.basename(filePath));
