@@ -33,6 +33,8 @@ const useStrings = createStringsHook('decisions', {
   approveVerificationEffect:
     'First check the number and name on the CAC public register, and that this account really acts for the company.',
   rejectVerification: 'Refuse verification',
+  withdrawBadge: 'Withdraw badge',
+  withdrawBadgeEffect: 'The company loses its badge, and can send a new request.',
   rejectVerificationEffect: 'The company has no badge, and can send a new request.',
 });
 
@@ -47,6 +49,7 @@ const DECISIONS = {
     api.operator.decideVerification.mutate({ ...input, isApproved: true }),
   rejectVerification: (input) =>
     api.operator.decideVerification.mutate({ ...input, isApproved: false }),
+  withdrawBadge: (input) => api.operator.decideVerification.mutate({ ...input, isApproved: false }),
 } satisfies Record<string, (input: InferType<typeof decisionSchema>) => Promise<unknown>>;
 
 interface DecisionProps {

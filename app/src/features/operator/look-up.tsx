@@ -59,11 +59,7 @@ function AccountCard({ account }: { account: Outputs['operator']['lookUp'][numbe
           />
         )}
         {account.isVerified && verificationRequestId !== null && (
-          <DecisionButton
-            decision="rejectVerification"
-            id={verificationRequestId}
-            subject={subject}
-          />
+          <DecisionButton decision="withdrawBadge" id={verificationRequestId} subject={subject} />
         )}
         {companyId !== null && (
           <DecisionButton
