@@ -16,7 +16,17 @@ function restrictImports(...patterns) {
 }
 
 export default defineConfig(
-  { ignores: ['**/dist', '**/.expo', '.data', 'app/android', 'app/ios', 'server/src/db/types.ts'] },
+  {
+    ignores: [
+      '**/dist',
+      '**/.expo',
+      '.data',
+      'test-results',
+      'app/android',
+      'app/ios',
+      'server/src/db/types.ts',
+    ],
+  },
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -125,7 +125,12 @@ test.each(['held_by_screening', 'held_for_review', 'removed'])(
     await server.db.updateTable('jobs').set({ moderation }).where('id', '=', job.id).execute();
     await publishJobChanges(server.context, [job.id]);
 
-    for (const path of ['/', '/vacancies', '/vacancies?keyword=clerk', `/vacancies/companies/${owner.companyId}`])
+    for (const path of [
+      '/',
+      '/vacancies',
+      '/vacancies?keyword=clerk',
+      `/vacancies/companies/${owner.companyId}`,
+    ])
       expect((await fetchPage(guest, path)).jobTitles, path).not.toContain(job.title);
     for (const client of [guest, owner])
       expect((await fetchPage(client, getJobPagePath(job))).status).toBe(404);

@@ -13,7 +13,7 @@ const viewSchema = object({
 export function useUrlArea(): [Area | undefined, (area: Area) => void] {
   const isFocused = useIsFocused();
   const [view, setView] = useUrlState(viewSchema);
-  const centre = getPoint(view);
+  const center = getPoint(view);
 
   function saveArea(area: Area): void {
     // Parameters go to the focused route, and a map in a background tab still moves on a resize.
@@ -22,7 +22,7 @@ export function useUrlArea(): [Area | undefined, (area: Area) => void] {
   }
 
   return [
-    centre && view.viewRadiusKm ? { ...centre, radiusKm: view.viewRadiusKm } : undefined,
+    center && view.viewRadiusKm ? { ...center, radiusKm: view.viewRadiusKm } : undefined,
     saveArea,
   ];
 }

@@ -18,7 +18,7 @@ export function MapFrame({ height, children }: { height: number; children: React
 }
 
 /** A pin whose tip is at the centre of its parent. */
-export function CentrePin(): ReactNode {
+export function CenterPin(): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.pin}>

@@ -4,7 +4,7 @@ import { useIsOnline } from '@/api/connectivity';
 import { createStringsHook } from '@/i18n';
 import { MapView } from '@/platform/map';
 import { DeferredMap } from '@/platform/map-deferred';
-import { CentrePin, MapFrame } from './map-frame';
+import { CenterPin, MapFrame } from './map-frame';
 
 const useStrings = createStringsHook('pinPreview', { map: 'Map of the workplace' });
 
@@ -27,7 +27,7 @@ export function PinPreview({
     <MapFrame height={160}>
       <DeferredMap>
         <MapView label={t('map')} focus={focus} isStatic />
-        <CentrePin />
+        <CenterPin />
       </DeferredMap>
     </MapFrame>
   );

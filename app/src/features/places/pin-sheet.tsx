@@ -17,7 +17,7 @@ import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Sheet } from '@/ui/sheet';
 import { MutedText } from '@/ui/text';
-import { CentrePin, MapFrame } from './map-frame';
+import { CenterPin, MapFrame } from './map-frame';
 import { STREET_RADIUS_KM } from './pin-preview';
 import { PlacePickerSheet } from './place-picker-sheet';
 
@@ -71,7 +71,7 @@ export function PinSheet({ initialArea, state, onConfirm, onClose }: PinSheetPro
           onBoundsChange={(bounds) => setVisibleArea(getInscribedArea(bounds))}
           onPress={(point) => visibleArea && setFocus({ ...visibleArea, ...point })}
         />
-        <CentrePin />
+        <CenterPin />
       </MapFrame>
       <NearbyPlaceButton state={state} onSelect={setFocus} />
     </Sheet>

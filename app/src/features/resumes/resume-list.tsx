@@ -1,8 +1,8 @@
 import { formatDate } from '@portal/domain/dates';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { trpc } from '@/api/client';
 import { PAGING } from '@/api/paging';
 import { ImportCvButton } from '@/features/cv/import-button';
@@ -29,19 +29,8 @@ const useStrings = createStringsHook('resumeList', {
   emptyMessage: 'Import your CV or write one, then apply to any job in two taps.',
 });
 
-/** Loads a listed resume's content once for each edit, so that it can be opened offline. */
-function usePrefetchResume({ id, updatedAt }: ResumeSummary): void {
-  const queryClient = useQueryClient();
-  useEffect(() => {
-    const options = trpc.resumes.get.queryOptions({ id }, { staleTime: 0 });
-    if (queryClient.getQueryData(options.queryKey)?.updatedAt !== updatedAt)
-      void queryClient.prefetchQuery(options);
-  }, [queryClient, id, updatedAt]);
-}
-
 function ResumeCard({ resume }: { resume: ResumeSummary }): ReactNode {
   const t = useStrings();
-  usePrefetchResume(resume);
   const title = resume.title || t('untitled');
   return (
     <LinkCard

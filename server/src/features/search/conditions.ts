@@ -12,11 +12,11 @@ export function isInBounds({ south, west, north, east }: Bounds): Condition {
 }
 
 /** Tests the ellipse inside the bounding box, which is close to a circle at Nigeria's latitudes. */
-function isWithinRadius(centre: Point, radiusKm: number): Condition {
-  const bounds = getBoundsAround(centre, radiusKm);
+function isWithinRadius(center: Point, radiusKm: number): Condition {
+  const bounds = getBoundsAround(center, radiusKm);
   return sql`${isInBounds(bounds)}
-    and ((lat - ${centre.lat}) / ${bounds.north - centre.lat}) ^ 2
-      + ((lng - ${centre.lng}) / ${bounds.east - centre.lng}) ^ 2 <= 1`;
+    and ((lat - ${center.lat}) / ${bounds.north - center.lat}) ^ 2
+      + ((lng - ${center.lng}) / ${bounds.east - center.lng}) ^ 2 <= 1`;
 }
 
 /** The condition for every filter except the keyword. */
