@@ -92,6 +92,9 @@ create index jobs_feed_by_discipline on jobs (discipline, published_at, id)
 create index jobs_feed_by_type on jobs (job_type, published_at, id)
   where status = 'open' and moderation is null;
 
+create index jobs_feed_by_discipline_and_type on jobs (discipline, job_type, published_at, id)
+  where status = 'open' and moderation is null;
+
 create table job_views (
   job_id bigint not null references jobs on delete cascade,
   day date not null,

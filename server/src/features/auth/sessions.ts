@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS } from '@portal/domain/dates';
 import { SIGN_IN_LIMITS } from '@portal/domain/limits';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../../context';
+import { PREPARED } from '../../db/prepared-statements';
 import { disconnectClients } from '../live/events';
 
 export interface Viewer {
@@ -55,6 +56,7 @@ export async function findViewer(ctx: Context, token: string): Promise<Viewer | 
       'companies.id as companyId',
     ])
     .where('sessions.id', '=', verified.payload.jti)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return user ? { ...user, isOperator: ctx.settings.operatorEmails.includes(user.email) } : null;
 }

@@ -2,6 +2,7 @@ import { getApplyRefusal } from '@portal/domain/applications';
 import { getLagosDate } from '@portal/domain/dates';
 import { getPublicQuestion } from '@portal/domain/questions';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { PREPARED } from '../../db/prepared-statements';
 import { createKeyedHash } from '../../keyed-hash';
 import type { RequestContext } from '../../trpc';
 import { responseRateColumn } from '../desk/response-rate';
@@ -70,6 +71,7 @@ export async function viewJob(ctx: RequestContext, id: string) {
       ),
     )
     .where('jobs.id', '=', id)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!row) return null;
 

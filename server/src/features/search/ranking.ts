@@ -25,10 +25,10 @@ async function fetchCountedRows(
   ctx: Context,
   isMatch: Condition,
   pageQuery: RawBuilder<RankedRow>,
-  maxCount = MAX_EXACT_COUNT + 1,
+  { maxCount = MAX_EXACT_COUNT + 1, isPrepared = false } = {},
 ): Promise<{ rows: RankedRow[]; count: number }> {
   const { rows } = await sql<{ count: number } & (RankedRow | { card: null })>`
-    ${PREPARED}
+    ${isPrepared ? PREPARED : sql``}
     with total as materialized (select ${buildCount(isMatch)} as count)
     select * from total left join lateral (
       select * from (${pageQuery}) as page where count between 1 and ${sql.lit(maxCount)} offset 0
@@ -47,12 +47,10 @@ async function fetchFirstRows(
     const page = await fetchCountedRows(ctx, isMatch, buildScanningQuery(facets, tiers));
     return { ...page, hasFewMatches: false };
   }
-  const page = await fetchCountedRows(
-    ctx,
-    isMatch,
-    buildSortingQuery(facets, tiers),
-    MAX_EXACT_COUNT,
-  );
+  const page = await fetchCountedRows(ctx, isMatch, buildSortingQuery(facets, tiers), {
+    maxCount: MAX_EXACT_COUNT,
+    isPrepared: true,
+  });
   if (page.count <= MAX_EXACT_COUNT) return { ...page, hasFewMatches: true };
   const { rows } = await buildScanningQuery(facets, tiers).execute(ctx.db);
   return { rows, count: page.count, hasFewMatches: false };

@@ -33,11 +33,16 @@ export function hasTermsAnywhere(parts: KeywordPart[]): Condition {
   return sql`(${hasTermsOrPrefix('summary_terms', parts)} or ${hasWholeWords})`;
 }
 
+/** IS TRUE makes each of `checks` a filter, so that only the more selective `condition` uses an index. */
+function narrowCondition(condition: Condition, checks: Condition[]): Condition {
+  return sql`(${sql.join([condition, ...checks.map((check) => sql`(${check}) is true`)], sql` and `)})`;
+}
+
 /** Returns the tiers in which some word matches only the description. */
 function buildDescriptionTiers(parts: KeywordPart[], workParts: KeywordPart[]): Condition[] {
   const isMatch = hasTermsAnywhere(parts);
   if (workParts.length > 0)
-    return [sql`(${hasTermsOrPrefix('summary_terms', workParts)} and ${isMatch})`];
+    return [narrowCondition(isMatch, [hasTermsOrPrefix('summary_terms', workParts)])];
   if (parts.length === 1) return [isMatch];
   const anyPart = { words: [], alternatives: parts.flatMap((part) => part.alternatives) };
   const isPartlyInTitle: Condition = sql`(${hasTermsOrPrefix('summary_terms', parts)}
@@ -89,8 +94,8 @@ export function buildTiers(geocoder: Geocoder, keyword = ''): Condition[] {
   const workParts = isQuoted(keyword) ? [] : getWorkParts(parts);
   if (workParts.length < parts.length) {
     const placeConditions = isQuoted(keyword) ? [] : buildPlaceConditions(geocoder, parts);
-    const descriptionTiers = buildDescriptionTiers(parts, workParts).map(
-      (tier): Condition => sql`(${sql.join([tier, ...placeConditions], sql` and `)})`,
+    const descriptionTiers = buildDescriptionTiers(parts, workParts).map((tier) =>
+      narrowCondition(tier, placeConditions),
     );
     return [...titleTiers, isInSummary, ...descriptionTiers];
   }
