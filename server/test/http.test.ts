@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import { expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import {
@@ -104,6 +105,19 @@ test('a failed write to the file store fails that upload alone and exposes no de
   });
   expect((await createResume(seeker)).isComplete).toBe(true);
   expect((await postFile(seeker, '/api/files/resume', PDF_CONTENT)).status).toBe(200);
+});
+
+test('a failed write leaves no partial file', async () => {
+  const { fileStore } = server.context;
+  const fileNames = await readdir(server.filesDirectory);
+  vi.spyOn(fileStore, 'put').mockImplementationOnce(async (key) => {
+    await fileStore.put(key, 'partial');
+    throw new Error('ENOSPC: no space left on device');
+  });
+
+  await postFile(seeker, '/api/files/resume', PDF_CONTENT);
+
+  expect(await readdir(server.filesDirectory)).toEqual(fileNames);
 });
 
 test('startup names every missing setting', () => {

@@ -1,8 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Migrator, sql, type Migration } from 'kysely';
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import { MIGRATIONS_DIRECTORY } from '../paths';
-import type { Database } from './connection';
+import type { DB } from './types';
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
@@ -19,7 +19,7 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Applies pending migrations in one transaction, under a lock that other servers wait for. */
-export async function migrateToLatest(db: Database): Promise<void> {
+export async function migrateToLatest(db: Kysely<DB>): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });
 }

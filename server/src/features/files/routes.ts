@@ -9,6 +9,7 @@ import { setDownloadHeaders } from '../../http/download';
 import { findRequestViewer } from '../../http/request-context';
 import { requireViewer } from '../../trpc';
 import type { Viewer } from '../auth/sessions';
+import { deleteFileTask } from './cleanup';
 import { receiveUpload, type Upload } from './upload';
 
 /** Who may upload and read one kind of file, and what its content must be. */
@@ -28,7 +29,7 @@ export async function storeUpload(
 ): Promise<{ key: string; name: string }> {
   const { content, contentType } = await policy.prepareContent(upload.content);
   const file = { key: randomBytes(10).toString('hex'), name: upload.name };
-  // The row is written first, so that a partial write is found by the orphan cleanup.
+  // The row is written first, so that the orphan cleanup finds a file left by a crash.
   await ctx.db
     .insertInto('files')
     .values({
@@ -39,7 +40,13 @@ export async function storeUpload(
       createdAt: ctx.clock.now(),
     })
     .execute();
-  await ctx.fileStore.put(file.key, content, { contentType });
+  try {
+    await ctx.fileStore.put(file.key, content, { contentType });
+  } catch (error) {
+    // A partial file would keep a full disk full.
+    await deleteFileTask.run(ctx, file.key);
+    throw error;
+  }
   return file;
 }
 
