@@ -18,6 +18,8 @@ const MAP_OPTIONS: Leaflet.MapOptions = {
   ],
   // Leaflet follows the window's size, and not the container's.
   trackResize: false,
+  // Leaflet 1.9 throws if a map is removed during its zoom animation.
+  zoomAnimation: false,
 };
 
 const STATIC_MAP_OPTIONS: Leaflet.MapOptions = {
