@@ -11,7 +11,6 @@ import { LIMITS } from './limits';
 import { formatInteger } from './numbers';
 import { defineEnumeration, defineStrings, type Option, type ValueOf } from './strings';
 
-export const MAX_QUESTION_COUNT = LIMITS.questionCount;
 const MAX_NUMBER = 999_999_999;
 
 const t = defineStrings('questions', {
@@ -96,7 +95,7 @@ const questionSchema = questionFieldsSchema.test((question, { path, createError 
   return error ? createError({ path: `${path}.${error.field}`, message: error.message }) : true;
 });
 
-export const questionsSchema = createListSchema(questionSchema, MAX_QUESTION_COUNT).test(
+export const questionsSchema = createListSchema(questionSchema, LIMITS.questionCount).test(
   'uniqueIds',
   () => t('duplicateId'),
   (questions: (Question | null)[] = []) =>
@@ -110,7 +109,7 @@ export const answersSchema = createListSchema(
     text: lineSchema,
     value: lineSchema.defined(),
   }),
-  MAX_QUESTION_COUNT,
+  LIMITS.questionCount,
 );
 
 /** Removes every field that shows which answer the employer expects. */
