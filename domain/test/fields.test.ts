@@ -4,6 +4,7 @@ import { companySchema } from '../src/companies';
 import { formatDate } from '../src/dates';
 import { dateSchema } from '../src/fields';
 import { normalizePhoneNumber } from '../src/phone';
+import { formatPhoneNumber } from '../src/phone-format';
 import { cleanText } from '../src/text';
 
 test('cleaned text is well formed, has no NUL and is stable', () => {
@@ -26,6 +27,13 @@ test.each([
   '8031234567',
 ])('%j is the same phone number', (text) => {
   expect(normalizePhoneNumber(text)).toBe('+2348031234567');
+});
+
+test.each([
+  ['+2348031234567', '0803 123 4567'],
+  ['+447911123456', '+447911123456'],
+])('the phone number %j is shown as %j', (phone, expectedText) => {
+  expect(formatPhoneNumber(phone)).toBe(expectedText);
 });
 
 test.each(['2027-02-29', '2027-13-01', '01/03/2027', '0000-01-01'])('%j is not a date', (text) => {

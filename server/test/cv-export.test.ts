@@ -61,6 +61,13 @@ test("a candidate's PDF has no contact details", async () => {
   expect(text).not.toMatch(/@|4321|4567/);
 });
 
+test('a PDF shows the phone number with spaces', async () => {
+  const seeker = await createSeeker(server, { phone: '+2348031234567' });
+  const resume = await createResume(seeker);
+
+  expect(await downloadText(seeker, 'resume', resume.id)).toContain('0803 123 4567');
+});
+
 test('a malformed id is not found', async () => {
   const seeker = await createSeeker(server);
 

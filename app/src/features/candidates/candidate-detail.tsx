@@ -1,4 +1,5 @@
 import { getFilePath } from '@portal/domain/files';
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import { formatLocation } from '@portal/domain/states';
 import { useQuery } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
@@ -46,7 +47,7 @@ function ProfileCard({ candidate }: { candidate: Outputs['candidates']['get'] })
           [t('location'), formatLocation(candidate)],
           [t('experience'), candidate.yearsExperience?.toString()],
           [t('email'), candidate.email],
-          [t('phone'), candidate.phone],
+          [t('phone'), candidate.phone && formatPhoneNumber(candidate.phone)],
         ]}
       />
       {!candidate.hasContactAccess && <Banner icon={Lock} message={t('detailsHidden')} />}

@@ -1,5 +1,6 @@
 import type { CvDraft, CvInput } from '@portal/domain/cv';
 import { DISCIPLINES } from '@portal/domain/disciplines';
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import { getResumeGaps, type ResumeGap, type ResumeInput } from '@portal/domain/resumes';
 import { formatLocation } from '@portal/domain/states';
 import type { ReactNode } from 'react';
@@ -43,7 +44,7 @@ function ProfileSummary({ cv }: Pick<CvDraft, 'cv'>): ReactNode {
   const years = cv.yearsExperience ? t('years', { count: cv.yearsExperience }) : null;
   const lines = [
     cv.headline,
-    joinDetails([formatLocation(cv), cv.phone]),
+    joinDetails([formatLocation(cv), cv.phone && formatPhoneNumber(cv.phone)]),
     joinDetails(cv.disciplines.map(DISCIPLINES.getLabel)),
     years,
   ];

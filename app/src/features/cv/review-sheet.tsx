@@ -1,4 +1,5 @@
 import { cvSchema, type CvDraft } from '@portal/domain/cv';
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import { useEffect, useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { invalidateTopics } from '@/api/invalidation';
@@ -44,7 +45,8 @@ export default function ReviewSheet({
 }: ReviewSheetProps): ReactNode {
   const t = useStrings();
   const account = useAccount();
-  const form = useSchemaForm(cvSchema, pendingImport.cv);
+  const { cv } = pendingImport;
+  const form = useSchemaForm(cvSchema, { ...cv, phone: cv.phone && formatPhoneNumber(cv.phone) });
   const [isEditing, setIsEditing] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { errors, isSubmitting } = form.formState;

@@ -1,4 +1,5 @@
 import { getFilePath } from '@portal/domain/files';
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import { formatLocation } from '@portal/domain/states';
 import { useEffect, type ReactNode } from 'react';
 import { api, SKIP_INVALIDATION } from '@/api/client';
@@ -76,7 +77,9 @@ export default function ApplicantDetail({ application }: { application: Applicat
             <Card title={t('contact')} gap={12}>
               <Stack>
                 <Text selectable>{snapshot.email}</Text>
-                {snapshot.phone !== null && <Text selectable>{snapshot.phone}</Text>}
+                {snapshot.phone !== null && (
+                  <Text selectable>{formatPhoneNumber(snapshot.phone)}</Text>
+                )}
               </Stack>
               <ButtonRow justify="flex-start">
                 {snapshot.pdfKey ? (

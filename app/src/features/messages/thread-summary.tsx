@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -58,7 +59,10 @@ function SharingStatus({ thread }: { thread: Thread }): ReactNode {
   if (thread.viewerRole === 'employer') {
     return sharedDetails ? (
       <Text size="small" weight="medium" selectable>
-        {joinDetails([sharedDetails.email, sharedDetails.phone])}
+        {joinDetails([
+          sharedDetails.email,
+          sharedDetails.phone && formatPhoneNumber(sharedDetails.phone),
+        ])}
       </Text>
     ) : (
       <MutedText>{t('detailsHidden')}</MutedText>

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import type { ProfileInput } from '@portal/domain/profiles';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -30,7 +31,7 @@ export const ProfileScreen = guardScreen('seeker', function ProfileScreen() {
         {(profile) => (
           <ProfileForm
             key={JSON.stringify(profile)}
-            profile={profile}
+            profile={{ ...profile, phone: profile.phone && formatPhoneNumber(profile.phone) }}
             focusedField={field}
             onSaved={closeScreen}
           />

@@ -1,7 +1,7 @@
 import { STAGES } from '@portal/domain/applications';
 import { getLagosDate } from '@portal/domain/dates';
 import { MUST_HAVE_STATUSES } from '@portal/domain/fit';
-import { formatPhoneNumber } from '@portal/domain/phone';
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import { formatAnswer, isMustHave } from '@portal/domain/questions';
 import { formatLocation } from '@portal/domain/states';
 import { defineStrings, type Enumeration } from '@portal/domain/strings';

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '@portal/domain/phone-format';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import type { ResumeSnapshot } from '@portal/domain/applications';
@@ -31,7 +32,12 @@ type SectionName = ValueOf<typeof SECTION_HEADINGS>;
 
 function writeHeader(writer: PageWriter, resume: PrintableResume): void {
   const { email, phone, yearsExperience: count } = resume;
-  const details = [email, phone, formatLocation(resume), count && t('yearsExperience', { count })];
+  const details = [
+    email,
+    phone && formatPhoneNumber(phone),
+    formatLocation(resume),
+    count && t('yearsExperience', { count }),
+  ];
   writer.writeText(resume.fullName, 'name');
   writer.writeText(resume.headline, 'headline');
   writer.writeText(details.filter(Boolean).join(ITEM_SEPARATOR), 'contact');

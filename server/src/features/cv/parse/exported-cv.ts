@@ -77,10 +77,10 @@ function getText(blocks: Block[], style: TextStyleName): string {
 
 function parseContactLine(text: string): Pick<ParsedCv, 'phone' | 'address' | 'yearsExperience'> {
   const items = text.split(ITEM_SEPARATOR).filter((item) => !item.includes('@'));
-  const phone = items.find((item) => normalizePhoneNumber(item) === item);
+  const phone = items.find((item) => /^\+?[\d ]+$/.test(item) && normalizePhoneNumber(item));
   const years = items.find((item) => /^\d+ years? of/.test(item));
   return {
-    phone: phone ?? null,
+    phone: phone ? normalizePhoneNumber(phone) : null,
     address: items.find((item) => item !== phone && item !== years) ?? '',
     yearsExperience: years ? parseInt(years) : null,
   };
