@@ -28,6 +28,7 @@ export const SEND_REFUSALS = defineEnumeration('sendRefusals', {
   blockedByViewer: 'You blocked this account. Unblock it to send and receive messages',
   closed: 'This conversation is closed to new messages',
   awaitingAnswer: 'You can send another message once the candidate answers',
+  companyHeld: 'You cannot start a conversation while our team reviews your company',
 });
 export type SendRefusal = ValueOf<typeof SEND_REFUSALS>;
 
@@ -38,12 +39,15 @@ interface ThreadState {
   isClosed: boolean;
   /** True for outreach that has the employer's message and none from the seeker. */
   isUnansweredOutreach: boolean;
+  /** True for outreach that has no message yet, from a company that is held for review. */
+  isHeldOutreach: boolean;
 }
 
 /** Returns why `senderRole` cannot write in a thread, or null. A blocked sender is not told why. */
 export function getSendRefusal(senderRole: Role, thread: ThreadState): SendRefusal | null {
   if (thread.blockerRoles.includes(senderRole)) return 'blockedByViewer';
   if (thread.blockerRoles.length > 0 || thread.isClosed) return 'closed';
+  if (thread.isHeldOutreach) return 'companyHeld';
   return senderRole === 'employer' && thread.isUnansweredOutreach ? 'awaitingAnswer' : null;
 }
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@portal/domain/dates';
 import { expect, onTestFinished, test } from 'vitest';
 import { applyToJob, createEmployer, createSeeker, publishJob } from '../../test/builders';
-import { createOutreach, OUTREACH_BODY } from '../../test/candidate-builders';
+import { createCandidate, createOutreach, OUTREACH_BODY } from '../../test/candidate-builders';
 import { createApplication } from '../../test/desk-builders';
 import { reportJob, signInOperator, verifyCompany } from '../../test/trust-builders';
 import { askPaymentQuestionTask } from '../src/features/trust/payment-question';
@@ -77,6 +77,26 @@ test('an owner cannot escape a hold by editing, reopening, duplicating or postin
   expect((await getRefusal(employer.api.jobs.reopen.mutate({ id }))).code).toBe('CONFLICT');
   expect((await getRefusal(employer.api.jobs.duplicate.mutate({ id }))).code).toBe('CONFLICT');
   expect((await publishJob(employer)).moderation).toBe('held_for_review');
+});
+
+test('a held company cannot start outreach', async () => {
+  const { employer } = await createReportedJob();
+  const candidate = await createCandidate(server);
+
+  const refusal = await getRefusal(
+    employer.api.messages.send.mutate({ seekerId: candidate.id, body: OUTREACH_BODY }),
+  );
+
+  expect(refusal.message).toMatch(/while our team reviews your company/);
+});
+
+test('a held company can still write to its applicants', async () => {
+  const { employer, job } = await createReportedJob();
+  const [application] = (await employer.api.applications.forJob.query({ jobId: job.id })).items;
+
+  const thread = await employer.api.messages.thread.query({ applicationId: application.id });
+
+  expect(thread.sendRefusal).toBeNull();
 });
 
 test('a report keeps the text as it was when reported', async () => {

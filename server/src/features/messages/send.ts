@@ -18,7 +18,7 @@ import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
 import { selectMessages, type Message } from './queries';
 import { getThreadPath, lockThread, type Thread } from './thread';
-import { getThreadIds } from './thread-ids';
+import { getThreadIds, isNewOutreach } from './thread-ids';
 
 const t = defineStrings('sendMessage', { noticeTitle: 'New message from {{name}}' });
 
@@ -101,8 +101,7 @@ export const sendProcedure = userProcedure
   .mutation(async ({ ctx, input: { body, requestId, ...key } }): Promise<SentMessage> => {
     await ctx.rateLimiter.consume('messages', ctx.viewer.userId);
     const ids = await getThreadIds(ctx, key);
-    const isNewOutreach = ids.conversationId === null && ids.applicationId === null;
-    if (isNewOutreach) await consumeDailyLimit(ctx, 'outreachThreads', ids.companyId);
+    if (isNewOutreach(ids)) await consumeDailyLimit(ctx, 'outreachThreads', ids.companyId);
 
     return runInTransaction(ctx, async (ctx) => {
       const thread = await lockThread(ctx, key);

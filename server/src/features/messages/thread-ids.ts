@@ -16,6 +16,10 @@ export interface ThreadIds {
 
 const ID_COLUMNS = ['id as conversationId', 'companyId', 'seekerId', 'applicationId'] as const;
 
+export function isNewOutreach({ conversationId, applicationId }: ThreadIds): boolean {
+  return conversationId === null && applicationId === null;
+}
+
 function findApplicationThread(ctx: Context, id: string): Promise<ThreadIds | undefined> {
   return ctx.db
     .selectFrom('applications')

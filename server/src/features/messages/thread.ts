@@ -4,7 +4,7 @@ import { getSendRefusal, type SendRefusal, type ThreadKey } from '@portal/domain
 import { sql } from 'kysely';
 import { createNotFoundError } from '../../errors';
 import type { ViewerContext } from '../auth/sessions';
-import { getThreadIds, type ThreadIds } from './thread-ids';
+import { getThreadIds, isNewOutreach, type ThreadIds } from './thread-ids';
 
 /** One side of a thread, as the other side sees it. */
 interface Participant {
@@ -47,6 +47,7 @@ export async function getThread(ctx: ViewerContext, key: ThreadKey): Promise<Thr
       'companies.logoKey',
       'companies.isVerified',
       'companies.ownerUserId',
+      'companies.moderation',
       'seekerProfiles.fullName as seekerName',
       'seekerProfiles.phone',
       'seeker.email',
@@ -85,6 +86,7 @@ export async function getThread(ctx: ViewerContext, key: ThreadKey): Promise<Thr
       blockerRoles: row.blockerRoles,
       isClosed: !row.areBothActive || row.isJobRemoved,
       isUnansweredOutreach: conversationId !== null && applicationId === null && !row.hasAnswer,
+      isHeldOutreach: isNewOutreach(ids) && row.moderation !== null,
     }),
     sharedDetails:
       row.areDetailsShared && row.areBothActive ? { email: row.email, phone: row.phone } : null,
