@@ -15,23 +15,26 @@ const t = defineStrings('accountDecisions', {
   isFraud: 'This account’s company is marked as fraud. Restore the company instead',
 });
 
-/** Suspends the user, or restores them if `suspensionReason` is null. Returns their address. */
+/** Suspends the user, or restores them if `suspensionReason` is null. */
 export async function setSuspension(
   ctx: Context,
   userId: string,
   suspensionReason: string | null,
-): Promise<string> {
-  const { email } = await ctx.db
-    .updateTable('users')
-    .set({ suspensionReason })
+): Promise<{ email: string; hasChanged: boolean }> {
+  const { email, suspensionReason: previousReason } = await ctx.db
+    .selectFrom('users')
+    .select(['email', 'suspensionReason'])
     .where('id', '=', userId)
-    .returning('email')
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => createNotFoundError('account'));
   if (suspensionReason && ctx.settings.operatorEmails.includes(email))
     throw createError('CONFLICT', t('isOperator'));
+  if (suspensionReason === previousReason) return { email, hasChanged: false };
+
+  await ctx.db.updateTable('users').set({ suspensionReason }).where('id', '=', userId).execute();
   await setAddressBlocked(ctx, getAddressHash(ctx, email), suspensionReason !== null);
   await invalidateForUsers(ctx, [userId], ['auth.me']);
-  return email;
+  return { email, hasChanged: true };
 }
 
 function lockCompanyOf(
@@ -51,11 +54,12 @@ export const accountDecisionProcedures = {
     .input(validateInput(decisionSchema))
     .mutation(({ ctx, input: { id, reason } }) =>
       runInTransaction(ctx, async (ctx) => {
-        const email = await setSuspension(ctx, id, reason);
+        const { email, hasChanged } = await setSuspension(ctx, id, reason);
         const company = await lockCompanyOf(ctx, id);
+        const reportCount = await resolveReports(ctx, (eb) => eb('reportedUserId', '=', id));
+        if (!hasChanged && reportCount === 0) return;
         if (company && company.moderation !== 'fraud')
           await holdCompany(ctx, company.id, 'suspended');
-        await resolveReports(ctx, (eb) => eb('reportedUserId', '=', id));
         await recordDecision(ctx, {
           action: 'suspend_account',
           subject: email,
@@ -69,7 +73,8 @@ export const accountDecisionProcedures = {
     .input(validateInput(decisionSchema))
     .mutation(({ ctx, input: { id, reason } }) =>
       runInTransaction(ctx, async (ctx) => {
-        const email = await setSuspension(ctx, id, null);
+        const { email, hasChanged } = await setSuspension(ctx, id, null);
+        if (!hasChanged) return;
         const company = await lockCompanyOf(ctx, id);
         if (company?.moderation === 'fraud') throw createError('CONFLICT', t('isFraud'));
         if (company?.moderation === 'suspended') await releaseCompany(ctx, company.id);

@@ -1,6 +1,7 @@
 import { defineStrings } from '@portal/domain/strings';
 import { decisionSchema } from '@portal/domain/trust';
-import { runInTransaction } from '../../context';
+import { runInTransaction, type Context } from '../../context';
+import type { CompanyModeration } from '../../db/types';
 import { createNotFoundError } from '../../errors';
 import { operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
@@ -21,14 +22,18 @@ const t = defineStrings('companyDecisions', {
     'We warned you about {{company}}. After a second review we have withdrawn that warning. A genuine employer still never asks you to pay.',
 });
 
-/** Marks a company as fraud or clears it. This works for 90 days after its owner deletes the account. */
-async function decideCompany(
-  ctx: ViewerContext,
-  id: string,
-  reason: string,
-  isFraud: boolean,
-): Promise<void> {
-  // The owner is locked before the company, in the order that account deletion uses.
+interface LockedCompany {
+  id: string;
+  name: string;
+  ownerUserId: string | null;
+  moderation: CompanyModeration | null;
+  /** This field and the next are set for 90 days after the owner deletes the account. */
+  formerName: string | null;
+  addressHash: string | null;
+}
+
+/** Locks the owner and then the company, in the order that account deletion uses. */
+async function lockCompany(ctx: Context, id: string): Promise<LockedCompany> {
   await ctx.db
     .selectFrom('users')
     .innerJoin('companies', 'companies.ownerUserId', 'users.id')
@@ -36,10 +41,11 @@ async function decideCompany(
     .where('companies.id', '=', id)
     .forNoKeyUpdate('users')
     .execute();
-  const company = await ctx.db
+  return ctx.db
     .selectFrom('companies')
     .leftJoin('deletedCompanies', 'deletedCompanies.companyId', 'companies.id')
     .select([
+      'id',
       'companies.name',
       'ownerUserId',
       'moderation',
@@ -50,38 +56,17 @@ async function decideCompany(
     .where((eb) => eb('isDeleted', '=', false).or('addressHash', 'is not', null))
     .forNoKeyUpdate('companies')
     .executeTakeFirstOrThrow(() => createNotFoundError('company'));
-  const { name, ownerUserId, addressHash } = company;
+}
 
-  if (ownerUserId) await setSuspension(ctx, ownerUserId, isFraud ? reason : null);
-  if (addressHash) await setAddressBlocked(ctx, addressHash, isFraud);
-  if (isFraud) {
-    await ctx.db.updateTable('companies').set({ isVerified: false }).where('id', '=', id).execute();
-    await ctx.db.deleteFrom('verificationRequests').where('companyId', '=', id).execute();
-    // Nobody must be reminded to attend the fraudster's interview.
-    await ctx.db
-      .deleteFrom('interviews')
-      .using(['applications', 'jobs'])
-      .whereRef('applications.id', '=', 'interviews.applicationId')
-      .whereRef('jobs.id', '=', 'applications.jobId')
-      .where('jobs.companyId', '=', id)
-      .execute();
-    await holdCompany(ctx, id, 'fraud');
-  } else {
-    await releaseCompany(ctx, id);
-  }
-  await resolveReports(ctx, (eb) => eb('companyId', '=', id));
-  await recordDecision(ctx, {
-    action: isFraud ? 'mark_fraud' : 'restore_company',
-    subject: name,
-    ownerUserId,
-    reason,
-  });
-
-  if (isFraud === (company.moderation === 'fraud')) return;
-  const contactIds = await getContactIds(ctx, id);
-  const values = { company: company.formerName ?? name };
-  const title = t(isFraud ? 'warningTitle' : 'correctionTitle', values);
-  const body = t(isFraud ? 'warningBody' : 'correctionBody', values);
+async function notifyContacts(
+  ctx: Context,
+  company: LockedCompany,
+  kind: 'warning' | 'correction',
+): Promise<void> {
+  const contactIds = await getContactIds(ctx, company.id);
+  const values = { company: company.formerName ?? company.name };
+  const title = t(`${kind}Title`, values);
+  const body = t(`${kind}Body`, values);
   await notify(
     ctx,
     contactIds.map((userId) => ({
@@ -95,16 +80,58 @@ async function decideCompany(
   await invalidateForUsers(ctx, contactIds, ['applications', 'messages']);
 }
 
+/** A restored company does not get these interviews back. */
+async function deleteInterviews(ctx: Context, companyId: string): Promise<void> {
+  await ctx.db
+    .deleteFrom('interviews')
+    .using(['applications', 'jobs'])
+    .whereRef('applications.id', '=', 'interviews.applicationId')
+    .whereRef('jobs.id', '=', 'applications.jobId')
+    .where('jobs.companyId', '=', companyId)
+    .execute();
+}
+
+async function markFraud(ctx: ViewerContext, id: string, reason: string): Promise<void> {
+  const company = await lockCompany(ctx, id);
+  const { name, ownerUserId, addressHash } = company;
+  const reportCount = await resolveReports(ctx, (eb) => eb('companyId', '=', id));
+  if (company.moderation === 'fraud' && reportCount === 0) return;
+
+  if (ownerUserId) await setSuspension(ctx, ownerUserId, reason);
+  if (addressHash) await setAddressBlocked(ctx, addressHash, true);
+  await recordDecision(ctx, { action: 'mark_fraud', subject: name, ownerUserId, reason });
+  if (company.moderation === 'fraud') return;
+
+  await ctx.db.updateTable('companies').set({ isVerified: false }).where('id', '=', id).execute();
+  await ctx.db.deleteFrom('verificationRequests').where('companyId', '=', id).execute();
+  await holdCompany(ctx, id, 'fraud');
+  await deleteInterviews(ctx, id);
+  await notifyContacts(ctx, company, 'warning');
+}
+
+async function restoreCompany(ctx: ViewerContext, id: string, reason: string): Promise<void> {
+  const company = await lockCompany(ctx, id);
+  const { name, ownerUserId, addressHash } = company;
+  const reportCount = await resolveReports(ctx, (eb) => eb('companyId', '=', id));
+  if (company.moderation === null && reportCount === 0) return;
+
+  if (ownerUserId) await setSuspension(ctx, ownerUserId, null);
+  if (addressHash) await setAddressBlocked(ctx, addressHash, false);
+  await releaseCompany(ctx, id);
+  await recordDecision(ctx, { action: 'restore_company', subject: name, ownerUserId, reason });
+  if (company.moderation === 'fraud') await notifyContacts(ctx, company, 'correction');
+}
+
 export const companyDecisionProcedures = {
   markFraud: operatorProcedure
     .input(validateInput(decisionSchema))
     .mutation(({ ctx, input }) =>
-      runInTransaction(ctx, (ctx) => decideCompany(ctx, input.id, input.reason, true)),
+      runInTransaction(ctx, (ctx) => markFraud(ctx, input.id, input.reason)),
     ),
 
   restoreCompany: operatorProcedure
     .input(validateInput(decisionSchema))
     .mutation(({ ctx, input }) =>
-      runInTransaction(ctx, (ctx) => decideCompany(ctx, input.id, input.reason, false)),
+      runInTransaction(ctx, (ctx) => restoreCompany(ctx, input.id, input.reason)),
     ),
 };

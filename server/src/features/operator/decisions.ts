@@ -28,7 +28,10 @@ interface Decision {
   reason: string;
 }
 
-/** Logs a decision and tells the owner its reason. */
+/**
+ * Logs a decision and tells the owner its reason. Callers skip it for a decision that changes
+ * nothing, so that a repeated request is recorded once.
+ */
 export async function recordDecision(
   ctx: ViewerContext,
   { action, subject, ownerUserId, reason }: Decision,
@@ -45,14 +48,16 @@ export async function recordDecision(
   ]);
 }
 
+/** Resolves the open reports that match `condition`, and returns their count. */
 export async function resolveReports(
   ctx: Context,
   condition: ExpressionOrFactory<DB, 'reports', SqlBool>,
-): Promise<void> {
-  await ctx.db
+): Promise<number> {
+  const { numUpdatedRows } = await ctx.db
     .updateTable('reports')
     .set({ resolvedAt: ctx.clock.now() })
     .where('resolvedAt', 'is', null)
     .where(condition)
-    .execute();
+    .executeTakeFirst();
+  return Number(numUpdatedRows);
 }

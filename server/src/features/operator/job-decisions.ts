@@ -6,31 +6,49 @@ import { operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import type { JobRow } from '../jobs/queries';
 import { publishJobChanges } from '../jobs/save';
-import { approveAdvert } from '../trust/screen-job';
+import {
+  approveAdvert,
+  isSameModeration,
+  NOT_MODERATED,
+  type Moderation,
+} from '../trust/screen-job';
 import { recordDecision, resolveReports } from './decisions';
 
 const t = defineStrings('jobDecisions', {
   companyIsHeld: 'This job’s company is held or suspended. Restore the company first',
 });
 
-async function setJobModeration(
+/** Locks the company and then the job, in the order that a hold and an edit use. */
+async function lockPublishedJob(
   ctx: Context,
   id: string,
-  moderation: Pick<JobRow, 'moderation' | 'moderationReason'>,
-): Promise<JobRow & { ownerUserId: string | null; companyModeration: string | null }> {
-  const job = await ctx.db
-    .updateTable('jobs')
-    .from('companies')
-    .set(moderation)
-    .whereRef('companies.id', '=', 'jobs.companyId')
+): Promise<JobRow & { ownerUserId: string | null; isCompanyHeld: boolean }> {
+  const company = await ctx.db
+    .selectFrom('companies')
+    .innerJoin('jobs', 'jobs.companyId', 'companies.id')
+    .select(['ownerUserId', 'companies.moderation'])
     .where('jobs.id', '=', id)
     .where('status', '<>', 'draft')
-    .returningAll('jobs')
-    .returning(['companies.ownerUserId', 'companies.moderation as companyModeration'])
+    .forShare('companies')
     .executeTakeFirstOrThrow(() => createNotFoundError('job'));
-  await publishJobChanges(ctx, [id]);
-  await resolveReports(ctx, (eb) => eb.and({ target: 'job', targetId: id }));
-  return job;
+  const job = await ctx.db
+    .selectFrom('jobs')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return { ...job, ownerUserId: company.ownerUserId, isCompanyHeld: company.moderation !== null };
+}
+
+/** Stores `moderation` and resolves the job's reports. Returns false if that changes nothing. */
+async function moderateJob(ctx: Context, job: JobRow, moderation: Moderation): Promise<boolean> {
+  const reportCount = await resolveReports(ctx, (eb) =>
+    eb.and({ target: 'job', targetId: job.id }),
+  );
+  if (isSameModeration(job, moderation)) return reportCount > 0;
+  await ctx.db.updateTable('jobs').set(moderation).where('id', '=', job.id).execute();
+  await publishJobChanges(ctx, [job.id]);
+  return true;
 }
 
 export const jobDecisionProcedures = {
@@ -38,11 +56,18 @@ export const jobDecisionProcedures = {
     .input(validateInput(decisionSchema))
     .mutation(({ ctx, input: { id, reason } }) =>
       runInTransaction(ctx, async (ctx) => {
-        const { title, ownerUserId } = await setJobModeration(ctx, id, {
+        const job = await lockPublishedJob(ctx, id);
+        const hasChanged = await moderateJob(ctx, job, {
           moderation: 'removed',
           moderationReason: reason,
         });
-        await recordDecision(ctx, { action: 'take_down_job', subject: title, ownerUserId, reason });
+        if (!hasChanged) return;
+        await recordDecision(ctx, {
+          action: 'take_down_job',
+          subject: job.title,
+          ownerUserId: job.ownerUserId,
+          reason,
+        });
       }),
     ),
 
@@ -50,8 +75,10 @@ export const jobDecisionProcedures = {
     .input(validateInput(decisionSchema))
     .mutation(({ ctx, input: { id, reason } }) =>
       runInTransaction(ctx, async (ctx) => {
-        const job = await setJobModeration(ctx, id, { moderation: null, moderationReason: null });
-        if (job.companyModeration) throw createError('CONFLICT', t('companyIsHeld'));
+        const job = await lockPublishedJob(ctx, id);
+        if (job.isCompanyHeld) throw createError('CONFLICT', t('companyIsHeld'));
+        const hasChanged = await moderateJob(ctx, job, NOT_MODERATED);
+        if (!hasChanged) return;
         await approveAdvert(ctx, job);
         await recordDecision(ctx, {
           action: 'release_job',

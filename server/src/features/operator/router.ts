@@ -2,14 +2,13 @@ import { idInputSchema, idSchema, lineSchema, pageInputSchema } from '@portal/do
 import { object } from 'yup';
 import { runInTransaction } from '../../context';
 import { fetchPageById } from '../../db/paging';
-import { createNotFoundError } from '../../errors';
 import { createRouter, operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { buildEffectiveStatus } from '../jobs/queries';
 import { accountDecisionProcedures } from './account-decisions';
 import { companyDecisionProcedures } from './company-decisions';
+import { dismissReport } from './dismiss-report';
 import { jobDecisionProcedures } from './job-decisions';
-import { logOperatorAction } from './log';
 import { findAccounts } from './look-up';
 import { getQueue } from './queue';
 import { decideVerificationProcedure } from './verification-decision';
@@ -44,21 +43,7 @@ export const operatorRouter = createRouter({
     return fetchPageById(query, 'id', input.cursor);
   }),
 
-  dismissReport: operatorProcedure.input(validateInput(idInputSchema)).mutation(({ ctx, input }) =>
-    runInTransaction(ctx, async (ctx) => {
-      const report = await ctx.db
-        .updateTable('reports')
-        .set({ resolvedAt: ctx.clock.now() })
-        .where('id', '=', input.id)
-        .returning(['reportedName', 'reportedUserId'])
-        .executeTakeFirstOrThrow(() => createNotFoundError('report'));
-      // The log is permanent, so it does not take a deleted account's name from the evidence.
-      const subject = report.reportedUserId ? report.reportedName : '';
-      await logOperatorAction(ctx, {
-        action: 'dismiss_report',
-        subject,
-        aboutUserId: report.reportedUserId,
-      });
-    }),
-  ),
+  dismissReport: operatorProcedure
+    .input(validateInput(idInputSchema))
+    .mutation(({ ctx, input }) => runInTransaction(ctx, (ctx) => dismissReport(ctx, input.id))),
 });

@@ -13,16 +13,21 @@ export const decideVerificationProcedure = operatorProcedure
   .input(validateInput(decisionSchema.shape({ isApproved: flagSchema.required() })))
   .mutation(({ ctx, input: { id, reason, isApproved } }) =>
     runInTransaction(ctx, async (ctx) => {
-      const { companyId } = await ctx.db
-        .updateTable('verificationRequests')
-        .set(
-          isApproved
-            ? { status: 'approved', rejectionReason: null }
-            : { status: 'rejected', rejectionReason: reason },
-        )
+      const { companyId, ...previous } = await ctx.db
+        .selectFrom('verificationRequests')
+        .select(['companyId', 'status', 'rejectionReason'])
         .where('id', '=', id)
-        .returning('companyId')
+        .forNoKeyUpdate()
         .executeTakeFirstOrThrow(() => createNotFoundError('request'));
+      const status = isApproved ? 'approved' : 'rejected';
+      const rejectionReason = isApproved ? null : reason;
+      if (status === previous.status && rejectionReason === previous.rejectionReason) return;
+
+      await ctx.db
+        .updateTable('verificationRequests')
+        .set({ status, rejectionReason })
+        .where('id', '=', id)
+        .execute();
       const { name, ownerUserId } = await ctx.db
         .updateTable('companies')
         .set({ isVerified: isApproved })

@@ -16,9 +16,15 @@ const t = defineStrings('screenJob', {
     'Our team is reviewing this job or has removed it, so it cannot be published or copied',
 });
 
-type Moderation = Pick<JobRow, 'moderation' | 'moderationReason'>;
+export type Moderation = Pick<JobRow, 'moderation' | 'moderationReason'>;
 
-const NOT_MODERATED: Moderation = { moderation: null, moderationReason: null };
+export const NOT_MODERATED: Moderation = { moderation: null, moderationReason: null };
+
+export function isSameModeration(first: Moderation, second: Moderation): boolean {
+  return (
+    first.moderation === second.moderation && first.moderationReason === second.moderationReason
+  );
+}
 
 export function getCompanyHold(): Moderation {
   return { moderation: 'held_for_review', moderationReason: t('companyUnderReview') };
@@ -84,8 +90,7 @@ export async function screenJob(ctx: Context, job: JobRow): Promise<JobRow> {
     .where('id', '=', job.companyId)
     .executeTakeFirstOrThrow();
   const result = company.moderation ? getCompanyHold() : await screenText(ctx, job);
-  if (result.moderation === job.moderation && result.moderationReason === job.moderationReason)
-    return job;
+  if (isSameModeration(job, result)) return job;
 
   await ctx.db.updateTable('jobs').set(result).where('id', '=', job.id).execute();
   await invalidateOperatorConsole(ctx);
