@@ -1,5 +1,11 @@
 import nodemailer from 'nodemailer';
 
+export interface Attachment {
+  filename: string;
+  contentType: string;
+  content: string;
+}
+
 export interface Mail {
   to: string;
   subject: string;
@@ -7,7 +13,7 @@ export interface Mail {
   html: string;
   messageId?: string;
   headers?: Record<string, string>;
-  attachments?: { filename: string; contentType: string; content: string }[];
+  attachments?: Attachment[];
 }
 
 export interface Mailer {

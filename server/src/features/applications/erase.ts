@@ -6,6 +6,7 @@ import { isAnyOf } from '../../db/any-of';
 import { clearRankings } from '../desk/rankings';
 import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
+import { cancelCalendarEvents } from './calendar';
 import { APPLICATION_TOPICS, lockApplications, type LockedApplication } from './queries';
 
 const t = defineStrings('employerDeletedNotice', {
@@ -45,6 +46,7 @@ export async function eraseReceivedApplications(ctx: Context, companyId: string)
   const applications = await lockApplications(ctx, sql`jobs.company_id = ${companyId}`);
   const ids = applications.map(({ id }) => id);
   await ctx.db.deleteFrom('pendingRejections').where(isAnyOf('applicationId', ids)).execute();
+  const cancellations = await cancelCalendarEvents(ctx, applications);
   await eraseContent(ctx, applications);
 
   // The notice outlives the account, so it names neither the company nor the job.
@@ -53,7 +55,12 @@ export async function eraseReceivedApplications(ctx: Context, companyId: string)
     ctx,
     applications
       .filter(({ stage }) => ACTIVE_STAGES.includes(stage))
-      .map(({ id, seekerId }) => ({ ...content, userId: seekerId, path: `/applications/${id}` })),
+      .map(({ id, seekerId }) => ({
+        ...content,
+        userId: seekerId,
+        path: `/applications/${id}`,
+        calendarEvent: cancellations.get(id),
+      })),
   );
 }
 

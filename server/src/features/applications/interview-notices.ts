@@ -1,10 +1,10 @@
 import { formatInterviewTime } from '@portal/domain/interviews';
-import { defineStrings, PRODUCT_NAME } from '@portal/domain/strings';
-import { createEvent } from 'ics';
+import { defineStrings } from '@portal/domain/strings';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Interviews } from '../../db/types';
 import type { NewNotice } from '../notices/notify';
+import { serializeEvent } from './calendar';
 import { findWarning, joinParagraphs } from './employer-text';
 import type { LockedApplication } from './queries';
 
@@ -37,20 +37,14 @@ function describeInterview(interview: Interview): string {
   ]);
 }
 
-/** Returns an iCalendar document. Its UID is stable, so a changed invitation replaces the event. */
 export function createCalendarEvent(ctx: Context, interview: Interview): string {
-  const { value, error } = createEvent({
-    productId: PRODUCT_NAME,
-    uid: `interview.${interview.applicationId}@${new URL(ctx.settings.publicUrl).hostname}`,
-    sequence: interview.sequence,
+  return serializeEvent(ctx, interview, {
+    method: 'PUBLISH',
+    status: 'CONFIRMED',
     title: t('eventTitle', { job: interview.jobTitle, company: interview.companyName }),
-    start: interview.startsAt.getTime(),
-    duration: { minutes: interview.durationMinutes },
     location: interview.address || (interview.link ?? undefined),
     description: describeInterview(interview),
   });
-  if (!value) throw new Error('Cannot create the calendar event', { cause: error });
-  return value;
 }
 
 export function buildInterviewNotice(

@@ -11,6 +11,7 @@ import type { Context } from '../../context';
 import { isAnyOf } from '../../db/any-of';
 import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
+import { cancelCalendarEvents } from './calendar';
 import { recordEvents } from './events';
 import { APPLICATION_TOPICS, type LockedApplication } from './queries';
 import { createStageNoticeBuilder } from './stage-notices';
@@ -50,12 +51,14 @@ export async function publishStageChange(
 ): Promise<void> {
   if (!applications[0]) return;
   const buildNotice = createStageNoticeBuilder(applications[0], stage, messageTemplate);
+  const cancellations = await cancelCalendarEvents(ctx, applications);
   const recipients = applications.map((application) => {
     const { fullName: name, jobTitle: job, companyName: company } = application;
     const hasMessage = messageTemplate !== '' && name !== null && application.isContactAllowed;
     return {
       ...application,
       message: hasMessage ? fillMessageTemplate(messageTemplate, { name, job, company }) : null,
+      calendarEvent: cancellations.get(application.id),
     };
   });
   await changeStage(ctx, recipients, stage);

@@ -24,6 +24,12 @@ const t = defineStrings('stageNotices', {
   messageHeading: '{{company}} wrote:',
 });
 
+interface Recipient extends LockedApplication {
+  message: string | null;
+  /** The cancellation of an upcoming interview. */
+  calendarEvent: string | undefined;
+}
+
 /**
  * Returns a function that builds the notice for each applicant of one move. The shared text is
  * translated and screened once, because a move can have thousands of applicants.
@@ -32,13 +38,17 @@ export function createStageNoticeBuilder(
   { jobTitle: job, companyName: company }: LockedApplication,
   stage: EmployerStage,
   messageTemplate: string,
-): (application: LockedApplication & { message: string | null }) => NewNotice {
+): (application: Recipient) => NewNotice {
   const title = t(`${stage}Title`, { job });
   const summary = t(`${stage}Body`, { company });
   const messageHeading = joinParagraphs([
     findWarning(fillMessageTemplate(messageTemplate, { name: '', job, company })),
     t('messageHeading', { company }),
   ]);
+  // An interview that was arranged outside the app has no calendar event.
+  const isInterviewCancelled = (application: Recipient): boolean =>
+    application.calendarEvent !== undefined ||
+    (stage === 'rejected' && application.stage === 'interview');
   return (application) => ({
     userId: application.seekerId,
     aboutUserId: application.ownerUserId,
@@ -46,10 +56,11 @@ export function createStageNoticeBuilder(
     title,
     body: joinParagraphs([
       summary,
-      stage === 'rejected' && application.stage === 'interview' && t('interviewCancelled'),
+      isInterviewCancelled(application) && t('interviewCancelled'),
       application.message && `${messageHeading}\n${application.message}`,
     ]),
     path: `/applications/${application.id}`,
+    calendarEvent: application.calendarEvent,
   });
 }
 

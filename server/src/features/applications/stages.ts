@@ -1,12 +1,12 @@
 import { canMoveTo, canWithdraw, setStageSchema, STAGES } from '@portal/domain/applications';
 import { idInputSchema } from '@portal/domain/fields';
 import { defineStrings } from '@portal/domain/strings';
-import { runInTransaction } from '../../context';
+import { runInTransaction, type Context } from '../../context';
 import { createError } from '../../errors';
 import { companyProcedure, seekerProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
-import type { ViewerContext } from '../auth/sessions';
-import { notify } from '../notices/notify';
+import { notify, type NewNotice } from '../notices/notify';
+import { cancelCalendarEvents } from './calendar';
 import { createInvalidMoveError, lockOwnApplicant, moveApplicants } from './move';
 import { lockOwnApplication, type LockedApplication } from './queries';
 import { changeStage } from './stage-change';
@@ -19,16 +19,38 @@ const t = defineStrings('stageProcedures', {
   withdrawnBody: '{{name}} has withdrawn and will not attend an interview.',
   declinedTitle: 'Offer declined: {{job}}',
   declinedBody: '{{name}} has declined your offer.',
+  cancelledTitle: 'Interview cancelled: {{job}}',
+  cancelledBody: 'You withdrew your application, so your interview is cancelled.',
 });
 
-function notifyEmployer(
-  ctx: ViewerContext,
+function buildDepartureNotice(
   application: LockedApplication,
   stage: 'withdrawn' | 'declined',
-): Promise<void> {
+): NewNotice {
   const title = t(`${stage}Title`, { job: application.jobTitle });
   const body = t(`${stage}Body`, { name: application.fullName ?? '' });
-  return notify(ctx, [buildEmployerNotice(application, title, body)]);
+  return buildEmployerNotice(application, title, body);
+}
+
+/** Tells the employer, and sends both sides the cancellation of an upcoming interview. */
+async function notifyInterviewWithdrawal(
+  ctx: Context,
+  application: LockedApplication,
+): Promise<void> {
+  const calendarEvent = (await cancelCalendarEvents(ctx, [application])).get(application.id);
+  const notices = [{ ...buildDepartureNotice(application, 'withdrawn'), calendarEvent }];
+  if (calendarEvent) {
+    notices.push({
+      userId: application.seekerId,
+      aboutUserId: application.ownerUserId,
+      category: 'applications',
+      title: t('cancelledTitle', { job: application.jobTitle }),
+      body: t('cancelledBody'),
+      path: `/applications/${application.id}`,
+      calendarEvent,
+    });
+  }
+  await notify(ctx, notices);
 }
 
 /** Repeating any of these calls succeeds and changes nothing, so a retry is harmless. */
@@ -52,7 +74,7 @@ export const stageProcedures = {
       if (!canWithdraw(stage))
         throw createError('CONFLICT', t('cannotWithdraw', { stage: STAGES.getLabel(stage) }));
       await changeStage(ctx, [application], 'withdrawn');
-      if (stage === 'interview') await notifyEmployer(ctx, application, 'withdrawn');
+      if (stage === 'interview') await notifyInterviewWithdrawal(ctx, application);
     }),
   ),
 
@@ -62,7 +84,7 @@ export const stageProcedures = {
       if (application.stage === 'declined') return;
       if (application.stage !== 'offered') throw createError('CONFLICT', t('noOffer'));
       await changeStage(ctx, [application], 'declined');
-      await notifyEmployer(ctx, application, 'declined');
+      await notify(ctx, [buildDepartureNotice(application, 'declined')]);
     }),
   ),
 };

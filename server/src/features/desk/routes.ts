@@ -42,6 +42,8 @@ export function registerDeskRoutes(app: FastifyInstance, ctx: Context): void {
       .where(isOwnApplication(viewer, id))
       .executeTakeFirstOrThrow(() => createNotFoundError('interview'));
     setDownloadHeaders(reply, t('calendarName'), 'ics');
-    return reply.type('text/calendar; charset=utf-8').send(createCalendarEvent(ctx, interview));
+    return reply
+      .type('text/calendar; charset=utf-8; method=PUBLISH')
+      .send(createCalendarEvent(ctx, interview));
   });
 }

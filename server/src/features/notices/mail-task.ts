@@ -1,5 +1,6 @@
 import { defineStrings } from '@portal/domain/strings';
 import { renderMail } from '../../mail-template';
+import type { Attachment } from '../../services/mailer';
 import type { Task } from '../../task-queue';
 import { shouldDeliverOn } from './preferences';
 import { getUnsubscribeUrl } from './unsubscribe-url';
@@ -9,6 +10,16 @@ const t = defineStrings('noticeMail', {
   unsubscribe: 'Unsubscribe',
   footer: 'A genuine employer never asks you to pay.',
 });
+
+/** RFC 5545 requires the content type's `method` parameter to equal the METHOD property. */
+function createCalendarAttachment(content: string): Attachment {
+  const method = /^METHOD:(\w+)/m.exec(content)?.[1] ?? 'PUBLISH';
+  return {
+    filename: 'interview.ics',
+    contentType: `text/calendar; charset=utf-8; method=${method}`,
+    content,
+  };
+}
 
 export const mailNoticeTask: Task = {
   name: 'mail-notice',
@@ -45,15 +56,7 @@ export const mailNoticeTask: Task = {
       to: notice.email,
       // A stable Message-ID lets a mailbox discard a copy that is resent after a crash.
       messageId: `<notice.${notice.id}.${notice.createdAt.getTime()}@${new URL(publicUrl).hostname}>`,
-      attachments: notice.calendarEvent
-        ? [
-            {
-              filename: 'interview.ics',
-              contentType: 'text/calendar; charset=utf-8',
-              content: notice.calendarEvent,
-            },
-          ]
-        : [],
+      attachments: notice.calendarEvent ? [createCalendarAttachment(notice.calendarEvent)] : [],
     });
     await ctx.db
       .updateTable('notices')

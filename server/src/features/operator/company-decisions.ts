@@ -5,6 +5,7 @@ import type { CompanyModeration } from '../../db/types';
 import { createNotFoundError } from '../../errors';
 import { operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import { cancelCompanyInterviews } from '../applications/moderation';
 import type { ViewerContext } from '../auth/sessions';
 import { invalidateForUsers } from '../live/events';
 import { notify } from '../notices/notify';
@@ -80,17 +81,6 @@ async function notifyContacts(
   await invalidateForUsers(ctx, contactIds, ['applications', 'messages']);
 }
 
-/** A restored company does not get these interviews back. */
-async function deleteInterviews(ctx: Context, companyId: string): Promise<void> {
-  await ctx.db
-    .deleteFrom('interviews')
-    .using(['applications', 'jobs'])
-    .whereRef('applications.id', '=', 'interviews.applicationId')
-    .whereRef('jobs.id', '=', 'applications.jobId')
-    .where('jobs.companyId', '=', companyId)
-    .execute();
-}
-
 async function markFraud(ctx: ViewerContext, id: string, reason: string): Promise<void> {
   const company = await lockCompany(ctx, id);
   const { name, ownerUserId, addressHash } = company;
@@ -105,7 +95,7 @@ async function markFraud(ctx: ViewerContext, id: string, reason: string): Promis
   await ctx.db.updateTable('companies').set({ isVerified: false }).where('id', '=', id).execute();
   await ctx.db.deleteFrom('verificationRequests').where('companyId', '=', id).execute();
   await holdCompany(ctx, id, 'fraud');
-  await deleteInterviews(ctx, id);
+  await cancelCompanyInterviews(ctx, id);
   await notifyContacts(ctx, company, 'warning');
 }
 
