@@ -92,6 +92,7 @@ describe('a cancellation', () => {
     ['a rejection', rejectApplicant],
     ['a withdrawal', withdrawApplication],
     ['an offer', (application) => setStage(application, 'offered')],
+    ['a takedown of the job', ({ jobId }) => operator.takeDownJob.mutate({ id: jobId, reason })],
     [
       'a takedown for fraud',
       ({ employer }) => operator.markFraud.mutate({ id: employer.companyId, reason }),
@@ -122,6 +123,18 @@ describe('a cancellation', () => {
     await withdrawApplication(application);
 
     expect(await listMailedCalendars(application.employer)).toMatchObject([{ method: 'CANCEL' }]);
+  });
+
+  test('is replaced by the event when a removed job is released', async () => {
+    const { seeker, jobId } = await createInvitedApplication();
+    await operator.takeDownJob.mutate({ id: jobId, reason });
+    await server.drainTasks();
+
+    await operator.releaseJob.mutate({ id: jobId, reason });
+
+    expect((await listMailedCalendars(seeker)).at(-1).lines).toEqual(
+      expect.arrayContaining(['METHOD:PUBLISH', 'STATUS:CONFIRMED', 'SEQUENCE:2']),
+    );
   });
 
   test('is not sent for an interview that has started', async () => {

@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { applyToJob, createEmployer, createSeeker, JOB, publishJob } from '../../test/builders';
+import { createApplication } from '../../test/desk-builders';
 import { SCAM_DESCRIPTION, signInOperator } from '../../test/trust-builders';
+import { listMail, listNoticeTitles } from './support/desk';
 import { expectJobEverywhere, findJobAppearances } from './support/job-visibility';
 import { getRefusal } from './support/refusals';
 import { startTestServer } from './support/test-server';
@@ -125,4 +127,55 @@ test('a takedown is logged, and its reason reaches the owner', async () => {
   expect((await employer.api.notices.list.query({})).items[0].body).toContain(
     'This is a recruitment scheme.',
   );
+});
+
+describe("a removed job's applicant", () => {
+  const REMOVAL_TITLE = `We removed a job that you applied for: ${JOB.title}`;
+  const reason = 'Fake.';
+
+  test('is told once', async () => {
+    const { seeker, jobId } = await createApplication(server);
+
+    await operator.takeDownJob.mutate({ id: jobId, reason });
+    await operator.takeDownJob.mutate({ id: jobId, reason: 'Another reason.' });
+
+    expect(await listNoticeTitles(seeker)).toEqual([REMOVAL_TITLE]);
+  });
+
+  test('gets the mail even if the employer is then suspended', async () => {
+    const { employer, seeker, jobId } = await createApplication(server);
+    await operator.takeDownJob.mutate({ id: jobId, reason });
+
+    await operator.suspendAccount.mutate({ id: employer.id, reason });
+    await server.drainTasks();
+
+    expect(listMail(server, seeker)).toMatchObject([{ subject: REMOVAL_TITLE }]);
+  });
+
+  test("is told when the job is removed for repeating a removed job's description", async () => {
+    const { employer, seeker, jobId } = await createApplication(server);
+    await operator.takeDownJob.mutate({ id: (await publishJob(employer)).id, reason });
+
+    await employer.api.jobs.update.mutate({ id: jobId, requirements: 'New text' });
+
+    expect(await listNoticeTitles(seeker)).toEqual([REMOVAL_TITLE]);
+  });
+
+  test('is not told after withdrawing', async () => {
+    const { seeker, jobId, id } = await createApplication(server);
+    await seeker.api.applications.withdraw.mutate({ id });
+
+    await operator.takeDownJob.mutate({ id: jobId, reason });
+
+    expect(await listNoticeTitles(seeker)).toEqual([]);
+  });
+
+  test('is told when the job is released', async () => {
+    const { seeker, jobId } = await createApplication(server);
+    await operator.takeDownJob.mutate({ id: jobId, reason });
+
+    await operator.releaseJob.mutate({ id: jobId, reason: 'A mistake.' });
+
+    expect((await listNoticeTitles(seeker)).at(-1)).toMatch(/is restored/);
+  });
 });

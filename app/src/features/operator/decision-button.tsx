@@ -15,7 +15,8 @@ const useStrings = createStringsHook('decisions', {
   reasonHint: 'The owner is told this, and it stays in the log.',
   confirm: 'Confirm',
   takeDownJob: 'Take down job',
-  takeDownJobEffect: 'The job leaves every list. Its owner cannot bring it back.',
+  takeDownJobEffect:
+    'The job leaves every list, and its open applicants are told. Its owner cannot bring it back.',
   releaseJob: 'Release job',
   releaseJobEffect: 'Seekers will see the job as it is now.',
   suspendAccount: 'Suspend account',

@@ -36,20 +36,25 @@ export function serializeEvent(
   return value;
 }
 
-/** Increments the sequence of each upcoming interview of `applications`, and returns those rows. */
+/** Increments the sequence of each upcoming interview of `applications`, and returns those. */
 export async function incrementSequences(
   ctx: Context,
   applications: LockedApplication[],
-): Promise<Selectable<Interviews>[]> {
+): Promise<(LockedApplication & Selectable<Interviews>)[]> {
   const ids = applications.filter(({ stage }) => stage === 'interview').map(({ id }) => id);
   if (ids.length === 0) return [];
-  return ctx.db
+  const interviews = await ctx.db
     .updateTable('interviews')
     .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
     .where(isAnyOf('applicationId', ids))
     .where('startsAt', '>', ctx.clock.now())
     .returningAll()
     .execute();
+  const interviewsById = new Map(interviews.map((row) => [row.applicationId, row]));
+  return applications.flatMap((application) => {
+    const interview = interviewsById.get(application.id);
+    return interview ? { ...application, ...interview } : [];
+  });
 }
 
 /**
@@ -63,9 +68,6 @@ export async function cancelCalendarEvents(
   const interviews = await incrementSequences(ctx, applications);
   const details = { method: 'CANCEL', status: 'CANCELLED', title: t('cancelledTitle') } as const;
   return new Map(
-    interviews.map((interview) => [
-      interview.applicationId,
-      serializeEvent(ctx, interview, details),
-    ]),
+    interviews.map((interview) => [interview.id, serializeEvent(ctx, interview, details)]),
   );
 }

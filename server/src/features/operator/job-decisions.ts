@@ -4,6 +4,7 @@ import { runInTransaction, type Context } from '../../context';
 import { createError, createNotFoundError } from '../../errors';
 import { operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
+import { notifyJobRemoval, notifyJobRestoration } from '../applications/moderation';
 import type { JobRow } from '../jobs/queries';
 import { publishJobChanges } from '../jobs/save';
 import {
@@ -62,6 +63,7 @@ export const jobDecisionProcedures = {
           moderationReason: reason,
         });
         if (!hasChanged) return;
+        if (job.moderation !== 'removed') await notifyJobRemoval(ctx, id);
         await recordDecision(ctx, {
           action: 'take_down_job',
           subject: job.title,
@@ -80,6 +82,7 @@ export const jobDecisionProcedures = {
         const hasChanged = await moderateJob(ctx, job, NOT_MODERATED);
         if (!hasChanged) return;
         await approveAdvert(ctx, job);
+        if (job.moderation === 'removed') await notifyJobRestoration(ctx, id);
         await recordDecision(ctx, {
           action: 'release_job',
           subject: job.title,

@@ -3,6 +3,7 @@ import { findDemand } from '@portal/domain/screening';
 import { defineStrings } from '@portal/domain/strings';
 import type { Context } from '../../context';
 import { createError } from '../../errors';
+import { notifyJobRemoval } from '../applications/moderation';
 import type { JobRow } from '../jobs/queries';
 import { notify } from '../notices/notify';
 import { invalidateOperatorConsole } from '../operator/log';
@@ -94,6 +95,7 @@ export async function screenJob(ctx: Context, job: JobRow): Promise<JobRow> {
 
   await ctx.db.updateTable('jobs').set(result).where('id', '=', job.id).execute();
   await invalidateOperatorConsole(ctx);
+  if (result.moderation === 'removed') await notifyJobRemoval(ctx, job.id);
   if (result.moderation === 'held_by_screening') {
     await notify(ctx, [
       {
