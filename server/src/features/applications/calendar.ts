@@ -22,12 +22,12 @@ export function serializeEvent(
   interview: Selectable<Interviews>,
   details: EventDetails,
 ): string {
-  const { publicUrl, contactEmail } = ctx.settings;
+  const { hostname } = new URL(ctx.settings.publicUrl);
   const { value, error } = createEvent({
     ...details,
     productId: PRODUCT_NAME,
-    uid: `interview.${interview.applicationId}@${new URL(publicUrl).hostname}`,
-    organizer: { name: PRODUCT_NAME, email: contactEmail },
+    uid: `interview.${interview.applicationId}@${hostname}`,
+    organizer: { name: PRODUCT_NAME, email: `no-reply@${hostname}` },
     sequence: interview.sequence,
     start: interview.startsAt.getTime(),
     duration: { minutes: interview.durationMinutes },
