@@ -97,6 +97,29 @@ test('a suspended address cannot sign up again after deletion, even with a tag',
   );
 });
 
+test('an operator can unblock the address of a deleted account', async () => {
+  const seeker = await createSeeker(server);
+  await operator.suspendAccount.mutate({ id: seeker.id, reason: 'Abuse.' });
+  await seeker.api.account.delete.mutate();
+  const block = await operator.addressBlock.query({ email: seeker.email.toUpperCase() });
+
+  await operator.unblockAddress.mutate({ id: block.id, reason: 'Appeal accepted.' });
+
+  expect((await signIn(server, seeker.email)).email).toBe(seeker.email);
+  expect((await operator.log.query({})).items[0]).toMatchObject({
+    subject: '',
+    reason: 'Appeal accepted.',
+  });
+});
+
+test('the address of an existing suspended account is not offered for unblocking', async () => {
+  const seeker = await createSeeker(server);
+
+  await operator.suspendAccount.mutate({ id: seeker.id, reason: 'Abuse.' });
+
+  expect(await operator.addressBlock.query({ email: seeker.email })).toBeNull();
+});
+
 test('suspending an account hides its jobs until it is restored', async () => {
   const employer = await createEmployer(server);
   const { id } = await publishJob(employer);

@@ -53,6 +53,8 @@ export default async function createEntries({ server, employer, seeker }) {
     'operator.releaseJob': operatorOnly({ id: job.id, reason }),
     'operator.suspendAccount': operatorOnly({ id: suspect.id, reason }),
     'operator.restoreAccount': operatorOnly({ id: suspect.id, reason }),
+    'operator.addressBlock': operatorOnly({ email: suspect.email }),
+    'operator.unblockAddress': operatorOnly({ id: '1', reason }),
     'operator.markFraud': operatorOnly({ id: suspect.companyId, reason }),
     'operator.restoreCompany': operatorOnly({ id: suspect.companyId, reason }),
   };

@@ -24,6 +24,8 @@ const useStrings = createStringsHook('decisions', {
     'The owner can only read the reason, download their data or delete the account. Their jobs are hidden.',
   restoreAccount: 'Restore account',
   restoreAccountEffect: 'The owner can use the account again, and their jobs return.',
+  unblockAddress: 'Unblock address',
+  unblockAddressEffect: 'The address can sign up again. We send it no e-mail, so tell its owner.',
   markFraud: 'Take down for fraud',
   markFraudEffect:
     'The company and its jobs are hidden, its owner loses access to applicants at once, and everyone who applied or heard from it is warned.',
@@ -44,6 +46,7 @@ const DECISIONS = {
   releaseJob: (input) => api.operator.releaseJob.mutate(input),
   suspendAccount: (input) => api.operator.suspendAccount.mutate(input),
   restoreAccount: (input) => api.operator.restoreAccount.mutate(input),
+  unblockAddress: (input) => api.operator.unblockAddress.mutate(input),
   markFraud: (input) => api.operator.markFraud.mutate(input),
   restoreCompany: (input) => api.operator.restoreCompany.mutate(input),
   approveVerification: (input) =>

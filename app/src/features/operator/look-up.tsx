@@ -13,6 +13,7 @@ import { QueryView } from '@/ui/query-view';
 import { ScreenBody } from '@/ui/screen';
 import { Heading, joinDetails, MutedText } from '@/ui/text';
 import { useDebouncedValue } from '@/ui/use-debounced-value';
+import { BlockedAddress } from './blocked-address';
 import { CompanyJobs } from './company-jobs';
 import { DecisionButton } from './decision-button';
 import { NOT_CACHED } from './query-options';
@@ -87,6 +88,7 @@ export function LookUp(): ReactNode {
   return (
     <ScreenBody>
       <SearchInput label={t('search')} value={typedText} onChangeText={setTypedText} />
+      <BlockedAddress text={text} />
       {text !== '' && (
         <QueryView query={query}>
           {(accounts) =>

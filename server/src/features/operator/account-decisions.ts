@@ -9,6 +9,7 @@ import { invalidateForUsers } from '../live/events';
 import { getAddressHash, setAddressBlocked } from '../trust/blocked-addresses';
 import { holdCompany, releaseCompany } from '../trust/company-standing';
 import { recordDecision, resolveReports } from './decisions';
+import { logOperatorAction } from './log';
 
 const t = defineStrings('accountDecisions', {
   isOperator: 'An operator cannot be suspended. Remove the address from OPERATOR_EMAILS first',
@@ -84,6 +85,21 @@ export const accountDecisionProcedures = {
           ownerUserId: id,
           reason,
         });
+      }),
+    ),
+
+  /** Lets the address of a suspended and deleted account sign up again. `id` is the block's. */
+  unblockAddress: operatorProcedure
+    .input(validateInput(decisionSchema))
+    .mutation(({ ctx, input: { id, reason } }) =>
+      runInTransaction(ctx, async (ctx) => {
+        const { numDeletedRows } = await ctx.db
+          .deleteFrom('blockedAddresses')
+          .where('id', '=', id)
+          .executeTakeFirst();
+        // The log is permanent, so it does not hold a deleted account's address.
+        if (numDeletedRows > 0n)
+          await logOperatorAction(ctx, { action: 'restore_account', subject: '', reason });
       }),
     ),
 };

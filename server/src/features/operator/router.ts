@@ -1,10 +1,17 @@
-import { idInputSchema, idSchema, lineSchema, pageInputSchema } from '@portal/domain/fields';
+import {
+  emailSchema,
+  idInputSchema,
+  idSchema,
+  lineSchema,
+  pageInputSchema,
+} from '@portal/domain/fields';
 import { object } from 'yup';
 import { runInTransaction } from '../../context';
 import { fetchPageById } from '../../db/paging';
 import { createRouter, operatorProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { buildEffectiveStatus } from '../jobs/queries';
+import { findAddressBlockId } from '../trust/blocked-addresses';
 import { accountDecisionProcedures } from './account-decisions';
 import { companyDecisionProcedures } from './company-decisions';
 import { dismissReport } from './dismiss-report';
@@ -24,6 +31,14 @@ export const operatorRouter = createRouter({
   lookUp: operatorProcedure
     .input(validateInput(object({ text: lineSchema.required() })))
     .query(({ ctx, input }) => findAccounts(ctx, input.text)),
+
+  /** Only a hash of a blocked address is stored, so it is found by the whole address. */
+  addressBlock: operatorProcedure
+    .input(validateInput(object({ email: emailSchema })))
+    .query(async ({ ctx, input }) => {
+      const id = await findAddressBlockId(ctx, input.email);
+      return id ? { id } : null;
+    }),
 
   companyJobs: operatorProcedure
     .input(validateInput(pageInputSchema.shape({ companyId: idSchema })))

@@ -32,15 +32,21 @@ export async function setAddressBlocked(
   else await ctx.db.deleteFrom('blockedAddresses').where('addressHash', '=', addressHash).execute();
 }
 
-/** An existing account can still sign in, to read why it is suspended or to delete itself. */
-export async function assertCanOpenAccount(ctx: Context, email: string): Promise<void> {
+/** Returns the id of the block that keeps `email` from opening an account, if there is one. */
+export async function findAddressBlockId(ctx: Context, email: string): Promise<string | undefined> {
   const block = await ctx.db
     .selectFrom('blockedAddresses')
-    .select('addressHash')
+    .select('id')
     .where('addressHash', '=', getAddressHash(ctx, email))
+    // An existing account can still sign in, to read why it is suspended or to delete itself.
     .where((eb) =>
-      eb.not(eb.exists(eb.selectFrom('users').select('id').where('email', '=', email))),
+      eb.not(eb.exists(eb.selectFrom('users').select('users.id').where('email', '=', email))),
     )
     .executeTakeFirst();
-  if (block) throw createError('FORBIDDEN', t('blocked', { contact: ctx.settings.contactEmail }));
+  return block?.id;
+}
+
+export async function assertCanOpenAccount(ctx: Context, email: string): Promise<void> {
+  if (await findAddressBlockId(ctx, email))
+    throw createError('FORBIDDEN', t('blocked', { contact: ctx.settings.contactEmail }));
 }
