@@ -20,7 +20,10 @@ export async function listDailyActivity(
   const publishedDay = job.publishedAt ? getLagosDate(job.publishedAt) : today;
   const { rows } = await sql<ActivityDay>`
     with
-      daily_views as (select day, count(*) from job_views where job_id = ${job.id} group by day),
+      daily_views as (
+        select day, sum(view_count) as count
+        from job_view_counts where job_id = ${job.id} group by day
+      ),
       daily_applications as (
         select (created_at at time zone 'Africa/Lagos')::date as day, count(*)
         from applications where job_id = ${job.id} group by day

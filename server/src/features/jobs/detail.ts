@@ -1,34 +1,11 @@
 import { getApplyRefusal } from '@portal/domain/applications';
-import { getLagosDate } from '@portal/domain/dates';
 import { getPublicQuestion } from '@portal/domain/questions';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { PREPARED } from '../../db/prepared-statements';
-import { createKeyedHash } from '../../keyed-hash';
 import type { RequestContext } from '../../trpc';
 import { responseRateColumn } from '../desk/response-rate';
-import { invalidateForUsers } from '../live/events';
 import { applicantCountColumn, selectJobCards, viewCountColumn } from './queries';
-
-const CRAWLER_USER_AGENT = /bot\b\/|crawler|spider|^WhatsApp\/|facebookexternalhit/i;
-
-/** Counts one view a viewer a day. The hash differs by job and day, so it cannot track a person. */
-async function recordJobView(
-  ctx: RequestContext,
-  jobId: string,
-  ownerUserId: string | null,
-): Promise<void> {
-  if (CRAWLER_USER_AGENT.test(ctx.userAgent)) return;
-  const day = getLagosDate(ctx.clock.now());
-  const identity = (await ctx.getViewer())?.userId ?? `${ctx.ipAddress}:${ctx.userAgent}`;
-  const viewerHash = createKeyedHash(ctx, 'jobView', `${jobId}:${day}:${identity}`).slice(0, 16);
-  const newView = await ctx.db
-    .insertInto('jobViews')
-    .values({ jobId, day, viewerHash })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('jobId')
-    .executeTakeFirst();
-  if (newView) await invalidateForUsers(ctx, [ownerUserId], ['jobs.mine']);
-}
+import { recordJobView } from './views';
 
 /** Returns a job as the current viewer may see it and counts the view, or null if it is hidden. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.

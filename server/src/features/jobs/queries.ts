@@ -50,9 +50,9 @@ export const unansweredCountColumn = jobsBuilder
   .as('unansweredCount');
 
 export const viewCountColumn = jobsBuilder
-  .selectFrom('jobViews')
-  .select(rowCount.as('count'))
-  .whereRef('jobViews.jobId', '=', 'jobs.id')
+  .selectFrom('jobViewCounts')
+  .select(sql<number>`coalesce(sum(view_count), 0)::integer`.as('count'))
+  .whereRef('jobViewCounts.jobId', '=', 'jobs.id')
   .$asScalar()
   .$notNull()
   .as('viewCount');
