@@ -100,7 +100,11 @@ export async function createTaskQueue(
           batchSize: task.cron ? 1 : BATCH_SIZE,
           pollingIntervalSeconds: task.cron ? 5 : 0.5,
         };
-        await boss.work<Payload>(task.name, options, (batch) => runBatch(ctx, task, batch));
+        const workerId = await boss.work<Payload>(task.name, options, async (batch) => {
+          await runBatch(ctx, task, batch);
+          // A full batch suggests a backlog, so the worker skips its next polling interval.
+          if (batch.length === BATCH_SIZE) boss.notifyWorker(workerId);
+        });
       }
     },
 
