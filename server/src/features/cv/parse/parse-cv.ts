@@ -1,6 +1,7 @@
 import type { Cv } from '@portal/domain/cv';
 import type { Line } from '../read/document';
 import { formatLine } from '../read/lines';
+import { removeBirthDate } from './birth-date';
 import { findAddress, findHeadline, findPhoneNumber } from './contact';
 import { isCertificationLine, parseEducation } from './education';
 import { parseExperience } from './experience';
@@ -67,7 +68,7 @@ function buildSections(parts: Line[][]): Section[] {
     .map((section) => ({ ...section, lines: removePrivateData(section.lines) }))
     .map(classifyQualifications)
     .map(classifyLanguages);
-  return splitUntitledSections(sections);
+  return removeBirthDate(splitUntitledSections(sections));
 }
 
 /** `parts` holds the lines of each independent part of a document: header, text boxes and body. */

@@ -5,7 +5,7 @@ const MARITAL_STATUS = 'single|married|divorced|separated|widow(?:ed|er)?';
 const RELIGION = 'christian(?:ity)?|m[ou]sl[ei]m|islam|catholic';
 const PRIVATE_VALUE = `(?:${MARITAL_STATUS}|${RELIGION}|(?:fe)?male|nigerian)`;
 const CHILD_COUNT = String.raw`\w+ (?:child|children|kids?)`;
-const FULL_DATE = String.raw`(?:\d\d?\w{0,2}\W+\w+|\w+ \d\d?\w{0,2})\W+(?:19|20)\d\d`;
+export const FULL_DATE = String.raw`(?:\d\d?\w{0,2}\W+\w+|\w+ \d\d?\w{0,2})\W+(?:19|20)\d\d`;
 
 /** The same facts where they have no label of their own, as in a summary or after a comma. */
 const PRIVATE_PHRASES = [
