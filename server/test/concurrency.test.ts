@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { applyToJob, COMPANY, createSeeker } from '../../test/builders';
+import { applyToJob, COMPANY, createSeeker, signIn } from '../../test/builders';
 import { createApplication, createDesk } from '../../test/desk-builders';
 import { signInOperator } from '../../test/trust-builders';
 import { startTestServer } from './support/test-server';
@@ -91,4 +91,24 @@ test("a message that waits for its recipient's deletion is refused", async () =>
   ]);
 
   expect(results).toEqual(['OK', 'FORBIDDEN']);
+});
+
+test("a company that is created while its owner's deletion waits is erased", async () => {
+  const user = await signIn(server);
+  await user.api.auth.chooseRole.mutate({ role: 'employer' });
+  let deletion;
+
+  const company = await server.db.transaction().execute(async (db) => {
+    const row = await db
+      .insertInto('companies')
+      .values({ ...COMPANY, ownerUserId: user.id })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    deletion = user.api.account.delete.mutate();
+    await expect.poll(countBlockedQueries, { interval: 5 }).toBe(1);
+    return row;
+  });
+  await deletion;
+
+  await expect(server.guest.api.companies.get.query(company)).rejects.toThrow(/could not find/);
 });

@@ -22,7 +22,7 @@ async function invalidateCorrespondents(ctx: Context, userId: string): Promise<v
 }
 
 /** Erases what must outlive the `users` row in a blank form. Foreign keys delete the rest. */
-async function deleteAccount(ctx: Context, { userId, email, companyId }: Viewer): Promise<void> {
+async function deleteAccount(ctx: Context, { userId, email }: Viewer): Promise<void> {
   // The lock waits for the user's writes in progress, and makes a repeated request do nothing.
   const user = await ctx.db
     .selectFrom('users')
@@ -31,9 +31,15 @@ async function deleteAccount(ctx: Context, { userId, email, companyId }: Viewer)
     .forUpdate()
     .executeTakeFirst();
   if (!user) return;
+  // Read after the lock, because the viewer lacks a company that was created during the wait.
+  const company = await ctx.db
+    .selectFrom('companies')
+    .select('id')
+    .where('ownerUserId', '=', userId)
+    .executeTakeFirst();
 
   await invalidateCorrespondents(ctx, userId);
-  if (companyId) await eraseCompany(ctx, companyId, email);
+  if (company) await eraseCompany(ctx, company.id, email);
   else await eraseSentApplications(ctx, userId);
   await deleteFilesOfUser(ctx, userId);
   await ctx.db
