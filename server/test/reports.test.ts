@@ -2,7 +2,7 @@ import { DAY_MS } from '@portal/domain/dates';
 import { expect, onTestFinished, test } from 'vitest';
 import { applyToJob, createEmployer, createSeeker, publishJob } from '../../test/builders';
 import { createCandidate, createOutreach, OUTREACH_BODY } from '../../test/candidate-builders';
-import { createApplication } from '../../test/desk-builders';
+import { createApplication, QUESTIONS } from '../../test/desk-builders';
 import { reportJob, signInOperator, verifyCompany } from '../../test/trust-builders';
 import { askPaymentQuestionTask } from '../src/features/trust/payment-question';
 import { expectJobEverywhere, findJobAppearances } from './support/job-visibility';
@@ -104,6 +104,16 @@ test('a report keeps the text as it was when reported', async () => {
   await employer.api.jobs.update.mutate({ id: job.id, title: 'Innocent title' });
 
   expect((await findReports(job.companyId))[0].evidence).toContain('Original title');
+});
+
+test("a job's report keeps its screening questions", async () => {
+  const { employer, jobId, seeker } = await createApplication(server, {
+    job: { questions: [QUESTIONS.shift] },
+  });
+
+  await reportJob(seeker, jobId);
+
+  expect((await findReports(employer.companyId))[0].evidence).toContain(QUESTIONS.shift.text);
 });
 
 test('a message report holds that message and no other', async () => {

@@ -1,6 +1,7 @@
 import type { ReportTarget } from '@portal/domain/trust';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { listAdvertTexts } from './screen-job';
 
 interface ReportSubject {
   companyId: string | null;
@@ -10,7 +11,7 @@ interface ReportSubject {
 }
 
 /** Returns who is behind the reported row and a copy of its text, if the reporter can see it. */
-export function findReportSubject(
+export async function findReportSubject(
   ctx: Context,
   target: ReportTarget,
   targetId: string,
@@ -46,14 +47,14 @@ export function findReportSubject(
       .where('companies.id', '=', targetId)
       .executeTakeFirst();
   }
-  return companies
+  const job = await companies
     .innerJoin('jobs', 'jobs.companyId', 'companies.id')
-    .select(
-      sql<string>`concat_ws(e'\n\n', title, description, requirements, jobs.address)`.as(
-        'evidence',
-      ),
-    )
+    .select(['title', 'jobs.city', 'jobs.address', 'description', 'requirements', 'questions'])
     .where('jobs.id', '=', targetId)
     .where('jobs.status', '<>', 'draft')
     .executeTakeFirst();
+  if (!job) return undefined;
+  const { companyId, reportedUserId, reportedName } = job;
+  const evidence = listAdvertTexts(job).filter(Boolean).join('\n\n');
+  return { companyId, reportedUserId, reportedName, evidence };
 }

@@ -31,16 +31,19 @@ export function getCompanyHold(): Moderation {
   return { moderation: 'held_for_review', moderationReason: t('companyUnderReview') };
 }
 
-function getAdvertText(job: JobRow): string {
+type Advert = Pick<
+  JobRow,
+  'title' | 'city' | 'address' | 'description' | 'requirements' | 'questions'
+>;
+
+/** Returns every text of `job` that its owner typed and that seekers read. */
+export function listAdvertTexts(job: Advert): string[] {
   const questionTexts = job.questions.flatMap(({ text, options = [] }) => [text, ...options]);
-  return [
-    job.title,
-    job.city,
-    job.address,
-    job.description,
-    job.requirements,
-    ...questionTexts,
-  ].join('\n');
+  return [job.title, job.city, job.address, job.description, job.requirements, ...questionTexts];
+}
+
+function getAdvertText(job: Advert): string {
+  return listAdvertTexts(job).join('\n');
 }
 
 /** Lets the job's current text pass screening. Any change to the text is screened again. */
