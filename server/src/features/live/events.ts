@@ -25,11 +25,7 @@ export async function invalidateForUsers(
 ): Promise<void> {
   const uniqueIds = [...new Set(userIds)].filter((id) => id !== null);
   for (const batch of splitIntoBatches(uniqueIds, USER_IDS_PER_EVENT)) {
-    await publishEvent(ctx, {
-      type: 'invalidate',
-      userIds: batch,
-      topics,
-    });
+    await publishEvent(ctx, { type: 'invalidate', userIds: batch, topics });
   }
 }
 

@@ -18,8 +18,10 @@ interface Preference {
 export function shouldDeliverOn(channel: NoticeChannel): RawBuilder<boolean> {
   return sql`(notices.category <> 'messages' or notices.read_at is null)
     and not exists (select from users quoted
-      where quoted.id = notices.about_user_id and quoted.suspension_reason is not null) and not exists (select from muted_notices muted
-    where muted.user_id = notices.user_id and muted.category = notices.category and muted.channel = ${channel})`;
+      where quoted.id = notices.about_user_id and quoted.suspension_reason is not null)
+    and not exists (select from muted_notices muted
+      where muted.user_id = notices.user_id and muted.category = notices.category
+        and muted.channel = ${channel})`;
 }
 
 export async function setPreference(

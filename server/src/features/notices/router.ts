@@ -50,6 +50,7 @@ export const noticesRouter = createRouter({
           .execute();
       }),
     ),
+
   list: userProcedure.input(validateInput(pageInputSchema)).query(({ ctx, input }) => {
     const query = ctx.db
       .selectFrom('notices')

@@ -1,6 +1,6 @@
 import type { CvExportSource } from '@portal/domain/cv-paths';
 import { createNotFoundError } from '../../../errors';
-import { selectApplications } from '../../applications/queries';
+import { isOwnApplication, selectApplications } from '../../applications/queries';
 import type { ViewerContext } from '../../auth/sessions';
 import { viewCandidate } from '../../candidates/view-candidate';
 import { getOwnResume } from '../../resumes/save';
@@ -21,11 +21,9 @@ export const RESUME_LOADERS: Record<CvExportSource, LoadResume> = {
   },
 
   async application(ctx, id) {
-    const { userId } = ctx.viewer;
     const application = await selectApplications(ctx)
       .select('applications.resumeSnapshot')
-      .where('applications.id', '=', id)
-      .where((eb) => eb.or({ 'applications.seekerId': userId, 'companies.ownerUserId': userId }))
+      .where(isOwnApplication(ctx.viewer, id))
       .executeTakeFirst();
     if (!application?.resumeSnapshot) throw createNotFoundError('application');
     return application.resumeSnapshot;
