@@ -1,24 +1,27 @@
+import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
-import serverPackage from '../server/package.json';
-import domainPackage from '../domain/package.json';
 
+const OUTPUT_DIRECTORY = 'server/dist';
+
+/** The first three read files of their own at run time. The AWS SDK is large and optional. */
+const EXTERNAL_PACKAGES = ['sharp', 'pdfkit', 'expo-server-sdk', '@aws-sdk/*'];
+
+/** Bundles the libraries too: resolving and reading their files took most of a process's start-up. */
 export async function buildServer(): Promise<void> {
-  const dependencies = Object.keys({
-    ...serverPackage.dependencies,
-    ...domainPackage.dependencies,
-  });
+  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await build({
     entryPoints: ['server/src/main.ts', 'server/src/*-process.ts'],
-    outdir: 'server/dist',
+    outdir: OUTPUT_DIRECTORY,
     bundle: true,
+    // A dynamic import gets a file of its own, which is read at its first use.
+    splitting: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',
     jsx: 'automatic',
-    // React is bundled so that its production build runs whether or not NODE_ENV is set.
-    external: dependencies.filter((name) => !/^(@portal\/|react)/.test(name)),
+    external: EXTERNAL_PACKAGES,
     define: { 'process.env.NODE_ENV': '"production"' },
-    // React's CommonJS files call `require` for Node's own modules.
+    // CommonJS libraries call `require` for Node's own modules.
     banner: {
       js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);",
     },

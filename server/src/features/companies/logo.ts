@@ -1,7 +1,6 @@
 import { LIMITS } from '@portal/domain/limits';
 import { defineStrings } from '@portal/domain/strings';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
 import { createError } from '../../errors';
 import type { FilePolicy } from '../files/routes';
 
@@ -22,6 +21,8 @@ export const logoPolicy: FilePolicy = {
     const fileType = await fileTypeFromBuffer(content);
     if (!fileType || !IMAGE_TYPES.includes(fileType.mime))
       throw createError('UNSUPPORTED_MEDIA_TYPE', t('notImage'));
+    // libvips takes about 30 MB, so a server loads it at its first logo.
+    const { default: sharp } = await import('sharp');
     try {
       // sharp omits metadata from its output unless it is asked to keep it.
       const logo = await sharp(content, {
