@@ -6,6 +6,7 @@ loadEnvironmentFile();
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './test/database-template.ts',
   reporter: 'list',
   workers: 2,
   fullyParallel: true,

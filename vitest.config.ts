@@ -17,6 +17,7 @@ export default defineConfig({
         test: {
           name: 'shared',
           isolate: false,
+          globalSetup: 'test/database-template.ts',
           include: ['{domain,server}/test/**/*.test.ts'],
           exclude: [PUSH_TEST],
         },

@@ -45,9 +45,9 @@ function runAdminStatement(statement: string): Promise<void> {
   return runStatement(replaceDatabaseName(getDevelopmentDatabaseUrl(), 'postgres'), statement);
 }
 
-function createDatabase(name: string): Promise<void> {
+function createDatabase(name: string, templateName = 'template0'): Promise<void> {
   return runAdminStatement(
-    `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
   );
 }
 
@@ -61,15 +61,17 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
 }
 
 export interface TemporaryDatabase {
+  name: string;
   url: string;
   drop: () => Promise<void>;
 }
 
-/** Creates an empty database with a random name, on the development database's server. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database on the development database's server: a copy of `templateName`, or empty. */
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
   const name = `job_portal_tmp_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
+  await createDatabase(name, templateName);
   return {
+    name,
     url: replaceDatabaseName(getDevelopmentDatabaseUrl(), name),
     // FORCE may not end an autovacuum worker without superuser rights; a plain DROP cancels it.
     drop: () =>

@@ -15,7 +15,7 @@ export interface Infrastructure {
 /** Creates what a server needs: a database, a directory for files and an SMTP server. */
 export async function createInfrastructure(): Promise<Infrastructure> {
   loadEnvironmentFile();
-  const database = await createTemporaryDatabase();
+  const database = await createTemporaryDatabase(process.env.TEST_DATABASE_TEMPLATE);
   const filesDirectory = await mkdtemp(path.join(tmpdir(), 'job-portal-'));
   const smtp = await startSmtpServer();
   return {
