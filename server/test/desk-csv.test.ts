@@ -48,6 +48,22 @@ test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)', ' \t=1+1'])(
   },
 );
 
+test.each([
+  ['08031234567', "'08031234567"],
+  ['12345678901234567890', "'12345678901234567890"],
+  ['3-5', "'3-5"],
+  ['250000', '250000'],
+])('the answer %j is written as %j, which a spreadsheet does not alter', async (answer, cell) => {
+  const csv = await fetchCsv(
+    await createApplication(server, {
+      job: { questions: [QUESTIONS.software] },
+      answers: { software: answer },
+    }),
+  );
+
+  expect(csv).toContain(`,"${cell}",`);
+});
+
 test('quotes, separators and line breaks stay in their cell', async () => {
   const csv = await fetchCsv(await createApplication(server, { coverNote: 'One, "two";\nthree' }));
 

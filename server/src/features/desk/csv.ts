@@ -20,6 +20,9 @@ const CSV_OPTIONS: Options = {
   record_delimiter: 'windows',
 };
 
+/** Text that a spreadsheet would alter: "08031234567", a long number, "1e5", "3-5" or "1/2". */
+const CONVERTIBLE_TEXT = /^(0\d+|\d{12,}|\d+e\d+|\d+([-/]\d+){1,2})$/i;
+
 const t = defineStrings('applicantsCsv', {
   name: 'Name',
   email: 'E-mail',
@@ -63,6 +66,11 @@ function formatEntries(entries: string[][] = []): string {
   return entries.map((parts) => parts.filter(Boolean).join(', ')).join(' | ');
 }
 
+/** Quotes do not stop a spreadsheet from converting a cell, but a leading apostrophe does. */
+function preserveText(text: string | null): string | null {
+  return text !== null && CONVERTIBLE_TEXT.test(text) ? `'${text}` : text;
+}
+
 /** Translates each label once instead of once a row. */
 function getLabels<Value extends string>(list: Enumeration<Value>): Map<Value | null, string> {
   return new Map(list.getOptions().map(({ value, label }) => [value, label]));
@@ -90,6 +98,7 @@ function defineColumns(job: CsvJob, questionTexts: string[]): Column[] {
       answers
         .filter((answer) => answer.text === text)
         .map(formatAnswer)
+        .map(preserveText)
         .join(', '),
   ]);
   return [
@@ -115,8 +124,8 @@ function defineColumns(job: CsvJob, questionTexts: string[]): Column[] {
     [t('skills'), ({ resume }) => resume?.skills.join(', ')],
     ...(job.questions.some(isMustHave) ? [mustHaveColumn] : []),
     ...answerColumns,
-    [t('coverNote'), ({ coverNote }) => coverNote],
-    [t('note'), ({ note }) => note],
+    [t('coverNote'), ({ coverNote }) => preserveText(coverNote)],
+    [t('note'), ({ note }) => preserveText(note)],
   ];
 }
 
