@@ -1,13 +1,21 @@
-import { formatMonth, getLagosDate, MONTHS } from '@portal/domain/dates';
+import {
+  formatDate,
+  formatMonth,
+  getLagosDate,
+  isCalendarDate,
+  MONTHS,
+} from '@portal/domain/dates';
 import type { Option } from '@portal/domain/strings';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { DateInput } from '@/platform/date-input';
 import { IconButton } from '../button';
-import { Row, Stack } from '../layout';
+import { Row } from '../layout';
 import { OptionSheet } from '../option-sheet';
 import { useUiStrings } from '../strings';
+import { MutedText } from '../text';
 import { Field, type FieldProps } from './field';
 import { PickerButton } from './picker-button';
 
@@ -22,7 +30,13 @@ export function getYearOptions(futureYearCount = 0): Option<number>[] {
   }));
 }
 
-/** Picks today or a later date. */
+/** Formats "2027-03-04" as "Thursday 4 Mar 2027". */
+function formatDateWithWeekday(date: string): string {
+  const weekday = new Date(date).toLocaleDateString('en-NG', { weekday: 'long', timeZone: 'UTC' });
+  return `${weekday} ${formatDate(date)}`;
+}
+
+/** Picks today or a later date. It also spells the date out, as a browser may put the month first. */
 export function FutureDateField<Values extends FieldValues>({
   control,
   name,
@@ -30,13 +44,14 @@ export function FutureDateField<Values extends FieldValues>({
 }: FieldProps<Values>): ReactNode {
   const t = useUiStrings();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
   return (
     <Field {...labels} error={fieldState.error?.message}>
       <Row>
-        <Stack fill>
+        {/* A failed submission focuses this view, which scrolls the error into sight. */}
+        <View ref={ref} tabIndex={-1} style={{ flex: 1 }}>
           <DateInput
             label={labels.label}
             placeholder={t('choose')}
@@ -44,7 +59,7 @@ export function FutureDateField<Values extends FieldValues>({
             minimum={getLagosDate(new Date())}
             onChange={onChange}
           />
-        </Stack>
+        </View>
         {labels.isOptional && Boolean(value) && (
           <IconButton
             label={t('remove', { label: labels.label })}
@@ -53,6 +68,7 @@ export function FutureDateField<Values extends FieldValues>({
           />
         )}
       </Row>
+      {isCalendarDate(value ?? '') && <MutedText>{formatDateWithWeekday(value)}</MutedText>}
     </Field>
   );
 }
