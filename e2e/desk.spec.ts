@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS, getLagosDate } from '@portal/domain/dates';
+import { addMilliseconds, DAY_MS, formatDate, getLagosDate } from '@portal/domain/dates';
 import { openDatabase } from '@portal/server/db/connection';
 import { createLogger } from '@portal/server/services/logger';
 import { sql } from 'kysely';
@@ -51,7 +51,7 @@ function getHeading(page, name) {
 }
 
 async function rejectAll(page, count) {
-  await page.getByRole('checkbox', { name: `Select all ${count}` }).click();
+  await page.getByRole('checkbox', { name: `Select all ${count}` }).press('Space');
   await clickButton(page, `Move ${count} to…`);
   await page.getByRole('radio', { name: 'Rejected' }).click();
   await page.getByRole('radio', { name: 'Closer matches' }).click();
@@ -106,6 +106,7 @@ test('a recruiter answers 500 applicants, and each hears once of each change tha
   await getTab(page, 'Shortlisted 10').click();
   await clickButton(page, 'Invite to interview');
   await page.getByLabel('Date', { exact: true }).fill(NEXT_WEEK);
+  await expect(page.getByRole('dialog')).toContainText(formatDate(NEXT_WEEK));
   await chooseOption(page, 'Time \\(WAT\\)', '10:30 am');
   await fillField(page, 'Address', INVITATION.address);
   await expectNoAxeViolations(page);

@@ -11,6 +11,7 @@ import { clearSession, useAccountQuery, watchAccountChanges } from '@/features/a
 import { usePushNotifications } from '@/features/notices/push';
 import { useResumeSync } from '@/features/resumes/draft-sync';
 import { registerServiceWorker } from '@/platform/service-worker';
+import { watchSpaceKey } from '@/platform/space-key';
 import { Row, Stack } from '@/ui/layout';
 import { useColors, useIsDesktop } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
@@ -30,6 +31,7 @@ function AppShell(): ReactNode {
   useEffect(() => watchConnectivity(), []);
   useEffect(() => watchAppState(), []);
   useEffect(() => watchAccountChanges(), []);
+  useEffect(() => watchSpaceKey(), []);
   // A socket is authenticated when it opens, so each account needs a new one.
   useEffect(() => {
     if (!isAccountKnown) return;
