@@ -69,6 +69,10 @@ for (const viewport of [PHONE, DESKTOP]) {
     await setUpCompany(employerPage);
     await publishJob(employerPage);
     await expect(getVisibleText(employerPage, '0 applicants')).toBeVisible();
+    // The tab that was left stays in the page, and axe checks that it cannot take focus.
+    await employerPage.getByRole('link', { name: 'Messages' }).click();
+    await employerPage.getByRole('link', { name: 'Find candidates' }).waitFor();
+    await employerPage.getByRole('link', { name: 'Dashboard' }).click();
     await expectNoAxeViolations(employerPage);
     await employerPage.getByRole('link', { name: JOB.title }).click();
     await expect(getVisibleText(employerPage, 'No applicants yet')).toBeVisible();

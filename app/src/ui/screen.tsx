@@ -78,10 +78,12 @@ export function Screen({
   const isFocused = useIsFocused();
   usePageTitle(pageTitle);
   useSystemBack(onBack);
+  // A browser keeps an inactive tab in the page, where only `inert` keeps the Tab key out of it.
+  const hiddenProps = { 'aria-hidden': !isFocused, inert: !isFocused };
   return (
     <SafeAreaView
       role="main"
-      aria-hidden={!isFocused}
+      {...hiddenProps}
       // The tab bar covers the bottom inset of a top-level screen.
       edges={parentHref || isDesktop ? undefined : ['top', 'left', 'right']}
       style={[styles.fill, { backgroundColor: colors.background }]}

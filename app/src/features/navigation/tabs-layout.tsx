@@ -61,8 +61,13 @@ function TabBar(): ReactNode {
 }
 
 export function TabsLayout(): ReactNode {
+  const sceneStyle = { backgroundColor: useColors().background };
   return (
-    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => <TabBar />} />
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false, sceneStyle }}
+      tabBar={() => <TabBar />}
+    />
   );
 }
 
