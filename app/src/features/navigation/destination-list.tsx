@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { CountBadge } from '@/ui/badge';
 import { Stack } from '@/ui/layout';
 import { MenuRow } from '@/ui/menu-row';
-import type { Destination } from './destinations';
+import { findCurrentHref, type Destination } from './destinations';
 
 export function DestinationList({ destinations }: { destinations: Destination[] }): ReactNode {
-  const pathname = usePathname();
+  const currentHref = findCurrentHref(usePathname());
   return (
     <Stack>
       {destinations.map(({ unreadCount, ...destination }) => (
         <MenuRow
           key={destination.href}
           {...destination}
-          isSelected={pathname === destination.href}
-          aria-current={pathname === destination.href ? 'page' : undefined}
+          isSelected={currentHref === destination.href}
+          aria-current={currentHref === destination.href ? 'page' : undefined}
         >
           <CountBadge count={unreadCount} />
         </MenuRow>

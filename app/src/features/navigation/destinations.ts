@@ -87,6 +87,14 @@ const GROUPS: Record<
   },
 };
 
+/** Returns the href of the destination that `pathname` is, or else is nested under. */
+export function findCurrentHref(pathname: string): string | undefined {
+  const hrefs = Object.values(DESTINATIONS).map(({ href }) => href);
+  return hrefs.includes(pathname)
+    ? pathname
+    : hrefs.find((href) => pathname.startsWith(`${href}/`));
+}
+
 export interface Destination {
   href: string;
   icon: IconSource;
