@@ -7,7 +7,7 @@ import { Icon, type IconSource } from './icon';
 import { Row } from './layout';
 import { OptionSheet } from './option-sheet';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useIsDesktop } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface ChipProps extends TouchableProps {
@@ -47,7 +47,8 @@ export function ChipBar({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse cannot swipe, so it needs the scroll bar.
+      showsHorizontalScrollIndicator={useIsDesktop()}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
       contentContainerStyle={styles.barContent}
@@ -105,5 +106,5 @@ const styles = StyleSheet.create({
   },
   chip: { minHeight: 36, paddingHorizontal: 12, borderRadius: 18, borderWidth: 1 },
   bar: { flexGrow: 0, flexShrink: 0 },
-  barContent: { gap: 8, paddingHorizontal: 16, alignItems: 'center' },
+  barContent: { flexGrow: 1, gap: 8, paddingHorizontal: 16, alignItems: 'center' },
 });

@@ -1,4 +1,4 @@
-import { RADII, type ColorName } from '@portal/domain/design-tokens';
+import { MIN_TARGET_SIZE, RADII, type ColorName } from '@portal/domain/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconSource } from './icon';
@@ -48,7 +48,7 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 44,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -4,10 +4,9 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { getItems, type Page } from '@/api/paging';
-import { Button } from './button';
 import { Stack } from './layout';
 import { getVisibleData, QueryPlaceholder } from './query-view';
-import { useUiStrings } from './strings';
+import { ShowMoreButton } from './show-more-button';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
 
@@ -31,7 +30,6 @@ export function PagedList<Item extends { id: string }>({
   gap = 12,
   ref,
 }: PagedListProps<Item>): ReactNode {
-  const t = useUiStrings();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const data = getVisibleData(query);
 
@@ -62,17 +60,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={0.5}
       ListHeaderComponent={header ? <Stack gap={12}>{header}</Stack> : null}
       ListEmptyComponent={data ? empty : <QueryPlaceholder query={query} />}
-      ListFooterComponent={
-        data && query.hasNextPage ? (
-          <Button
-            label={t(query.isFetchNextPageError ? 'retry' : 'showMore')}
-            variant="quiet"
-            requiresNetwork
-            isLoading={query.isFetchingNextPage}
-            onPress={loadNextPage}
-          />
-        ) : null
-      }
+      ListFooterComponent={data && query.hasNextPage ? <ShowMoreButton query={query} /> : null}
     />
   );
 }

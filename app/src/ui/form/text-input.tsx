@@ -21,7 +21,7 @@ export function TextInput({ label, hasError = false, style, ...props }: TextInpu
     <NativeTextInput
       aria-label={label}
       aria-invalid={hasError}
-      placeholderTextColor={colors.borderStrong}
+      placeholderTextColor={colors.textMuted}
       {...props}
       style={[
         useControlStyle(hasError),
