@@ -1,28 +1,19 @@
 import { formatDate } from '@portal/domain/dates';
 import { formatJobLocation, JOB_STATUSES, type JobStatus } from '@portal/domain/jobs';
 import { formatInteger } from '@portal/domain/numbers';
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
-import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
-import { trpc, type Outputs } from '@/api/client';
-import { CloseJobSheet } from '@/features/desk/close-job-sheet';
+import type { ReactNode } from 'react';
+import type { Outputs } from '@/api/client';
 import { ModerationBanner } from '@/features/trust/moderation-banner';
 import { createStringsHook } from '@/i18n';
-import { ActionMenu } from '@/ui/action-menu';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Row, Stack } from '@/ui/layout';
 import { LinkCard } from '@/ui/link-card';
 import { joinDetails, MutedText, Text } from '@/ui/text';
 import { useIsDesktop, type Tone } from '@/ui/theme';
-import { showToast } from '@/ui/toast';
+import { JobMenu } from './job-menu';
 
 const useStrings = createStringsHook('employerJobCard', {
   untitled: 'Untitled job',
@@ -30,18 +21,10 @@ const useStrings = createStringsHook('employerJobCard', {
   posted: 'Posted {{date}}',
   deadline: 'Deadline {{date}}',
   applicants_one: '1 applicant',
-  applicants_other: '{{count}} applicants',
-  unanswered: '{{count}} waiting for your answer',
+  applicants_other: '{{total}} applicants',
+  unanswered: '{{total}} waiting for your answer',
   views_one: '1 view',
   views_other: '{{total}} views',
-  actions: 'Actions for {{title}}',
-  view: 'View advert',
-  statistics: 'Chart',
-  edit: 'Edit',
-  duplicate: 'Duplicate',
-  close: 'Close job',
-  reopen: 'Reopen',
-  reopened: 'The job is open again',
 });
 
 const STATUS_TONES: Record<JobStatus, Tone> = {
@@ -52,64 +35,12 @@ const STATUS_TONES: Record<JobStatus, Tone> = {
 
 type EmployerJob = Outputs['jobs']['mine']['items'][number];
 
-function JobMenu({ job, title }: { job: EmployerJob; title: string }): ReactNode {
-  const t = useStrings();
-  const { id } = job;
-  const [isClosing, setIsClosing] = useState(false);
-  const reopen = useMutation(
-    trpc.jobs.reopen.mutationOptions({ onSuccess: () => showToast(t('reopened')) }),
-  );
-  const duplicate = useMutation(
-    trpc.jobs.duplicate.mutationOptions({
-      onSuccess: (copy) => router.push(`/employer/jobs/${copy.id}/edit`),
-    }),
-  );
-  return (
-    <>
-      <ActionMenu
-        label={t('actions', { title })}
-        title={title}
-        actions={[
-          {
-            label: t('view'),
-            icon: Eye,
-            isAvailableOffline: true,
-            onPress: () => router.push(`/jobs/${id}`),
-          },
-          {
-            label: t('edit'),
-            icon: Pencil,
-            isAvailableOffline: true,
-            onPress: () => router.push(`/employer/jobs/${id}/edit`),
-          },
-          job.status !== 'draft' && {
-            label: t('statistics'),
-            icon: ChartColumn,
-            isAvailableOffline: true,
-            onPress: () => router.push(`/employer/jobs/${id}/statistics`),
-          },
-          { label: t('duplicate'), icon: Copy, onPress: () => duplicate.mutate({ id }) },
-          job.status === 'closed' && {
-            label: t('reopen'),
-            icon: RotateCcw,
-            onPress: () => reopen.mutate({ id }),
-          },
-          job.status === 'open' && {
-            label: t('close'),
-            icon: Lock,
-            onPress: () => setIsClosing(true),
-          },
-        ]}
-      />
-      {isClosing && <CloseJobSheet jobId={id} onClose={() => setIsClosing(false)} />}
-    </>
-  );
-}
-
 export function EmployerJobCard({ job }: { job: EmployerJob }): ReactNode {
   const t = useStrings();
   const isDesktop = useIsDesktop();
   const title = job.title || t('untitled');
+  const needsEditing =
+    job.status === 'draft' || (job.moderation === 'held_by_screening' && job.applicantCount === 0);
   const columnStyle = isDesktop && { minWidth: 128 };
   const figures = (
     <Row wrap gap={12}>
@@ -123,7 +54,7 @@ export function EmployerJobCard({ job }: { job: EmployerJob }): ReactNode {
       <Row gap={4} style={columnStyle}>
         <Icon source={Users} size={16} />
         <Text size="small" weight="bold">
-          {t('applicants', { count: job.applicantCount })}
+          {t('applicants', { count: job.applicantCount, total: formatInteger(job.applicantCount) })}
         </Text>
       </Row>
       <Row gap={4} style={columnStyle}>
@@ -136,8 +67,8 @@ export function EmployerJobCard({ job }: { job: EmployerJob }): ReactNode {
   );
   return (
     <LinkCard
-      href={`/employer/jobs/${job.id}/${job.status === 'draft' ? 'edit' : 'applicants'}`}
-      action={<JobMenu job={job} title={title} />}
+      href={`/employer/jobs/${job.id}/${needsEditing ? 'edit' : 'applicants'}`}
+      action={<JobMenu id={job.id} title={title} status={job.status} />}
       footer={
         <>
           {!isDesktop && figures}
@@ -159,7 +90,7 @@ export function EmployerJobCard({ job }: { job: EmployerJob }): ReactNode {
           </MutedText>
           {job.unansweredCount > 0 && (
             <Text size="small" weight="medium" color="warning">
-              {t('unanswered', { count: job.unansweredCount })}
+              {t('unanswered', { total: formatInteger(job.unansweredCount) })}
             </Text>
           )}
         </Stack>

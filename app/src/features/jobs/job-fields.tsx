@@ -79,7 +79,7 @@ function PayPreview({ control }: { control: Control<JobInput> }): ReactNode {
   );
 }
 
-export default function JobFields({ form }: { form: UseFormReturn<JobInput> }): ReactNode {
+export function JobFields({ form }: { form: UseFormReturn<JobInput> }): ReactNode {
   const t = useStrings();
   const { control } = form;
   const isNationwide = useWatch({ control, name: 'isNationwide' });
