@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createResume, createSeeker } from '../../test/builders';
+import { createEmployer, createResume, createSeeker } from '../../test/builders';
 import {
   addApplicant,
   createApplication,
@@ -51,6 +51,33 @@ test('a recruiter undoes a rejection on a phone', async () => {
   await pressControl('button', 'Undo');
 
   expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+});
+
+test('a selection of rejected applicants offers no move', async () => {
+  const { employer, id, jobId } = await createApplication(server);
+  await employer.api.applications.setStage.mutate({ id, stage: 'rejected' });
+  await launchApp(`/employer/jobs/${jobId}/applicants?stage=rejected`, employer);
+
+  await pressControl('checkbox', 'Select all 1');
+
+  expect(await screen.findByText('Their stage is final')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Move/ })).toBeNull();
+});
+
+test('a job that cannot be published says so beside its button', async () => {
+  await launchApp('/employer/jobs/new', await createEmployer(server));
+
+  await pressControl('button', 'Publish');
+
+  expect(await screen.findByText('Check the fields marked in red.')).toBeOnTheScreen();
+});
+
+test("the edit link of another company's job opens its advert", async () => {
+  const { jobId } = await createDesk(server);
+
+  await launchApp(`/employer/jobs/${jobId}/edit`, await createEmployer(server));
+
+  expect(await screen.findByText('Job details')).toBeOnTheScreen();
 });
 
 test('a saved note stays in its field', async () => {

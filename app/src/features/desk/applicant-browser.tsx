@@ -1,12 +1,12 @@
 import type { ApplicantFilter } from '@portal/domain/desk';
 import { useIsFocused } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useRef, useState, type ReactNode, type RefCallback } from 'react';
+import { useCallback, useRef, type ReactNode, type RefCallback } from 'react';
 import type { View } from 'react-native';
 import { getItems } from '@/api/paging';
 import { createStringsHook } from '@/i18n';
 import { HAS_SHORTCUTS, scrollIntoView } from '@/platform/keyboard';
-import { storage } from '@/platform/storage';
+import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { PagedList, type PagedQuery } from '@/ui/paged-list';
 import { SplitView } from '@/ui/split-view';
@@ -14,7 +14,7 @@ import { useIsDesktop } from '@/ui/theme';
 import { ApplicantPane } from './applicant-pane';
 import { ApplicantRow } from './applicant-row';
 import { sumStageCounts, type Applicant, type SummaryQuery } from './desk-data';
-import { DeskShortcuts } from './desk-shortcuts';
+import { DeskShortcuts, useShortcutSetting } from './desk-shortcuts';
 import { SelectionBar } from './selection-bar';
 import { UndoBar } from './undo-bar';
 import { useCurrentApplicant } from './use-current-applicant';
@@ -23,11 +23,10 @@ import { useSelection } from './use-selection';
 const useStrings = createStringsHook('applicantBrowser', {
   emptyTitle: 'No applicants yet',
   emptyMessage: 'They will show here as they apply.',
+  share: 'View and share the advert',
   noMatchTitle: 'No applicants here',
   noMatchMessage: 'Choose another stage above, or remove a filter.',
 });
-
-const SHORTCUTS_STORAGE_KEY = 'desk-shortcuts';
 
 /** Returns a ref that scrolls to its row once for each `id`, even if the list mounts the row late. */
 function useScrollIntoView(id: string | undefined): RefCallback<View> {
@@ -64,14 +63,7 @@ export function ApplicantBrowser({
   const selection = useSelection(jobId, filter, getItems(listQuery.data), summary);
   const { current, openApplicant, moveBy } = useCurrentApplicant(listQuery, isDesktop);
   const currentRowRef = useScrollIntoView(current?.id);
-
-  const [hasShortcuts, setHasShortcuts] = useState(
-    () => storage.getItem(SHORTCUTS_STORAGE_KEY) !== 'off',
-  );
-  function toggleShortcuts(): void {
-    storage.setItem(SHORTCUTS_STORAGE_KEY, hasShortcuts ? 'off' : 'on');
-    setHasShortcuts(!hasShortcuts);
-  }
+  const [hasShortcuts, toggleShortcuts] = useShortcutSetting();
 
   const emptyKind = summaryQuery.data?.latestApplicationId ? 'noMatch' : 'empty';
   return (
@@ -104,7 +96,11 @@ export function ApplicantBrowser({
             icon={Users}
             title={t(`${emptyKind}Title`)}
             message={t(`${emptyKind}Message`)}
-          />
+          >
+            {emptyKind === 'empty' && (
+              <Button label={t('share')} variant="secondary" href={`/jobs/${jobId}`} />
+            )}
+          </EmptyState>
         }
         renderItem={(applicant) => (
           <ApplicantRow

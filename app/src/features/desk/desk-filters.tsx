@@ -57,15 +57,17 @@ function StageTabs({ state, summary, onChange }: DeskFiltersProps): ReactNode {
   ];
   return (
     <ChipBar>
-      <Tabs
-        options={tabs.map(({ value, label, stages }) => ({
-          value,
-          label,
-          count: counts && sumStageCounts(counts, stages),
-        }))}
-        value={state.stage ?? 'active'}
-        onChange={(stage) => onChange({ stage: stage === 'active' ? undefined : stage })}
-      />
+      <Stack style={{ flexGrow: 1 }}>
+        <Tabs
+          options={tabs.map(({ value, label, stages }) => ({
+            value,
+            label,
+            count: counts && sumStageCounts(counts, stages),
+          }))}
+          value={state.stage ?? 'active'}
+          onChange={(stage) => onChange({ stage: stage === 'active' ? undefined : stage })}
+        />
+      </Stack>
     </ChipBar>
   );
 }
@@ -89,7 +91,11 @@ export function DeskFilters(props: DeskFiltersProps): ReactNode {
     <Stack gap={12} style={{ paddingBottom: 4 }}>
       <StageTabs {...props} />
       <Stack gap={4} style={isDesktop && { flexDirection: 'row', alignItems: 'center' }}>
-        <Stack style={isDesktop ? { width: 396, paddingLeft: 16 } : { paddingHorizontal: 16 }}>
+        <Stack
+          style={
+            isDesktop ? { width: 396, maxWidth: '43%', paddingLeft: 16 } : { paddingHorizontal: 16 }
+          }
+        >
           <KeywordInput {...props} />
         </Stack>
         <Stack fill={isDesktop}>

@@ -1,16 +1,18 @@
 import { canMoveTo } from '@portal/domain/applications';
 import { useMutation } from '@tanstack/react-query';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { useIsOnline } from '@/api/connectivity';
 import { invalidateTopics } from '@/api/invalidation';
 import { createStringsHook } from '@/i18n';
 import { useShortcuts } from '@/platform/keyboard';
+import { storage } from '@/platform/storage';
 import { Badge } from '@/ui/badge';
 import { Chip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
 import { MutedText } from '@/ui/text';
+import { useColors } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import type { Applicant } from './desk-data';
 
@@ -26,6 +28,17 @@ const useStrings = createStringsHook('deskShortcuts', {
 });
 
 const LEGEND_KEYS = ['j', 'k', 's', 'r', 'u'] as const;
+const STORAGE_KEY = 'desk-shortcuts';
+
+/** Whether the keys are on, stored on the device. WCAG 2.1.4 requires a way to turn them off. */
+export function useShortcutSetting(): [isEnabled: boolean, toggleShortcuts: () => void] {
+  const [isEnabled, setIsEnabled] = useState(() => storage.getItem(STORAGE_KEY) !== 'off');
+  function toggleShortcuts(): void {
+    storage.setItem(STORAGE_KEY, isEnabled ? 'off' : 'on');
+    setIsEnabled(!isEnabled);
+  }
+  return [isEnabled, toggleShortcuts];
+}
 
 interface DeskShortcutsProps {
   current: Applicant;
@@ -34,7 +47,7 @@ interface DeskShortcutsProps {
   onMoveBy: (offset: number) => void;
 }
 
-/** Binds the keys and shows their legend. WCAG 2.1.4 requires a way to turn letter keys off. */
+/** Binds the keys and shows their legend. */
 export function DeskShortcuts({
   current,
   isEnabled,
@@ -42,6 +55,7 @@ export function DeskShortcuts({
   onMoveBy,
 }: DeskShortcutsProps): ReactNode {
   const t = useStrings();
+  const colors = useColors();
   const isOnline = useIsOnline();
   const move = useMutation({
     mutationFn: ({ id, stage }: Applicant) => api.applications.setStage.mutate({ id, stage }),
@@ -69,7 +83,16 @@ export function DeskShortcuts({
   );
 
   return (
-    <Row wrap gap={12} style={{ paddingHorizontal: 16, marginTop: -12, paddingBottom: 4 }}>
+    <Row
+      wrap
+      gap={12}
+      style={{
+        paddingHorizontal: 16,
+        marginTop: -12,
+        paddingBottom: 4,
+        backgroundColor: colors.background,
+      }}
+    >
       <Row fill wrap gap={12}>
         {isEnabled &&
           LEGEND_KEYS.map((key) => (

@@ -31,7 +31,7 @@ const useStrings = createStringsHook('invitationSheet', {
   duration: 'Length',
   minutes: '{{count}} min',
   address: 'Address',
-  addressHint: 'Add a landmark. Leave it empty for a call.',
+  addressHint: 'Add a landmark. Leave it empty for a video call.',
   link: 'Video call link',
   message: 'Message',
   messageHint: 'Whom to ask for, and what to bring.',

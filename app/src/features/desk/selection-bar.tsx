@@ -6,6 +6,7 @@ import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/form/checkbox';
 import { Row } from '@/ui/layout';
 import { OptionSheet } from '@/ui/option-sheet';
+import { MutedText } from '@/ui/text';
 import { sumStageCounts } from './desk-data';
 import { getMovableStages, MoveSheet, type MoveTarget } from './move-sheet';
 import type { Selection } from './use-selection';
@@ -13,6 +14,7 @@ import type { Selection } from './use-selection';
 const useStrings = createStringsHook('selectionBar', {
   selectAll: 'Select all {{total}}',
   move: 'Move {{total}} to…',
+  final: 'Their stage is final',
 });
 
 interface SelectionBarProps {
@@ -28,6 +30,7 @@ export function SelectionBar({ selection, matchCount }: SelectionBarProps): Reac
   const [move, setMove] = useState<{ stage: EmployerStage; target: MoveTarget }>();
   const { target } = selection;
   const selectedCount = sumStageCounts(target.stageCounts);
+  const nextStages = EMPLOYER_STAGES.filter((stage) => getMovableStages(target, stage).length > 0);
   const moveLabel = t('move', { total: formatInteger(selectedCount) });
   return (
     <>
@@ -38,7 +41,8 @@ export function SelectionBar({ selection, matchCount }: SelectionBarProps): Reac
             isChecked={selection.isAll}
             onChange={selection.selectAll}
           />
-          {selectedCount > 0 && (
+          {selectedCount > 0 && nextStages.length === 0 && <MutedText>{t('final')}</MutedText>}
+          {nextStages.length > 0 && (
             <Button label={moveLabel} requiresNetwork onPress={() => setIsChoosing(true)} />
           )}
         </Row>
@@ -46,9 +50,7 @@ export function SelectionBar({ selection, matchCount }: SelectionBarProps): Reac
       {isChoosing && (
         <OptionSheet
           title={moveLabel}
-          options={EMPLOYER_STAGES.filter(
-            (stage) => getMovableStages(target, stage).length > 0,
-          ).map((value) => ({ value, label: STAGES.getLabel(value) }))}
+          options={nextStages.map((value) => ({ value, label: STAGES.getLabel(value) }))}
           values={[]}
           onChange={([stage]) => setMove(stage && { stage, target })}
           onClose={() => setIsChoosing(false)}
