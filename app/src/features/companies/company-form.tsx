@@ -23,6 +23,7 @@ import { UploadButton, type StoredFile } from '@/ui/upload';
 const useStrings = createStringsHook('companyForm', {
   about: 'About the company',
   name: 'Company name',
+  badgeHint: 'If you change this, you lose your badge until we verify you again.',
   addLogo: 'Add logo',
   replaceLogo: 'Replace logo',
   removeLogo: 'Remove logo',
@@ -51,6 +52,7 @@ export function CompanyForm({
   );
   const { control } = form;
   const [name, logoKey] = useWatch({ control, name: ['name', 'logoKey'] });
+  const badgeHint = company?.isVerified ? t('badgeHint') : undefined;
   const submitForm = createSubmitHandler(form, async (values) => {
     onSaved(await api.companies.save.mutate(values));
     discardDraft();
@@ -65,6 +67,7 @@ export function CompanyForm({
             control={control}
             name="name"
             label={t('name')}
+            hint={badgeHint}
             autoComplete="organization"
             autoCapitalize="words"
           />
@@ -103,6 +106,7 @@ export function CompanyForm({
             control={control}
             name="website"
             label={t('website')}
+            hint={badgeHint}
             isOptional
             inputMode="url"
             autoComplete="url"
@@ -116,6 +120,7 @@ export function CompanyForm({
             control={control}
             name="address"
             label={t('address')}
+            isOptional
             autoComplete="street-address"
           />
         </Card>
