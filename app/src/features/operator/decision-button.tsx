@@ -78,7 +78,14 @@ function DecisionSheet({
     <Sheet
       title={t(decision)}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t('confirm')} onPress={submitForm} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('confirm')}
+          variant={decision === 'markFraud' ? 'danger' : 'primary'}
+          onPress={submitForm}
+        />
+      }
     >
       <Text weight="bold">{subject}</Text>
       <Text>{t(`${decision}Effect`)}</Text>

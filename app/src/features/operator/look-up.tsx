@@ -20,6 +20,7 @@ import { NOT_CACHED } from './query-options';
 
 const useStrings = createStringsHook('operatorLookUp', {
   search: 'Company, name or e-mail address',
+  hint: 'Find an account to suspend or restore it, or a company to take down its jobs.',
   noMatches: 'No account or company matches.',
   joined: 'Joined {{date}}',
   deleted: 'Deleted account',
@@ -88,6 +89,7 @@ export function LookUp(): ReactNode {
   return (
     <ScreenBody>
       <SearchInput label={t('search')} value={typedText} onChangeText={setTypedText} />
+      {text === '' && <MutedText>{t('hint')}</MutedText>}
       <BlockedAddress text={text} />
       {text !== '' && (
         <QueryView query={query}>

@@ -14,7 +14,7 @@ import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { SubmitButton } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { createSubmitHandler } from '@/ui/form/use-schema-form';
-import { Card } from '@/ui/layout';
+import { Card, Stack } from '@/ui/layout';
 import { QueryView } from '@/ui/query-view';
 import { RichText } from '@/ui/rich-text';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
@@ -129,7 +129,10 @@ function ArticleEditor({ article }: { article?: Article }): ReactNode {
       </ScreenFooter>
       {openSheet === 'preview' && (
         <Sheet title={t('preview')} onClose={() => setOpenSheet(undefined)}>
-          <RichText text={form.getValues('body') ?? ''} />
+          {/* The keyboard can scroll the sheet only if something in it takes focus. */}
+          <Stack tabIndex={0}>
+            <RichText text={form.getValues('body') ?? ''} />
+          </Stack>
         </Sheet>
       )}
       {openSheet === 'delete' && article && (
