@@ -66,7 +66,7 @@ export function parsePagePath(pathname: string): PageAddress | null {
   return parseListPath(subpath);
 }
 
-/** Appends the `parameters` that have a value to `path`, as its query string. */
+/** Appends the `parameters` that have a value to the query string of `path`. */
 export function appendQuery(
   path: string,
   parameters: Record<string, string | null | undefined>,
@@ -74,20 +74,11 @@ export function appendQuery(
   const pairs = Object.entries(parameters).flatMap(([name, value]) =>
     value ? `${name}=${encodeURIComponent(value)}` : [],
   );
-  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+  if (pairs.length === 0) return path;
+  return path + (path.includes('?') ? '&' : '?') + pairs.join('&');
 }
 
 /** Returns a field's name in the URL of an app screen. React Navigation reserves "state". */
 export function getScreenParameterName(field: string): string {
   return field === 'state' ? 'stateCode' : field;
-}
-
-/** Returns the path of the app's search screen with the same filters as a light list page. */
-export function getAppSearchPath(filter: ListFilter & { keyword?: string }): string {
-  const { keyword, state, discipline } = filter;
-  return appendQuery('/search', {
-    keyword,
-    [getScreenParameterName('state')]: state,
-    disciplines: discipline,
-  });
 }

@@ -8,7 +8,7 @@ import {
   nairaSchema,
 } from './fields';
 import { EXPERIENCE_LEVELS, JOB_TYPES, QUALIFICATIONS, WORK_MODES } from './jobs';
-import { getScreenParameterName } from './page-paths';
+import { appendQuery, getScreenParameterName } from './page-paths';
 import { STATES } from './states';
 import { defineEnumeration, type ValueOf } from './strings';
 
@@ -97,7 +97,7 @@ export function normalizeFilter(filter: SearchFilter): SearchFilter {
 /** Returns the path of the app's search screen for `criteria`. */
 export function getSearchPath(criteria: SearchCriteria): string {
   const parameters = Object.entries(normalizeFilter(criteria)).map(
-    ([name, value]) => `${getScreenParameterName(name)}=${encodeURIComponent(String(value))}`,
+    ([name, value]) => [getScreenParameterName(name), String(value)] as const,
   );
-  return `/search?${parameters.join('&')}`;
+  return appendQuery('/search', Object.fromEntries(parameters));
 }

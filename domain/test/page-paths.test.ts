@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DISCIPLINES } from '../src/disciplines';
 import {
+  appendQuery,
   getCompanyPagePath,
   getJobPagePath,
   getListPagePath,
@@ -11,6 +12,13 @@ import { STATES } from '../src/states';
 
 const ids = fc.bigInt({ min: 1n, max: 10n ** 18n - 1n }).map(String);
 const texts = fc.oneof(fc.string({ maxLength: 250 }), fc.string({ unit: 'binary' }));
+
+test.each([
+  ['/search', '/search?action=alert'],
+  ['/search?keyword=driver', '/search?keyword=driver&action=alert'],
+])('a parameter appended to %s gives %s', (path, expectedPath) => {
+  expect(appendQuery(path, { action: 'alert' })).toBe(expectedPath);
+});
 
 test('a slug keeps the letters of Yoruba and Hausa words', () => {
   expect(getJobPagePath({ id: '7', title: 'Driver (Ọ̀yọ́ & Ɗanbatta)' })).toBe(

@@ -1,12 +1,8 @@
 import { DISCIPLINES } from '@portal/domain/disciplines';
 import { lineSchema, pageInputSchema } from '@portal/domain/fields';
 import { feedFilterSchema } from '@portal/domain/jobs';
-import {
-  appendQuery,
-  getAppSearchPath,
-  getListPagePath,
-  type ListFilter,
-} from '@portal/domain/page-paths';
+import { appendQuery, getListPagePath, type ListFilter } from '@portal/domain/page-paths';
+import { getSearchPath } from '@portal/domain/search';
 import { formatOutageNotice, formatResultCount } from '@portal/domain/search-labels';
 import { STATES } from '@portal/domain/states';
 import { defineStrings } from '@portal/domain/strings';
@@ -46,11 +42,11 @@ function formatTitle({ state, discipline }: ListFilter, keyword: string | undefi
 /** Loads search results, or the list of a state or discipline. */
 export async function loadListPage(ctx: Context, query: object): Promise<LightPage> {
   const { keyword, cursor, ...filter } = queryParser.parse(query);
+  const { state, discipline } = filter;
+  const criteria = { keyword, state, disciplines: discipline && [discipline] };
   const { items, nextCursor, count, correctedKeyword, droppedFilters } = await searchJobs(ctx, {
-    keyword,
+    ...criteria,
     cursor,
-    state: filter.state,
-    disciplines: filter.discipline && [filter.discipline],
   });
   const title = formatTitle(filter, keyword);
   const path = getListPagePath(filter);
@@ -70,7 +66,7 @@ export async function loadListPage(ctx: Context, query: object): Promise<LightPa
           )}
           <div className="row spread">
             <h2>{count === undefined ? t('results') : formatResultCount(count)}</h2>
-            <a className="link" rel="nofollow" href={getAppSearchPath({ ...filter, keyword })}>
+            <a className="link" rel="nofollow" href={getSearchPath(criteria)}>
               {t('moreFilters')}
             </a>
           </div>

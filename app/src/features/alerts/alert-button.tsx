@@ -1,3 +1,4 @@
+import { appendQuery } from '@portal/domain/page-paths';
 import { getSearchPath, type SearchFilter } from '@portal/domain/search';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
@@ -21,7 +22,7 @@ export function AlertButton({ filter }: { filter: SearchFilter }): ReactNode {
 
   function openSheet(): void {
     if (isSeeker) router.setParams({ action: 'alert' });
-    else router.push(getSignInHref(`${getSearchPath(filter)}&action=alert`));
+    else router.push(getSignInHref(appendQuery(getSearchPath(filter), { action: 'alert' })));
   }
 
   return (
