@@ -11,9 +11,8 @@ import { useState, type ReactNode } from 'react';
 import { createStringsHook } from '@/i18n';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
-import { ButtonRow } from '@/ui/button-row';
 import { Chip, ChipBar, FilterChip } from '@/ui/chip';
+import { FilterSheetFooter } from '@/ui/filter-sheet-footer';
 import { FieldRow } from '@/ui/form/field';
 import { TagsField } from '@/ui/form/tags-field';
 import { TextField } from '@/ui/form/text-field';
@@ -66,14 +65,12 @@ function ExperienceSheet({
       title={t('title')}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          <Button
-            label={t('clear')}
-            variant="secondary"
-            onPress={() => applyFilters(EMPTY_VALUES)}
-          />
-          <Button label={t('submit')} onPress={createSubmitHandler(form, applyFilters)} />
-        </ButtonRow>
+        <FilterSheetFooter
+          clearLabel={t('clear')}
+          submitLabel={t('submit')}
+          onClear={() => applyFilters(EMPTY_VALUES)}
+          onSubmit={createSubmitHandler(form, applyFilters)}
+        />
       }
     >
       <FieldRow minWidth={120}>

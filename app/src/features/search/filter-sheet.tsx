@@ -11,8 +11,7 @@ import { formatPostedWithin } from '@portal/domain/search-labels';
 import { STATES } from '@portal/domain/states';
 import type { ReactNode } from 'react';
 import { createStringsHook } from '@/i18n';
-import { Button } from '@/ui/button';
-import { ButtonRow } from '@/ui/button-row';
+import { FilterSheetFooter } from '@/ui/filter-sheet-footer';
 import { CheckboxField } from '@/ui/form/checkbox';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { FieldRow } from '@/ui/form/field';
@@ -82,14 +81,12 @@ export function FilterSheet({
       title={t('title')}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          <Button
-            label={t('clear')}
-            variant="secondary"
-            onPress={() => replaceFilter(showKeyword ? {} : { keyword: filter.keyword })}
-          />
-          <Button label={t('submit')} onPress={createSubmitHandler(form, replaceFilter)} />
-        </ButtonRow>
+        <FilterSheetFooter
+          clearLabel={t('clear')}
+          submitLabel={t('submit')}
+          onClear={() => replaceFilter(showKeyword ? {} : { keyword: filter.keyword })}
+          onSubmit={createSubmitHandler(form, replaceFilter)}
+        />
       }
     >
       {showKeyword && (
