@@ -19,6 +19,7 @@ async function createAnsweredThread(server) {
   return {
     employer,
     seeker,
+    conversationId,
     path: `/messages/${conversationId}`,
     sendAsEmployer: (body) => employer.api.messages.send.mutate({ conversationId, body }),
   };
@@ -107,10 +108,17 @@ test('messages sent while the WebSocket was cut appear after it returns, once ea
     .toEqual([firstBody, ...missedBodies]);
 });
 
-test('scrolling up loads older messages', async ({ server, openPage }) => {
-  const { seeker, path, sendAsEmployer } = await createAnsweredThread(server);
+test('scrolling up loads older messages, which a new message does not download again', async ({
+  server,
+  openPage,
+}) => {
+  const { employer, seeker, conversationId, path, sendAsEmployer } =
+    await createAnsweredThread(server);
   const bodies = createBodies(45);
-  for (const body of bodies) await sendAsEmployer(body);
+  let upToId;
+  for (const body of bodies) upToId = (await sendAsEmployer(body)).id;
+  for (const user of [employer, seeker])
+    await user.api.messages.markRead.mutate({ conversationId, upToId });
   const page = await openPage(path, { user: seeker });
   await expect(getVisibleText(page, 'Update 45')).toBeInViewport();
 
@@ -120,6 +128,13 @@ test('scrolling up loads older messages', async ({ server, openPage }) => {
     await page.mouse.wheel(0, -2_000);
     expect(await getDisplayedBodies(page)).toEqual(bodies);
   }).toPass();
+
+  const requestUrls = [];
+  page.on('request', (request) => requestUrls.push(decodeURIComponent(request.url())));
+  await sendAsEmployer('Update 46');
+
+  await expect.poll(() => getDisplayedBodies(page)).toEqual([...bodies, 'Update 46']);
+  expect(requestUrls.join()).not.toMatch(/"cursor":"\d/);
 });
 
 test('a retry after a lost response and a reload makes one message', async ({

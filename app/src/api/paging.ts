@@ -21,3 +21,15 @@ export const STABLE_PAGING = {
 export function getItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
+
+/** Drops the pages after `pageCount`. A refetch requests every page that a list holds. */
+export function limitPages<Data extends InfiniteData<unknown>>(
+  data: Data,
+  pageCount: number,
+): Data {
+  return {
+    ...data,
+    pages: data.pages.slice(0, pageCount),
+    pageParams: data.pageParams.slice(0, pageCount),
+  };
+}

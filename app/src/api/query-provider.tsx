@@ -8,6 +8,7 @@ import {
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { storage } from '@/platform/storage';
+import { limitPages } from './paging';
 import { CACHE_LIFETIME_MS, queryClient } from './query-client';
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -17,6 +18,7 @@ export const QUERY_CACHE_KEY = 'query-cache';
 /** These routers' queries are always stored; of the others, only the most recent are. */
 const OFFLINE_ROUTERS = ['auth', 'favourites', 'profiles', 'resumes'];
 const RECENT_QUERY_COUNT = 100;
+const STORED_PAGE_COUNT = 2;
 
 function isNeededOffline({ queryKey }: StoredQuery): boolean {
   const [router = '', procedure] = queryKey[0] as string[];
@@ -25,11 +27,7 @@ function isNeededOffline({ queryKey }: StoredQuery): boolean {
 
 function compactQuery(query: StoredQuery): StoredQuery {
   let { data } = query.state;
-  if (query.meta?.isStableList) {
-    // A restored list refetches every page that it holds.
-    const { pages, pageParams } = data as InfiniteData<unknown>;
-    data = { pages: pages.slice(0, 2), pageParams: pageParams.slice(0, 2) };
-  }
+  if (query.meta?.isStableList) data = limitPages(data as InfiniteData<unknown>, STORED_PAGE_COUNT);
   return {
     ...query,
     state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },

@@ -2,7 +2,7 @@ import { MAX_WATCHED_JOB_COUNT, type FeedFilter } from '@portal/domain/jobs';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { api, trpc, type Outputs } from '@/api/client';
-import { getItems, STABLE_PAGING } from '@/api/paging';
+import { getItems, limitPages, STABLE_PAGING } from '@/api/paging';
 import type { PagedQuery } from '@/ui/paged-list';
 import type { JobSummary } from './job-card';
 
@@ -34,10 +34,7 @@ export function useFeed(filter: FeedFilter): Feed {
   });
 
   function showNewJobs(): Promise<unknown> {
-    queryClient.setQueryData(
-      options.queryKey,
-      (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-    );
+    queryClient.setQueryData(options.queryKey, (data) => data && limitPages(data, 1));
     return query.refetch();
   }
 

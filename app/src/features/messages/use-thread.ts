@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@portal/domain/limits';
 import type { ThreadKey } from '@portal/domain/messages';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -6,7 +7,7 @@ import { AppState } from 'react-native';
 import { api, SKIP_INVALIDATION, trpc, type Outputs } from '@/api/client';
 import { useIsOnline } from '@/api/connectivity';
 import { invalidateTopics } from '@/api/invalidation';
-import { getItems, PAGING } from '@/api/paging';
+import { getItems, limitPages, PAGING, type Page } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
 import type { PagedQuery } from '@/ui/paged-list';
 
@@ -40,7 +41,30 @@ function useMarkRead(conversationId: string | null | undefined, messages: Messag
   }, [conversationId, upToId, isVisible, isOnline]);
 }
 
-/** Each new message refetches every cached page, so a closed thread keeps only its newest page. */
+/** Returns the cached messages after `cursor`. A page with an unread message can still change. */
+function findCachedPage(threadKey: ThreadKey, cursor: string): Page<Message> | undefined {
+  const data = queryClient.getQueryData(trpc.messages.list.infiniteQueryKey(threadKey));
+  const messages = getItems(data);
+  const cursorIndex = messages.findIndex(({ id }) => id === cursor);
+  const items = messages.slice(cursorIndex + 1, cursorIndex + 1 + PAGE_SIZE);
+  const lastItem = items[items.length - 1];
+  if (cursorIndex === -1 || !lastItem || items.some(({ readAt }) => readAt === null))
+    return undefined;
+  const isThreadStart =
+    lastItem === messages[messages.length - 1] && data?.pages.some((page) => !page.nextCursor);
+  return { items, nextCursor: isThreadStart ? null : lastItem.id };
+}
+
+/** Each new message refetches every loaded page, so the older pages come from the cache. */
+async function fetchMessagePage(
+  threadKey: ThreadKey,
+  cursor: string | null | undefined,
+): Promise<Page<Message>> {
+  const cachedPage = cursor ? findCachedPage(threadKey, cursor) : undefined;
+  return cachedPage ?? api.messages.list.query({ ...threadKey, cursor });
+}
+
+/** A closed thread keeps only its newest page, so its older messages are fetched anew next time. */
 function useTrimOnClose({ conversationId, applicationId, seekerId }: ThreadKey): void {
   useEffect(() => {
     const queryKey = trpc.messages.list.infiniteQueryKey({
@@ -49,11 +73,7 @@ function useTrimOnClose({ conversationId, applicationId, seekerId }: ThreadKey):
       seekerId,
     });
     return () => {
-      queryClient.setQueryData(
-        queryKey,
-        (data) =>
-          data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-      );
+      queryClient.setQueryData(queryKey, (data) => data && limitPages(data, 1));
     };
   }, [conversationId, applicationId, seekerId]);
 }
@@ -62,9 +82,10 @@ function useTrimOnClose({ conversationId, applicationId, seekerId }: ThreadKey):
 export function useThread(threadKey: ThreadKey): ThreadQueries {
   const refetchOnMount = 'always';
   const threadQuery = useQuery(trpc.messages.thread.queryOptions(threadKey, { refetchOnMount }));
-  const messagesQuery = useInfiniteQuery(
-    trpc.messages.list.infiniteQueryOptions(threadKey, { ...PAGING, refetchOnMount }),
-  );
+  const messagesQuery = useInfiniteQuery({
+    ...trpc.messages.list.infiniteQueryOptions(threadKey, { ...PAGING, refetchOnMount }),
+    queryFn: ({ pageParam }) => fetchMessagePage(threadKey, pageParam),
+  });
   useMarkRead(threadQuery.data?.conversationId, getItems(messagesQuery.data));
   useTrimOnClose(threadKey);
   return { threadQuery, messagesQuery };
