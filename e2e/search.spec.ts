@@ -28,6 +28,11 @@ test('a guest finds nearby jobs, signs in and saves the search as an alert', asy
   await clickButton(page, 'Filters');
   await fillField(page, 'Minimum pay (₦ a month)', '300k');
   await clickButton(page, 'Jobs near: Anywhere');
+  // Escape's keydown is the same close request as Android's Back. It must close only the top sheet.
+  await page.keyboard.down('Escape');
+  await expect(page.getByRole('dialog', { name: 'Jobs near' })).toBeHidden();
+  await page.keyboard.up('Escape');
+  await clickButton(page, 'Jobs near: Anywhere');
   await clickButton(page, 'Near me');
   await page.getByRole('radio', { name: '5 km', exact: true }).click();
   await expectNoAxeViolations(page);

@@ -11,6 +11,7 @@ const IOS_PRESENTATION_DELAY_MS = 100;
 export interface ModalProps extends NativeModalProps {
   /** Hides the modal from a browser's screen reader. Phones hide a covered modal by themselves. */
   isCovered: boolean;
+  onRequestClose: () => void;
 }
 
 /** An edge-to-edge modal that is open while it is mounted, and that may replace another. */

@@ -1,7 +1,29 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Modal as WebModal } from 'react-native';
 import type { ModalProps } from './modal';
 
-export function Modal({ isCovered, ...props }: ModalProps): ReactNode {
-  return <WebModal aria-hidden={isCovered} {...props} />;
+// TypeScript's DOM types lack this API, which Chrome added in version 126.
+const { CloseWatcher } = window as {
+  CloseWatcher?: new () => { onclose: () => void; destroy: () => void };
+};
+
+/** With a CloseWatcher, Android's Back and Escape close the top modal and leave the history alone. */
+export function Modal({ isCovered, onRequestClose, ...props }: ModalProps): ReactNode {
+  const requestClose = useEffectEvent(onRequestClose);
+
+  useEffect(() => {
+    if (!CloseWatcher) return;
+    const watcher = new CloseWatcher();
+    watcher.onclose = () => requestClose();
+    return () => watcher.destroy();
+  }, []);
+
+  return (
+    <WebModal
+      aria-hidden={isCovered}
+      // react-native-web also listens for Escape, so one key press would close two modals.
+      onRequestClose={CloseWatcher ? undefined : onRequestClose}
+      {...props}
+    />
+  );
 }
