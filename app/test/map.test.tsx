@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import MapView from 'react-native-maps';
 import { createEmployer, createSeeker, JOB, publishJob } from '../../test/builders';
 import { fillField, launchApp, pressControl, server } from './support/app';
+import { pressSystemBack } from './support/system';
 
 jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
@@ -46,6 +47,20 @@ test('Acceptance check 8: Map search', async () => {
 
   expect(await screen.findByText('On-site Cashier')).toBeOnTheScreen();
   expect(screen.queryByText('Remote Writer')).toBeNull();
+});
+
+test("Android's Back closes the list of jobs on a pin", async () => {
+  const office = { lat: 6.45, lng: 3.47 };
+  await publishJob(await createEmployer(server), office);
+  await launchApp('/map');
+  await screen.findByLabelText('Map of jobs');
+  await panMap(office);
+  await pressControl('button', 'Show 1 job');
+  await screen.findByText('1 job here');
+
+  pressSystemBack();
+
+  expect(screen.queryByText('1 job here')).toBeNull();
 });
 
 test('the map stays on Lagos when location permission is denied', async () => {

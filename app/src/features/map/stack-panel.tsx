@@ -9,6 +9,7 @@ import { trpc } from '@/api/client';
 import { PAGING } from '@/api/paging';
 import { JobCard } from '@/features/jobs/job-card';
 import { createStringsHook } from '@/i18n';
+import { useSystemBack } from '@/platform/system-back';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { PagedList } from '@/ui/paged-list';
@@ -45,6 +46,7 @@ export function StackPanel({
 }: StackPanelProps): ReactNode {
   const t = useStrings();
   const colors = useColors();
+  useSystemBack(onClose);
   const query = useInfiniteQuery(
     trpc.search.atPoint.infiniteQueryOptions({ ...filter, lat, lng }, { ...PAGING, gcTime: 0 }),
   );
