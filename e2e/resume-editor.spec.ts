@@ -1,5 +1,5 @@
 import { createResume, createSeeker, PDF_CONTENT, RESUME, uploadFile } from '../test/builders';
-import { clickButton, expect, fillField, getVisibleText, test } from './fixtures';
+import { clickButton, expect, fillField, getVisibleText, test as base } from './fixtures';
 import { waitForServiceWorker, waitForStoredText, WITH_SERVICE_WORKER } from './service-worker';
 
 const OFFLINE_SUMMARY = 'This summary was written on the bus, while the phone had no network.';
@@ -27,24 +27,25 @@ async function goOffline(page) {
   await page.context().setOffline(true);
 }
 
-async function editOfflineAndReload(page) {
-  await goOffline(page);
-  await fillField(page, 'Summary', OFFLINE_SUMMARY);
-  await page.reload();
-  await expect(getSummaryField(page)).toHaveValue(OFFLINE_SUMMARY);
-  await expect(
-    getVisibleText(page, 'Saved on this device until you are back online'),
-  ).toBeVisible();
-}
+const test = base.extend({
+  /** An offline editor that was reloaded with OFFLINE_SUMMARY still unsent. */
+  offlineEdit: async ({ server, openPage }, provide) => {
+    const scenario = await createScenario(server);
+    const page = await openPage(scenario.path, { user: scenario.user, ...WITH_SERVICE_WORKER });
+    await goOffline(page);
+    await fillField(page, 'Summary', OFFLINE_SUMMARY);
+    await page.reload();
+    await expect(getSummaryField(page)).toHaveValue(OFFLINE_SUMMARY);
+    await expect(
+      getVisibleText(page, 'Saved on this device until you are back online'),
+    ).toBeVisible();
+    await provide({ ...scenario, page });
+  },
+});
 
 test('an offline edit survives a reload and is saved on reconnecting', async ({
-  server,
-  openPage,
+  offlineEdit: { page, user },
 }) => {
-  const { user, path } = await createScenario(server);
-  const page = await openPage(path, { user, ...WITH_SERVICE_WORKER });
-  await editOfflineAndReload(page);
-
   await page.context().setOffline(false);
 
   await expect(page.getByRole('main').getByText('Saved', { exact: true })).toBeVisible();
@@ -52,12 +53,9 @@ test('an offline edit survives a reload and is saved on reconnecting', async ({
 });
 
 test('an offline edit that conflicts with a second device keeps both versions and says so', async ({
-  server,
+  offlineEdit: { page, user, path },
   openPage,
 }) => {
-  const { user, path } = await createScenario(server);
-  const page = await openPage(path, { user, ...WITH_SERVICE_WORKER });
-  await editOfflineAndReload(page);
   await fillField(await openPage(path, { user }), 'Summary', OTHER_SUMMARY);
   await expect.poll(() => getStoredResumes(user)).toMatchObject([{ summary: OTHER_SUMMARY }]);
 
@@ -74,12 +72,8 @@ test('an offline edit that conflicts with a second device keeps both versions an
 });
 
 test('an offline edit is saved on reconnecting while its editor is closed', async ({
-  server,
-  openPage,
+  offlineEdit: { page, user },
 }) => {
-  const { user, path } = await createScenario(server);
-  const page = await openPage(path, { user, ...WITH_SERVICE_WORKER });
-  await editOfflineAndReload(page);
   await page.goto('/dashboard');
 
   await page.context().setOffline(false);
@@ -88,12 +82,8 @@ test('an offline edit is saved on reconnecting while its editor is closed', asyn
 });
 
 test('an offline edit to a resume that was deleted meanwhile becomes a new resume', async ({
-  server,
-  openPage,
+  offlineEdit: { page, user, resume, path },
 }) => {
-  const { user, resume, path } = await createScenario(server);
-  const page = await openPage(path, { user, ...WITH_SERVICE_WORKER });
-  await editOfflineAndReload(page);
   await user.api.resumes.delete.mutate({ id: resume.id });
 
   await page.context().setOffline(false);
