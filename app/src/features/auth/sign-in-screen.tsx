@@ -21,7 +21,7 @@ const useStrings = createStringsHook('signIn', {
 
 const INTERNAL_PATH = /^\/[a-z]/;
 /** Only a seeker applies for a job or saves one. */
-const JOB_ACTION_PATH = /^\/jobs\/\d+\?action=(?!report)/;
+const JOB_ACTION_PATH = /^\/jobs\/\d+\?action=/;
 
 function isSetUp(account: Account): boolean {
   return account.name !== '' || (account.isOperator && !account.role);

@@ -70,7 +70,7 @@ export function ResumePicker({
             />
           </Stack>
           <IconButton
-            label={t('edit', { title })}
+            label={t('edit', { title: title || t('untitled') })}
             icon={Pencil}
             color="primary"
             href={`/resumes/${id}`}
