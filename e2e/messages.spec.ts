@@ -226,6 +226,7 @@ test('an employer renames a saved search and runs it', async ({ server, openPage
 
   await clickButton(page, 'Actions for Draft');
   await clickButton(page, 'Rename');
+  await expect(page.getByRole('textbox', { name: 'Search name' })).toBeFocused();
   await fillField(page, 'Search name', 'Head office');
   await expectNoAxeViolations(page);
   await clickButton(page, 'Save');

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Modal as WebModal } from 'react-native';
 import type { ModalProps } from './modal';
 
@@ -7,9 +7,19 @@ const { CloseWatcher } = window as {
   CloseWatcher?: new () => { onclose: () => void; destroy: () => void };
 };
 
+/** A modal that closes as this one opens returns the focus to its trigger, after `autoFocus` has run. */
+function useRetainAutoFocus(): void {
+  const inputRef = useRef<HTMLElement>(null);
+  useLayoutEffect(() => {
+    inputRef.current = document.querySelector('[aria-modal] input:focus');
+  }, []);
+  useEffect(() => inputRef.current?.focus(), []);
+}
+
 /** With a CloseWatcher, Android's Back and Escape close the top modal and leave the history alone. */
 export function Modal({ isCovered, onRequestClose, ...props }: ModalProps): ReactNode {
   const requestClose = useEffectEvent(onRequestClose);
+  useRetainAutoFocus();
 
   useEffect(() => {
     if (!CloseWatcher) return;

@@ -64,6 +64,8 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
           ]}
         >
           <View
+            // Takes a browser's initial focus, which would otherwise draw a ring around Close.
+            tabIndex={-1}
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
@@ -101,6 +103,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 560,
     flexShrink: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
