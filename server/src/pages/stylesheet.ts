@@ -20,6 +20,11 @@ function declareFont(size: keyof typeof TYPE_SCALE): string {
   return `font-size: ${fontSize / 16}rem; line-height: ${lineHeight / 16}rem;`;
 }
 
+/** A breakpoint in em follows the browser's text size, so large text gets a narrower layout. */
+function convertToEm(pixels: number): string {
+  return `${pixels / 16}em`;
+}
+
 function minifyCss(css: string): string {
   return css.replace(/\s+/g, ' ').replace(/ ?([{};,]) ?|(:) /g, '$1$2');
 }
@@ -69,7 +74,7 @@ const COMPONENTS = `
   .link { color: var(--primary); font-weight: 500; cursor: pointer; }
   .icon, .pattern path { fill: none; stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; }
   .icon { flex: none; width: 24px; height: 24px; stroke-width: 2; color: var(--primary); }
-  p .icon { width: 16px; height: 16px; vertical-align: -3px; }
+  p .icon { width: 1rem; height: 1rem; vertical-align: -.2rem; }
   .card {
     padding: 16px; border: 1px solid var(--border); border-radius: ${RADII.card}px;
     background: var(--surface); color: var(--text);
@@ -143,12 +148,12 @@ const PAGES = `
 `;
 
 const BREAKPOINTS = `
-  @media (max-width: ${NARROW_MAX_WIDTH}px) {
+  @media (max-width: ${convertToEm(NARROW_MAX_WIDTH)}) {
     .avatar { display: none; }
     .search, .facts { grid-template-columns: 1fr; }
   }
-  @media (min-width: 700px) {
-    .grid { grid-template-columns: repeat(auto-fill, minmax(300px, 1fr)); gap: 16px; }
+  @media (min-width: ${convertToEm(700)}) {
+    .grid { grid-template-columns: repeat(auto-fill, minmax(18.75rem, 1fr)); gap: 16px; }
     .card h1 { ${declareFont('display')} }
     .pay { ${declareFont('heading')} }
     .search { display: flex; }
@@ -157,7 +162,7 @@ const BREAKPOINTS = `
     .facts { grid-template-columns: repeat(3, 1fr); }
     .more { justify-self: center; min-width: 240px; }
   }
-  @media (min-width: ${DESKTOP_MIN_WIDTH}px) {
+  @media (min-width: ${convertToEm(DESKTOP_MIN_WIDTH)}) {
     .desktop-only { display: inline-flex; }
     header .row { gap: 24px; }
     .page { gap: 48px; padding-top: 32px; }
