@@ -51,7 +51,7 @@ export const JobCard = memo(function JobCard({
       href={`/jobs/${job.id}`}
       onSelect={onSelect && (() => onSelect(job.id))}
       isSelected={isSelected}
-      style={isClosed && { backgroundColor: colors.surfaceMuted }}
+      style={isClosed && { backgroundColor: colors.background }}
       avatar={<Avatar name={job.companyName} logoKey={job.logoKey} />}
       action={<FavouriteButton jobId={job.id} title={job.title} />}
       footer={

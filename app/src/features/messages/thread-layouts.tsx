@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { createStringsHook } from '@/i18n';
 import { Avatar } from '@/ui/avatar';
-import { Card, Divider, Row } from '@/ui/layout';
+import { Card, Divider, Row, Stack, useCardStyle } from '@/ui/layout';
 import { getVisibleData, QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Heading } from '@/ui/text';
+import { useIsDesktop } from '@/ui/theme';
 import { Composer, getDraftName } from './composer';
 import { MessageList } from './message-list';
 import { ThreadMenu } from './thread-menu';
@@ -44,13 +45,17 @@ export function ThreadPage({ threadKey }: ThreadProps): ReactNode {
   const t = useStrings();
   const queries = useThread(threadKey);
   const thread = getVisibleData(queries.threadQuery);
+  const isDesktop = useIsDesktop();
+  const cardStyle = useCardStyle();
   return (
     <Screen
       title={thread?.counterpart.name ?? t('title')}
       parentHref="/messages"
       actions={thread && <ThreadMenu thread={thread} />}
     >
-      <ThreadBody threadKey={threadKey} {...queries} />
+      <Stack fill style={isDesktop && [cardStyle, styles.pane, styles.page]}>
+        <ThreadBody threadKey={threadKey} {...queries} />
+      </Stack>
     </Screen>
   );
 }
@@ -80,5 +85,6 @@ export function ThreadPane({ threadKey }: ThreadProps): ReactNode {
 
 const styles = StyleSheet.create({
   pane: { margin: 16, marginTop: 8, padding: 0, overflow: 'hidden' },
+  page: { paddingTop: 8 },
   paneHeader: { paddingLeft: 16, paddingRight: 8, paddingTop: 12, paddingBottom: 8 },
 });

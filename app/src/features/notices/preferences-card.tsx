@@ -52,7 +52,7 @@ export function PreferencesCard({ isSeeker }: { isSeeker: boolean }): ReactNode 
       {(muted) => (
         <Card title={t('title')} gap={4}>
           <MutedText>{t('hint')}</MutedText>
-          <Row gap={0} justify="flex-end" aria-hidden>
+          <Row gap={0} justify="flex-end" aria-hidden style={{ marginTop: 8 }}>
             {CHANNELS.getOptions().map(({ value, label }) => (
               <MutedText
                 key={value}

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connectivity';
 import { trpc } from '@/api/client';
 import { getErrorMessage } from '@/api/errors';
-import { VerifiedMark } from '@/features/companies/company-name';
 import { createStringsHook } from '@/i18n';
 import { Banner } from '@/ui/banner';
 import { SearchInput } from '@/ui/form/search-input';
@@ -13,11 +12,13 @@ import { MenuRow } from '@/ui/menu-row';
 import { QueryView } from '@/ui/query-view';
 import { Sheet } from '@/ui/sheet';
 import { MutedText } from '@/ui/text';
+import { joinDetails } from '@/ui/text';
 import { useDebouncedValue } from '@/ui/use-debounced-value';
 
 const useStrings = createStringsHook('hideCompanySheet', {
   title: 'Hide from a company',
   name: 'Company name',
+  verified: 'Verified',
   noMatches:
     'No company here has that name, so it cannot search for you. Check again if it joins later.',
   moreMatches: 'Type more of the name to see other companies.',
@@ -52,12 +53,13 @@ export function HideCompanySheet({ onHidden, onClose }: HideCompanySheetProps): 
               <MenuRow
                 key={company.id}
                 label={company.name}
-                description={formatLocation(company)}
+                description={joinDetails([
+                  formatLocation(company),
+                  company.isVerified && t('verified'),
+                ])}
                 disabled={!isOnline || setHidden.isPending}
                 onPress={() => setHidden.mutate({ companyId: company.id, isHidden: true })}
-              >
-                {company.isVerified && <VerifiedMark />}
-              </MenuRow>
+              />
             ))}
             {items.length === 0 && <MutedText>{t('noMatches')}</MutedText>}
             {nextCursor !== null && <MutedText align="center">{t('moreMatches')}</MutedText>}

@@ -13,7 +13,7 @@ const useStrings = createStringsHook('profileFields', {
   headline: 'Headline',
   headlineHint: 'For example: Accountant with 4 years in retail',
   phone: 'Phone number',
-  phoneHint: 'Employers see it only when you apply or share it.',
+  phoneHint: 'Employers see it only if you apply or share it.',
   disciplines: 'Disciplines',
   yearsExperience: 'Years of experience',
 });

@@ -54,7 +54,7 @@ export function ResumePicker({
   const resumes = getItems(query.data);
   return (
     <Field label={t('label')}>
-      {resumes.length === 0 && <MutedText>{t('empty')}</MutedText>}
+      {resumes.length === 0 && <MutedText style={{ marginBottom: 8 }}>{t('empty')}</MutedText>}
       {resumes.map(({ id, title, isComplete, gaps }) => (
         <Row key={id} gap={0}>
           <Stack fill>
