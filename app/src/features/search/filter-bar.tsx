@@ -8,12 +8,10 @@ import X from 'lucide-react-native/icons/x';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { createStringsHook } from '@/i18n';
 import { Chip, ChipBar, FilterChip } from '@/ui/chip';
+import { CenterPickerSheet } from './center-picker-sheet';
 
 const FilterSheet = lazy(() =>
   import('./filter-sheet').then((module) => ({ default: module.FilterSheet })),
-);
-const CenterPickerSheet = lazy(() =>
-  import('./distance-fields').then((module) => ({ default: module.CenterPickerSheet })),
 );
 
 const useStrings = createStringsHook('searchFilterBar', {
