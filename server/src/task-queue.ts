@@ -31,6 +31,9 @@ export interface TaskQueue {
 
 type Payload = { id: string } | null;
 
+// Lagos has no daylight saving. With the zone's name, each check of the schedules blocks the event
+// loop for tens of milliseconds in Intl calls.
+const LAGOS_OFFSET = 'UTC+1';
 const BATCH_SIZE = 20;
 const QUEUE_OPTIONS = { retryLimit: 3, retryDelay: 15, retryBackoff: true, expireInSeconds: 120 };
 
@@ -95,7 +98,7 @@ export async function createTaskQueue(
 
     async startWorkers(ctx) {
       for (const task of tasks) {
-        if (task.cron) await boss.schedule(task.name, task.cron, undefined, { tz: 'Africa/Lagos' });
+        if (task.cron) await boss.schedule(task.name, task.cron, undefined, { tz: LAGOS_OFFSET });
         const options = {
           batchSize: task.cron ? 1 : BATCH_SIZE,
           pollingIntervalSeconds: task.cron ? 5 : 0.5,
