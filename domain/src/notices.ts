@@ -2,8 +2,6 @@ import { object } from 'yup';
 import { createChoiceSchema, flagSchema } from './fields';
 import { defineEnumeration, type ValueOf } from './strings';
 
-export const NOTICE_RETENTION_DAYS = 180;
-
 /** The categories that a user can turn off. A fraud warning is always sent. */
 export const OPTIONAL_CATEGORIES = defineEnumeration('noticeCategories', {
   applications: 'Applications',

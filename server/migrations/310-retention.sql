@@ -11,5 +11,3 @@ create view job_view_counts as
   select job_id, day, view_count from job_view_totals
   union all
   select job_id, day, 1 from job_views;
-
-create index on notices (created_at);

@@ -49,7 +49,7 @@ We show no adverts, use no trackers and never sell your data. Our one cookie kee
 We use it only when you ask for jobs near you. We store it only if you save that search as an alert.
 
 # How long we keep it
-We keep your data until you delete your account, and then erase it at once. Notices in the app are erased after {{noticeDays}} days. Backups expire later, on their own schedule.
+We keep your data until you delete your account, and then erase it at once. Backups expire later, on their own schedule.
 
 Deleting an account does not erase evidence of fraud. Reports, what was reported, and a company’s name and the list of whom it contacted stay for {{days}} days. If an account was suspended, we keep a keyed hash of its address so that it cannot sign up again.
 

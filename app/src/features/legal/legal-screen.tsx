@@ -1,4 +1,3 @@
-import { NOTICE_RETENTION_DAYS } from '@portal/domain/notices';
 import { PRODUCT_NAME } from '@portal/domain/strings';
 import { TRUST_RULES } from '@portal/domain/trust';
 import { useQuery } from '@tanstack/react-query';
@@ -22,11 +21,7 @@ export function LegalScreen(): ReactNode {
       <ScreenBody>
         <Card>
           <RichText
-            text={t(document, {
-              product: PRODUCT_NAME,
-              days: TRUST_RULES.evidenceRetentionDays,
-              noticeDays: NOTICE_RETENTION_DAYS,
-            })}
+            text={t(document, { product: PRODUCT_NAME, days: TRUST_RULES.evidenceRetentionDays })}
           />
           {contact && (
             <Button

@@ -1,5 +1,4 @@
 import { addMilliseconds, DAY_MS } from '@portal/domain/dates';
-import { NOTICE_RETENTION_DAYS } from '@portal/domain/notices';
 import { TRUST_RULES } from '@portal/domain/trust';
 import { runInTransaction, type Context } from '../../context';
 import type { Task } from '../../task-queue';
@@ -40,10 +39,6 @@ export const deleteExpiredDataTask: Task = {
       .execute();
     await ctx.db.deleteFrom('sessions').where('expiresAt', '<', now).execute();
     await ctx.db.deleteFrom('rateLimits').where('expire', '<', String(now.getTime())).execute();
-    await ctx.db
-      .deleteFrom('notices')
-      .where('createdAt', '<', addMilliseconds(now, -NOTICE_RETENTION_DAYS * DAY_MS))
-      .execute();
     await aggregatePastViews(ctx);
     await runInTransaction(ctx, (ctx) => deleteExpiredEvidence(ctx, now));
     await runInTransaction(ctx, deleteOrphanedFiles);
