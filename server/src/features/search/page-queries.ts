@@ -15,9 +15,9 @@ function isOlderThan(cursor: SearchCursor): Condition {
   return sql`(published_at, job_id) < (${cursor.publishedAt}, ${cursor.jobId})`;
 }
 
-/** The query for few matches: it finds them all by their terms and sorts them. */
+/** The query for few matches: it sorts all the jobs that meet `isMatch`. */
 export function buildSortingQuery(
-  facets: Condition,
+  isMatch: Condition,
   tiers: Condition[],
   cursor?: SearchCursor,
 ): RawBuilder<RankedRow> {
@@ -32,7 +32,7 @@ export function buildSortingQuery(
   return sql`
     select card::text, tier_index from (
       select card, published_at, job_id, case ${sql.join(cases, sql` `)} end as tier_index
-      from job_search where ${facets} and ${tiers[lastIndex]} offset 0
+      from job_search where ${isMatch} offset 0
     ) as matches
     where ${isAfterCursor}
     order by tier_index, published_at desc, job_id desc
@@ -53,12 +53,12 @@ export function buildScanningQuery(
     if (index > 0) conditions.push(sql`not ${tiers[index - 1]}`);
     if (index === cursor?.tierIndex) conditions.push(isOlderThan(cursor));
     return sql`(
-      select card::text, ${sql.lit(index)} as tier_index from job_search
+      select card, ${sql.lit(index)} as tier_index from job_search
       where ${sql.join(conditions, sql` and `)}
       order by published_at desc, job_id desc
       limit ${ROW_LIMIT})`;
   });
   return sql`
-    select * from (${sql.join(branches.slice(cursor?.tierIndex), sql` union all `)}) as tiers
+    select card::text, tier_index from (${sql.join(branches.slice(cursor?.tierIndex), sql` union all `)}) as tiers
     limit ${ROW_LIMIT}`;
 }

@@ -1,5 +1,5 @@
 import { MAX_EXACT_COUNT, type SearchCriteria } from '@portal/domain/search';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { createCursorError, createPage, type Page } from '../../db/paging';
 import { PREPARED } from '../../db/prepared-statements';
@@ -20,40 +20,41 @@ interface PageRows {
   hasFewMatches: boolean;
 }
 
-/** Counts the matches and, in the same statement, runs `pageQuery` unless they exceed `maxCount`. */
-async function fetchCountedRows(
-  ctx: Context,
-  isMatch: Condition,
-  pageQuery: RawBuilder<RankedRow>,
-  { maxCount = MAX_EXACT_COUNT + 1, isPrepared = false } = {},
-): Promise<{ rows: RankedRow[]; count: number }> {
-  const { rows } = await sql<{ count: number } & (RankedRow | { card: null })>`
-    ${isPrepared ? PREPARED : sql``}
-    with total as materialized (select ${buildCount(isMatch)} as count)
-    select * from total left join lateral (
-      select * from (${pageQuery}) as page where count between 1 and ${sql.lit(maxCount)} offset 0
-    ) as page on true`.execute(ctx.db);
+type CountedRow = { count: number } & (RankedRow | { card: null });
+
+/** A statement returns the count on every row, or on one row with no card if the page is empty. */
+function splitCountedRows(rows: CountedRow[]): { rows: RankedRow[]; count: number } {
   return { rows: rows.filter((row) => row.card !== null), count: rows[0]?.count ?? 0 };
 }
 
-async function fetchFirstRows(
+async function fetchFirstRowsByFacets(ctx: Context, facets: Condition): Promise<PageRows> {
+  const { rows } = await sql<CountedRow>`
+    with total as materialized (select ${buildCount(facets)} as count)
+    select * from total left join lateral (
+      select * from (${buildScanningQuery(facets, [sql`true`])}) as page where count > 0 offset 0
+    ) as page on true`.execute(ctx.db);
+  return { ...splitCountedRows(rows), hasFewMatches: false };
+}
+
+async function fetchFirstRowsByTerms(
   ctx: Context,
   facets: Condition,
   tiers: Condition[],
-  hasTerms: boolean,
 ): Promise<PageRows> {
-  const isMatch: Condition = sql`${facets} and ${tiers.at(-1)}`;
-  if (!hasTerms) {
-    const page = await fetchCountedRows(ctx, isMatch, buildScanningQuery(facets, tiers));
-    return { ...page, hasFewMatches: false };
-  }
-  const page = await fetchCountedRows(ctx, isMatch, buildSortingQuery(facets, tiers), {
-    maxCount: MAX_EXACT_COUNT,
-    isPrepared: true,
-  });
+  // The count keeps each match's address, so that sorting does not search the indexes again.
+  const isCounted: Condition = sql`count <= ${sql.lit(MAX_EXACT_COUNT)} and ctid = any(row_addresses)`;
+  const { rows } = await sql<CountedRow>`
+    ${PREPARED} with total as materialized (
+      select count(*)::integer as count, array_agg(ctid) as row_addresses from (
+        select ctid from job_search where ${facets} and ${tiers.at(-1)}
+        limit ${sql.lit(MAX_EXACT_COUNT + 1)}
+      ) as matches)
+    select count, page.* from total
+    left join lateral (${buildSortingQuery(isCounted, tiers)}) as page on true`.execute(ctx.db);
+  const page = splitCountedRows(rows);
   if (page.count <= MAX_EXACT_COUNT) return { ...page, hasFewMatches: true };
-  const { rows } = await buildScanningQuery(facets, tiers).execute(ctx.db);
-  return { rows, count: page.count, hasFewMatches: false };
+  const scan = await buildScanningQuery(facets, tiers).execute(ctx.db);
+  return { rows: scan.rows, count: page.count, hasFewMatches: false };
 }
 
 async function fetchLaterRows(
@@ -64,8 +65,10 @@ async function fetchLaterRows(
 ): Promise<PageRows> {
   if (cursor.tierIndex >= tiers.length) throw createCursorError();
   const { hasFewMatches } = cursor;
-  const buildQuery = hasFewMatches ? buildSortingQuery : buildScanningQuery;
-  const { rows } = await buildQuery(facets, tiers, cursor).execute(ctx.db);
+  const query = hasFewMatches
+    ? buildSortingQuery(sql`${facets} and ${tiers.at(-1)}`, tiers, cursor)
+    : buildScanningQuery(facets, tiers, cursor);
+  const { rows } = await query.execute(ctx.db);
   return { rows, hasFewMatches };
 }
 
@@ -91,9 +94,13 @@ export async function fetchRankedPage(
   const allTiers = buildTiers(ctx.geocoder, correctedKeyword ?? criteria.keyword);
   const tiers = criteria.sort === 'newest' ? allTiers.slice(-1) : allTiers;
   const facets: Condition = sql`${matchesFacets(ctx, criteria)} and ${scope}`;
-  const { rows, count, hasFewMatches } = cursor
-    ? await fetchLaterRows(ctx, facets, tiers, cursor)
-    : await fetchFirstRows(ctx, facets, tiers, Boolean(criteria.keyword || criteria.city));
+  function fetchRows(): Promise<PageRows> {
+    if (cursor) return fetchLaterRows(ctx, facets, tiers, cursor);
+    if (criteria.keyword || criteria.city) return fetchFirstRowsByTerms(ctx, facets, tiers);
+    return fetchFirstRowsByFacets(ctx, facets);
+  }
+
+  const { rows, count, hasFewMatches } = await fetchRows();
   const { items, nextCursor } = createPage(rows, (lastRow) => {
     const { publishedAt, id: jobId } = parseCard(lastRow);
     const { tierIndex } = lastRow;
