@@ -17,16 +17,20 @@ interface SitemapEntry {
   updatedAt?: Date;
 }
 
-function isInFile(idColumn: string, fileIndex: number): RawBuilder<boolean> {
-  const firstId = fileIndex * IDS_PER_FILE;
-  return sql`${sql.ref(idColumn)} between ${firstId} and ${firstId + IDS_PER_FILE - 1}`;
+function isInFile(idColumn: string, fileIndex: number | RawBuilder<number>): RawBuilder<boolean> {
+  const firstId = sql`${fileIndex}::bigint * ${sql.lit(IDS_PER_FILE)}`;
+  return sql`${sql.ref(idColumn)} between ${firstId} and ${firstId} + ${sql.lit(IDS_PER_FILE - 1)}`;
 }
 
 async function fetchFileIndexes(ctx: Context): Promise<number[]> {
+  const index = sql<number>`index`;
   const { rows } = await sql<{ index: number }>`
-    select distinct unnest(array[id / ${IDS_PER_FILE}, company_id / ${IDS_PER_FILE}])::integer as index
-    from jobs where ${isJobListed(ctx)}
-    union select 0 order by index`.execute(ctx.db);
+    select index::integer from generate_series(0, (
+      select coalesce(greatest(max(id), max(company_id)), 0) / ${IDS_PER_FILE} from jobs)) as index
+    where index = 0
+      or exists (select from jobs where ${isJobListed(ctx)} and ${isInFile('jobs.id', index)})
+      or exists (select from jobs where ${isJobListed(ctx)} and ${isInFile('jobs.company_id', index)})
+    order by index`.execute(ctx.db);
   return rows.map((row) => row.index);
 }
 
