@@ -1,4 +1,3 @@
-import { constants } from 'node:zlib';
 import { PAGES_ROOT, parsePagePath } from '@portal/domain/page-paths';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
@@ -47,17 +46,13 @@ export function registerPageRoutes(app: FastifyInstance, ctx: Context): void {
     sendPage(reply.code(statusCode), createErrorPage(statusCode, message));
   }
 
-  // Quality 5 makes a page 6% smaller than the default of 4, in about the same time.
-  const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
-  const routeOptions = { errorHandler, compress: { brotliOptions } };
-
-  app.get('/', routeOptions, async (request, reply) => {
+  app.get('/', { errorHandler }, async (request, reply) => {
     if (await findRequestViewer(ctx, request)) return reply.redirect('/start');
     return sendPage(reply, await loadHomePage(ctx));
   });
 
   for (const route of [PAGES_ROOT, `${PAGES_ROOT}/*`]) {
-    app.get(route, routeOptions, async (request, reply) => {
+    app.get(route, { errorHandler }, async (request, reply) => {
       const url = new URL(request.url, publicUrl);
       const page = await loadPage(createRequestContext(ctx, request, reply), url);
       // The search form submits to PAGES_ROOT, where a redirect would add a round trip.
