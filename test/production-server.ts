@@ -8,6 +8,9 @@ import type { TestSmtpServer } from './smtp-server';
 
 const SERVER_BUNDLE = fileURLToPath(new URL('../server/dist/main.js', import.meta.url));
 
+/** As in `npm start`. */
+const HEAP_LIMIT_OPTION = '--max-old-space-size=1024';
+
 /** The production build, in a process of its own. */
 export class ProductionServer {
   readonly url: string;
@@ -25,7 +28,7 @@ export class ProductionServer {
 
   async start(): Promise<void> {
     const { databaseUrl, filesDirectory } = this.infrastructure;
-    const subprocess = execa(process.execPath, [SERVER_BUNDLE], {
+    const subprocess = execa(process.execPath, [HEAP_LIMIT_OPTION, SERVER_BUNDLE], {
       // Neither the developer's .env file nor their environment may configure a test's server.
       cwd: filesDirectory,
       extendEnv: false,
