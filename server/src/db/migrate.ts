@@ -18,8 +18,12 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
+export function createMigrator(db: Kysely<DB>): Migrator {
+  return new Migrator({ db, provider: { getMigrations } });
+}
+
 /** Applies pending migrations in one transaction, under a lock that other servers wait for. */
 export async function migrateToLatest(db: Kysely<DB>): Promise<void> {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });
 }
