@@ -16,7 +16,7 @@ test("the browser's Back keeps the first screen of a visit mounted", async ({
   await expect.poll(() => cardTitle.isVisible()).toBe(true);
 });
 
-test('offline, a screen whose code was never loaded leads back to the feed', async ({
+test('offline, a screen whose code was never loaded leads back, and opens once online', async ({
   server,
   openPage,
 }) => {
@@ -27,8 +27,13 @@ test('offline, a screen whose code was never loaded leads back to the feed', asy
   await page.getByRole('link', { name: 'Career prep' }).click();
 
   await clickButton(page, 'Back');
-
   await expect(getVisibleText(page, JOB.title)).toBeVisible();
+
+  await page.getByRole('link', { name: 'Career prep' }).click();
+  await expect(getVisibleText(page, 'This screen did not open')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(page.getByRole('heading', { name: 'Career prep', level: 1 })).toBeVisible();
 });
 
 test('sign-in works in a Chrome without findLast', async ({ server, openPage }) => {

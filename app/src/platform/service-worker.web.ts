@@ -3,6 +3,8 @@ import { SERVICE_WORKER_PATH, SHELL_PATH } from '@portal/domain/server-paths';
 const CHUNK_DIRECTORY = '/_expo/static/js/web/';
 const SHELL_SCRIPTS = 'script[src*="/entry-"], script[src*="/__common-"]';
 
+let hasMissedChunk = false;
+
 /** Requests the chunks that loaded before the first worker took control, so that it caches them. */
 async function cacheLoadedChunks(): Promise<void> {
   const urls = performance.getEntriesByType('resource').map((entry) => entry.name);
@@ -19,8 +21,13 @@ async function reloadIfOutdated(scriptPaths: string[]): Promise<void> {
   const shell = await fetch(SHELL_PATH)
     .then((response) => (response.ok ? response.text() : null))
     .catch(() => null);
-  if (shell !== null && !scriptPaths.every((path) => shell.includes(path)))
-    window.location.reload();
+  if (shell === null) hasMissedChunk = true;
+  else if (!scriptPaths.every((path) => shell.includes(path))) window.location.reload();
+}
+
+/** Reloads the tab if a chunk failed while offline, because `React.lazy` never retries an import. */
+export function reloadIfChunkMissed(): void {
+  if (hasMissedChunk) window.location.reload();
 }
 
 export function registerServiceWorker(): void {

@@ -1,7 +1,10 @@
 import { reloadAppAsync } from 'expo';
+import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useIsOnline } from '@/api/connectivity';
 import { createStringsHook } from '@/i18n';
+import { reloadIfChunkMissed } from '@/platform/service-worker';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Stack } from '@/ui/layout';
@@ -44,6 +47,13 @@ export function CrashScreen(): ReactNode {
 /** Replaces one screen that threw or whose code did not load. The other screens stay usable. */
 export function FailedScreen(): ReactNode {
   const t = useStrings();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isFocused && isOnline) reloadIfChunkMissed();
+  }, [isFocused, isOnline]);
+
   return (
     <Screen title={t('failed')} parentHref="/start">
       <CrashScreen />
