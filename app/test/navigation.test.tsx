@@ -37,6 +37,14 @@ test('a sheet does not cover the screen that a link or a notification opens', as
   );
 });
 
+test('a missing job leads to the feed', async () => {
+  await launchApp('/jobs/999999');
+
+  await pressControl('link', 'Browse jobs');
+
+  expect(await screen.findByText('Latest jobs')).toBeOnTheScreen();
+});
+
 test('a screen reader finds the current tab selected', async () => {
   await launchApp('/companies');
 

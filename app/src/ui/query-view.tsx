@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '@/api/connectivity';
 import { getErrorCode, getErrorMessage } from '@/api/errors';
-import { Button } from './button';
+import { Button, type ButtonProps } from './button';
 import { EmptyState } from './empty-state';
 import { Card, Stack } from './layout';
 import { useUiStrings } from './strings';
@@ -51,38 +51,51 @@ function Skeleton(): ReactNode {
   );
 }
 
-/** What a query with no data shows: a skeleton, the offline state, or its error with Retry. */
-export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): ReactNode {
+interface QueryPlaceholderProps<Query extends QueryState<unknown>> {
+  query: Query;
+  /** The link offered when the data is gone or forbidden. The default is the role's home screen. */
+  notFoundLink?: Pick<ButtonProps, 'label' | 'href'>;
+}
+
+/** What a query with no data shows: a skeleton, the offline state, or its error and a next step. */
+export function QueryPlaceholder({
+  query,
+  notFoundLink,
+}: QueryPlaceholderProps<QueryState<unknown>>): ReactNode {
   const t = useUiStrings();
   const isOnline = useIsOnline();
   if (!isOnline)
     return <EmptyState icon={WifiOff} title={t('notSavedTitle')} message={t('notSavedMessage')} />;
   if (!query.error) return <Skeleton />;
+  const message = getErrorMessage(query.error);
+  if (isAccessLost(query.error)) {
+    return (
+      <EmptyState icon={CircleAlert} title={t('notFoundTitle')} message={message}>
+        <Button label={t('goHome')} href="/start" {...notFoundLink} />
+      </EmptyState>
+    );
+  }
   return (
-    <EmptyState
-      icon={CircleAlert}
-      title={t(isAccessLost(query.error) ? 'notFoundTitle' : 'errorTitle')}
-      message={getErrorMessage(query.error)}
-    >
+    <EmptyState icon={CircleAlert} title={t('errorTitle')} message={message}>
       <Button label={t('retry')} variant="secondary" onPress={() => void query.refetch()} />
     </EmptyState>
   );
 }
 
-interface QueryViewProps<Query extends QueryState<unknown>> {
-  query: Query;
+interface QueryViewProps<Query extends QueryState<unknown>> extends QueryPlaceholderProps<Query> {
   children: (data: Exclude<Query['data'], undefined>) => ReactNode;
 }
 
 export function QueryView<Query extends QueryState<unknown>>({
   query,
+  notFoundLink,
   children,
 }: QueryViewProps<Query>): ReactNode {
   const data = getVisibleData(query) as Exclude<Query['data'], undefined> | undefined;
   if (data !== undefined) return children(data);
   return (
     <Stack padding={16}>
-      <QueryPlaceholder query={query} />
+      <QueryPlaceholder query={query} notFoundLink={notFoundLink} />
     </Stack>
   );
 }

@@ -23,6 +23,7 @@ export const useUiStrings = createStringsHook('ui', {
   notSavedMessage: 'This will load as soon as you are back online.',
   errorTitle: 'This did not load',
   notFoundTitle: 'Not available',
+  goHome: 'Go to the home screen',
   uploading: 'Uploading {{name}}',
   characterCount: '{{length}} of {{maximum}}',
 });

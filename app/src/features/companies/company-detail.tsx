@@ -33,6 +33,7 @@ const useStrings = createStringsHook('companyDetail', {
   emptyTitle: 'No open jobs',
   emptyMessage: 'This company is not hiring right now.',
   browse: 'Browse other jobs',
+  browseCompanies: 'Browse companies',
 });
 
 function CompanyProfile({ company }: { company: Outputs['companies']['get'] }): ReactNode {
@@ -84,7 +85,10 @@ export function CompanyDetail({ companyId }: { companyId: string }): ReactNode {
     trpc.jobs.feed.infiniteQueryOptions({ companyId }, { ...PAGING, refetchOnMount: 'always' }),
   );
   return (
-    <QueryView query={companyQuery}>
+    <QueryView
+      query={companyQuery}
+      notFoundLink={{ label: t('browseCompanies'), href: '/companies' }}
+    >
       {(company) => (
         <PagedList
           query={jobsQuery}

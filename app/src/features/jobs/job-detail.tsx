@@ -38,6 +38,7 @@ const useStrings = createStringsHook('jobDetail', {
   safety:
     'Never pay to get a job. A genuine employer will not ask for money, airtime, your BVN or your PIN.',
   edit: 'Edit',
+  browseJobs: 'Browse jobs',
   applicants_one: '1 applicant',
   applicants_other: '{{count}} applicants',
 });
@@ -110,7 +111,7 @@ function JobActions({ job }: { job: Job }): ReactNode {
 export function JobDetail({ jobId }: { jobId: string }): ReactNode {
   const t = useStrings();
   return (
-    <QueryView query={useJobQuery(jobId)}>
+    <QueryView query={useJobQuery(jobId)} notFoundLink={{ label: t('browseJobs'), href: '/jobs' }}>
       {(job) => (
         <>
           <ScreenBody>
