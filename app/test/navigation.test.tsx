@@ -37,6 +37,19 @@ test('a sheet does not cover the screen that a link or a notification opens', as
   );
 });
 
+test("a guest's report opens after sign-in", async () => {
+  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
+  await launchApp(`/jobs/${(await publishJob(employer)).id}`);
+  await pressControl('button', 'Report this job');
+
+  await fillField('E-mail address', seeker.email);
+  await pressControl('button', 'Send code');
+  await screen.findByLabelText('6-digit code');
+  await fillField('6-digit code', server.smtp.getCode(seeker.email));
+
+  expect(await screen.findByRole('button', { name: 'Send report' })).toBeOnTheScreen();
+});
+
 test('a missing job leads to the feed', async () => {
   await launchApp('/jobs/999999');
 

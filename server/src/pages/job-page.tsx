@@ -62,7 +62,7 @@ function OpenJob({ job, publicUrl }: { job: Job; publicUrl: string }): ReactNode
             <Icon name="shield" />
             <div>
               <p>{t('safety')}</p>
-              <a className="link" href={`/jobs/${job.id}`}>
+              <a className="link" href={getActionPath('report')}>
                 {t('report')}
               </a>
             </div>

@@ -21,7 +21,7 @@ const useStrings = createStringsHook('signIn', {
 
 const INTERNAL_PATH = /^\/[a-z]/;
 /** Only a seeker applies for a job or saves one. */
-const JOB_ACTION_PATH = /^\/jobs\/\d+\?action=/;
+const JOB_ACTION_PATH = /^\/jobs\/\d+\?action=(apply|save)/;
 
 function isSetUp(account: Account): boolean {
   return account.name !== '' || (account.isOperator && !account.role);

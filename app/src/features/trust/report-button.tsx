@@ -1,7 +1,7 @@
 import { REPORT_TARGETS } from '@portal/domain/trust';
-import { router } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { getSignInHref } from '@/features/auth/pending-sign-in';
 import { useAccount } from '@/features/auth/session';
 import { createStringsHook } from '@/i18n';
@@ -12,6 +12,7 @@ const useStrings = createStringsHook('reportButton', { label: 'Report this {{tar
 
 const SCREEN_PATHS = { job: '/jobs', company: '/companies' };
 
+/** The sheet is open while the URL has `action=report`, so a guest returns to it from sign-in. */
 export function ReportButton({
   target,
   targetId,
@@ -21,7 +22,8 @@ export function ReportButton({
 }): ReactNode {
   const t = useStrings();
   const account = useAccount();
-  const [isOpen, setIsOpen] = useState(false);
+  const isFocused = useIsFocused();
+  const { action } = useLocalSearchParams<{ action?: string }>();
   return (
     <>
       <Button
@@ -31,12 +33,16 @@ export function ReportButton({
         requiresNetwork
         onPress={() =>
           account
-            ? setIsOpen(true)
-            : router.push(getSignInHref(`${SCREEN_PATHS[target]}/${targetId}`))
+            ? router.setParams({ action: 'report' })
+            : router.push(getSignInHref(`${SCREEN_PATHS[target]}/${targetId}?action=report`))
         }
       />
-      {isOpen && (
-        <ReportSheet target={target} targetId={targetId} onClose={() => setIsOpen(false)} />
+      {action === 'report' && account !== null && isFocused && (
+        <ReportSheet
+          target={target}
+          targetId={targetId}
+          onClose={() => router.setParams({ action: undefined })}
+        />
       )}
     </>
   );
