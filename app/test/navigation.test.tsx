@@ -50,6 +50,20 @@ test("a guest's report opens after sign-in", async () => {
   expect(await screen.findByRole('button', { name: 'Send report' })).toBeOnTheScreen();
 });
 
+test("an employer can report another's company and not their own", async () => {
+  const [employer, otherEmployer] = await Promise.all([
+    createEmployer(server, { name: 'Own Company' }),
+    createEmployer(server),
+  ]);
+  await launchApp(`/companies/${otherEmployer.companyId}`, employer);
+  await screen.findByRole('button', { name: 'Report this company' });
+
+  act(() => router.replace(`/companies/${employer.companyId}`));
+
+  await screen.findByText('Own Company');
+  expect(screen.queryByRole('button', { name: 'Report this company' })).toBeNull();
+});
+
 test('a missing job leads to the feed', async () => {
   await launchApp('/jobs/999999');
 

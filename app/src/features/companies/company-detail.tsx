@@ -7,6 +7,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { trpc, type Outputs } from '@/api/client';
 import { PAGING } from '@/api/paging';
+import { useAccount } from '@/features/auth/session';
 import { ResponseRate } from '@/features/desk/response-rate';
 import { JobCard } from '@/features/jobs/job-card';
 import { ReportButton } from '@/features/trust/report-button';
@@ -36,8 +37,18 @@ const useStrings = createStringsHook('companyDetail', {
   browseCompanies: 'Browse companies',
 });
 
+/** Returns false for the company's owner, and for any employer until `companies.mine` has loaded. */
+function useCanReportCompany(companyId: string): boolean {
+  const isEmployer = useAccount()?.role === 'employer';
+  const { data: ownCompany } = useQuery(
+    trpc.companies.mine.queryOptions(undefined, { enabled: isEmployer }),
+  );
+  return !isEmployer || (ownCompany !== undefined && ownCompany?.id !== companyId);
+}
+
 function CompanyProfile({ company }: { company: Outputs['companies']['get'] }): ReactNode {
   const t = useStrings();
+  const canReport = useCanReportCompany(company.id);
   return (
     <Card gap={12}>
       <Row gap={16}>
@@ -60,17 +71,19 @@ function CompanyProfile({ company }: { company: Outputs['companies']['get'] }): 
         ]}
       />
       <ResponseRate responseRate={company.responseRate} />
-      <Row wrap justify="space-between" gap={0} style={{ margin: -8 }}>
-        {company.website !== null && (
-          <Button
-            label={company.website.replace(/^https?:\/\//, '')}
-            icon={Globe}
-            variant="quiet"
-            href={company.website}
-          />
-        )}
-        <ReportButton target="company" targetId={company.id} />
-      </Row>
+      {(company.website !== null || canReport) && (
+        <Row wrap justify="space-between" gap={0} style={{ margin: -8 }}>
+          {company.website !== null && (
+            <Button
+              label={company.website.replace(/^https?:\/\//, '')}
+              icon={Globe}
+              variant="quiet"
+              href={company.website}
+            />
+          )}
+          {canReport && <ReportButton target="company" targetId={company.id} />}
+        </Row>
+      )}
     </Card>
   );
 }
