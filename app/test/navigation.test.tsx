@@ -64,6 +64,14 @@ test("an employer can report another's company and not their own", async () => {
   expect(screen.queryByRole('button', { name: 'Report this company' })).toBeNull();
 });
 
+test("a seeker's first launch shows no guest tab while the account loads", async () => {
+  await launchApp('/jobs', await createSeeker(server));
+
+  expect(screen.getByLabelText('Main')).toBeOnTheScreen();
+  expect(screen.queryByRole('link', { name: 'Career prep' })).toBeNull();
+  expect(await screen.findByRole('link', { name: 'Favourites' })).toBeOnTheScreen();
+});
+
 test('a missing job leads to the feed', async () => {
   await launchApp('/jobs/999999');
 

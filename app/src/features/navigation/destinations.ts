@@ -16,7 +16,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useUnreadMessageCount } from '@/features/messages/unread-count';
-import { useAccount } from '@/features/auth/session';
+import { useAccountQuery } from '@/features/auth/session';
 import { useUnreadNoticeCount } from '@/features/notices/unread-count';
 import { createStringsHook } from '@/i18n';
 import type { IconSource } from '@/ui/icon';
@@ -105,11 +105,13 @@ export interface Destination {
 /** Returns the current role's bottom tabs, and the other destinations, which the menu lists. */
 export function useDestinations(): Record<'tabs' | 'menu', Destination[]> {
   const t = useNavigationStrings();
-  const account = useAccount();
+  const { data: account, isPending, isPaused } = useAccountQuery();
   const unreadCounts: Partial<Record<DestinationName, number>> = {
     messages: useUnreadMessageCount(),
     notices: useUnreadNoticeCount(),
   };
+  // The role is unknown until the account loads. Offline it cannot load, so a guest's links serve.
+  if (isPending && !isPaused) return { tabs: [], menu: [] };
   const { tabs, menu } = GROUPS[account?.role ?? 'guest'];
   const getDestination = (name: DestinationName): Destination => ({
     ...DESTINATIONS[name],
