@@ -108,15 +108,19 @@ test('messages sent while the WebSocket was cut appear after it returns, once ea
     .toEqual([firstBody, ...missedBodies]);
 });
 
-test('scrolling up loads older messages, which a new message does not download again', async ({
+test('older messages load on scrolling, and are downloaded again only when their sender is deleted', async ({
   server,
   openPage,
 }) => {
   const { employer, seeker, conversationId, path, sendAsEmployer } =
     await createAnsweredThread(server);
   const bodies = createBodies(45);
+  const seekerBodies = bodies.filter((_, index) => index % 2 === 0);
   let upToId;
-  for (const body of bodies) upToId = (await sendAsEmployer(body)).id;
+  for (const body of bodies) {
+    const sender = seekerBodies.includes(body) ? seeker : employer;
+    upToId = (await sender.api.messages.send.mutate({ conversationId, body })).id;
+  }
   for (const user of [employer, seeker])
     await user.api.messages.markRead.mutate({ conversationId, upToId });
   const page = await openPage(path, { user: seeker });
@@ -135,6 +139,10 @@ test('scrolling up loads older messages, which a new message does not download a
 
   await expect.poll(() => getDisplayedBodies(page)).toEqual([...bodies, 'Update 46']);
   expect(requestUrls.join()).not.toMatch(/"cursor":"\d/);
+
+  await employer.api.account.delete.mutate();
+
+  await expect.poll(() => getDisplayedBodies(page)).toEqual(seekerBodies);
 });
 
 test('a retry after a lost response and a reload makes one message', async ({

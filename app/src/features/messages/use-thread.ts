@@ -55,13 +55,21 @@ function findCachedPage(threadKey: ThreadKey, cursor: string): Page<Message> | u
   return { items, nextCursor: isThreadStart ? null : lastItem.id };
 }
 
+/** Deleting an account deletes its messages from every page, and makes the thread refuse new ones. */
+async function canReuseCachedPages(threadKey: ThreadKey): Promise<boolean> {
+  // This joins the thread's refetch, which the same live event has started.
+  const thread = await queryClient.fetchQuery(trpc.messages.thread.queryOptions(threadKey));
+  return thread.sendRefusal === null;
+}
+
 /** Each new message refetches every loaded page, so the older pages come from the cache. */
 async function fetchMessagePage(
   threadKey: ThreadKey,
   cursor: string | null | undefined,
 ): Promise<Page<Message>> {
   const cachedPage = cursor ? findCachedPage(threadKey, cursor) : undefined;
-  return cachedPage ?? api.messages.list.query({ ...threadKey, cursor });
+  if (cachedPage && (await canReuseCachedPages(threadKey))) return cachedPage;
+  return api.messages.list.query({ ...threadKey, cursor });
 }
 
 /** A closed thread keeps only its newest page, so its older messages are fetched anew next time. */
