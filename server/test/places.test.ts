@@ -91,6 +91,16 @@ describe('findPlaces', () => {
     },
   );
 
+  test.each([
+    ['ik', ['Ikeja', 'Ikorodu', 'Ikoyi']],
+    ['lek', ['Lekki']],
+    ['ap', ['Apapa']],
+    ['ib', ['Ibadan']],
+  ])('suggests the best-known places first for "%s"', (text, expectedNames) => {
+    const names = geocoder.findPlaces(text).map(({ name }) => name);
+    expect(names.slice(0, expectedNames.length)).toEqual(expectedNames);
+  });
+
   test('lists the main city first for empty text', () => {
     expect(findLabels('', 'RI')[0]).toBe('Port Harcourt, Rivers');
   });

@@ -58,6 +58,23 @@ function getProminenceRank({ kind, state }: GazetteerEntry): number {
   return 2 * PLACE_KINDS.values.indexOf(kind) + (state === 'LA' || state === 'FC' ? 0 : 1);
 }
 
+/**
+ * Orders `names` for suggestions: cities and states, then the better-known localities. A locality
+ * scores a point for each entry that has it as `parent`, and one for being an LGA of Lagos.
+ */
+function sortSuggestions(names: PlaceName[], entries: GazetteerEntry[]): PlaceName[] {
+  const childCounts = new Map<string, number>();
+  for (const { state, parent } of entries) {
+    const key = `${state}:${parent}`;
+    if (parent) childCounts.set(key, (childCounts.get(key) ?? 0) + 1);
+  }
+  function getScore({ name, kind, state }: Place): number {
+    if (kind === 'city' || kind === 'state') return Number.MAX_SAFE_INTEGER;
+    return (childCounts.get(`${state}:${name}`) ?? 0) + (kind === 'lga' && state === 'LA' ? 1 : 0);
+  }
+  return names.toSorted((first, second) => getScore(second.place) - getScore(first.place));
+}
+
 export function indexGazetteer(entries: GazetteerEntry[]): Gazetteer {
   const entriesByPlace = new Map(
     entries
@@ -71,7 +88,7 @@ export function indexGazetteer(entries: GazetteerEntry[]): Gazetteer {
   for (const { key, place } of names)
     placesByKey.set(key, [...(placesByKey.get(key) ?? []), place]);
   const cities = [...entriesByPlace.keys()].filter((place) => place.kind === 'city');
-  return { names, cities, placesByKey, entriesByPlace };
+  return { names: sortSuggestions(names, entries), cities, placesByKey, entriesByPlace };
 }
 
 /** Returns the place inside `state` that has exactly this name or alias. */
