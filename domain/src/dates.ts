@@ -22,6 +22,16 @@ export const MONTHS = defineEnumeration('months', {
   '12': 'Dec',
 });
 
+const WEEKDAYS = defineEnumeration<string>('weekdays', {
+  0: 'Sunday',
+  1: 'Monday',
+  2: 'Tuesday',
+  3: 'Wednesday',
+  4: 'Thursday',
+  5: 'Friday',
+  6: 'Saturday',
+});
+
 const t = defineStrings('dates', {
   justNow: 'Just now',
   minutesAgo: '{{count}} min ago',
@@ -61,6 +71,12 @@ export function formatMonth(month: string): string {
 export function formatDate(instant: Instant): string {
   const date = getLagosDate(instant);
   return `${Number(date.slice(8))} ${formatMonth(date)}`;
+}
+
+/** Formats an instant or a calendar date as "Monday 1 Mar 2027", in Lagos. */
+export function formatDateWithWeekday(instant: Instant): string {
+  const weekdayIndex = new Date(getLagosDate(instant)).getUTCDay();
+  return `${WEEKDAYS.getLabel(String(weekdayIndex))} ${formatDate(instant)}`;
 }
 
 /** Formats the time since `instant` as "3 hours ago", or as its date after 30 days. */

@@ -1,6 +1,6 @@
 import { object, string, type InferType } from 'yup';
 import { companySchema } from './companies';
-import { addMilliseconds, DAY_MS, formatDate, getLagosDate, HOUR_MS, type Instant } from './dates';
+import { addMilliseconds, DAY_MS, formatDateWithWeekday, HOUR_MS, type Instant } from './dates';
 import {
   createChoiceSchema,
   createIntegerSchema,
@@ -22,17 +22,7 @@ const t = defineStrings('interviews', {
   noteRequired: 'Say which days and times suit you',
   morningTime: '{{time}} am',
   afternoonTime: '{{time}} pm',
-  dateAndTime: '{{weekday}} {{date}}, {{time}} (WAT)',
-});
-
-const WEEKDAYS = defineEnumeration<string>('weekdays', {
-  0: 'Sunday',
-  1: 'Monday',
-  2: 'Tuesday',
-  3: 'Wednesday',
-  4: 'Thursday',
-  5: 'Friday',
-  6: 'Saturday',
+  dateAndTime: '{{date}}, {{time}} (WAT)',
 });
 
 export const INVITATION_RESPONSES = defineEnumeration('invitationResponses', {
@@ -89,8 +79,7 @@ export function formatTime(time: string): string {
 /** Formats an instant as "Monday 1 Mar 2027, 2:30 pm (WAT)". */
 export function formatInterviewTime(startsAt: Instant): string {
   return t('dateAndTime', {
-    weekday: WEEKDAYS.getLabel(String(new Date(getLagosDate(startsAt)).getUTCDay())),
-    date: formatDate(startsAt),
+    date: formatDateWithWeekday(startsAt),
     time: formatTime(getLagosTime(startsAt)),
   });
 }

@@ -11,6 +11,7 @@ export interface DateInputProps {
   /** Calendar dates such as "2027-03-01". */
   value: string | null;
   minimum: string;
+  hasError: boolean;
   onChange: (value: string | null) => void;
 }
 
@@ -19,6 +20,7 @@ export function DateInput({
   placeholder,
   value,
   minimum,
+  hasError,
   onChange,
 }: DateInputProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -28,6 +30,7 @@ export function DateInput({
         label={label}
         placeholder={placeholder}
         value={value && formatDate(value)}
+        hasError={hasError}
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && (

@@ -3,12 +3,19 @@ import type { ReactNode } from 'react';
 import { useControlStyle } from '@/ui/form/control-style';
 import type { DateInputProps } from './date-input';
 
-export function DateInput({ label, value, minimum, onChange }: DateInputProps): ReactNode {
-  const { paddingHorizontal, ...controlStyle } = useControlStyle(false);
+export function DateInput({
+  label,
+  value,
+  minimum,
+  hasError,
+  onChange,
+}: DateInputProps): ReactNode {
+  const { paddingHorizontal, ...controlStyle } = useControlStyle(hasError);
   return (
     <input
       type="date"
       aria-label={label}
+      aria-invalid={hasError}
       value={value ?? ''}
       min={minimum}
       onChange={(event) => onChange(event.target.value || null)}

@@ -1,5 +1,5 @@
 import {
-  formatDate,
+  formatDateWithWeekday,
   formatMonth,
   getLagosDate,
   isCalendarDate,
@@ -30,12 +30,6 @@ export function getYearOptions(futureYearCount = 0): Option<number>[] {
   }));
 }
 
-/** Formats "2027-03-04" as "Thursday 4 Mar 2027". */
-function formatDateWithWeekday(date: string): string {
-  const weekday = new Date(date).toLocaleDateString('en-NG', { weekday: 'long', timeZone: 'UTC' });
-  return `${weekday} ${formatDate(date)}`;
-}
-
 /** Picks today or a later date. It also spells the date out, as a browser may put the month first. */
 export function FutureDateField<Values extends FieldValues>({
   control,
@@ -57,6 +51,7 @@ export function FutureDateField<Values extends FieldValues>({
             placeholder={t('choose')}
             value={value ?? null}
             minimum={getLagosDate(new Date())}
+            hasError={fieldState.invalid}
             onChange={onChange}
           />
         </View>
