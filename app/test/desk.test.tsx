@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { createEmployer, createResume, createSeeker } from '../../test/builders';
 import {
   addApplicant,
@@ -70,6 +71,25 @@ test('a job that cannot be published says so beside its button', async () => {
   await pressControl('button', 'Publish');
 
   expect(await screen.findByText('Check the fields marked in red.')).toBeOnTheScreen();
+});
+
+test('a failed submission scrolls to a picker that is its first invalid field', async () => {
+  const viewport = {
+    scrollTop: 900,
+    getBoundingClientRect: () => ({ top: 100 }),
+  };
+  const { prototype: scrollView } = ScrollView;
+  scrollView.getNativeScrollRef.mockReturnValue(viewport);
+  View.prototype.getBoundingClientRect = () => ({ top: -300 });
+  await launchApp('/employer/jobs/new', await createEmployer(server));
+  await fillField('Job title', 'Cashier');
+
+  await pressControl('button', 'Publish');
+
+  // The picker is 500 points into the content, and its label is above it.
+  await waitFor(() => expect(scrollView.scrollTo).toHaveBeenCalledWith({ y: 472 }));
+  scrollView.getNativeScrollRef.mockReset();
+  delete View.prototype.getBoundingClientRect;
 });
 
 test("the edit link of another company's job opens its advert", async () => {

@@ -72,6 +72,15 @@ test("a seeker's first launch shows no guest tab while the account loads", async
   expect(await screen.findByRole('link', { name: 'Favourites' })).toBeOnTheScreen();
 });
 
+test('a sheet whose form is invalid says so beside its button', async () => {
+  const [employer, seeker] = await Promise.all([createEmployer(server), createSeeker(server)]);
+  await launchApp(`/jobs/${(await publishJob(employer)).id}?action=report`, seeker);
+
+  await pressControl('button', 'Send report');
+
+  expect(await screen.findByText('Check the fields marked in red.')).toBeOnTheScreen();
+});
+
 test('a missing job leads to the feed', async () => {
   await launchApp('/jobs/999999');
 

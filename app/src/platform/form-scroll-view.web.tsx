@@ -1,2 +1,8 @@
-// Browsers scroll to the focused input by themselves.
+// Browsers scroll to the focused control by themselves.
+import type { RefCallBack } from 'react-hook-form';
+
 export { ScrollView as FormScrollView } from 'react-native';
+
+export function usePickerRef(fieldRef: RefCallBack): RefCallBack {
+  return fieldRef;
+}

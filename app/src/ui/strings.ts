@@ -24,6 +24,7 @@ export const useUiStrings = createStringsHook('ui', {
   errorTitle: 'This did not load',
   notFoundTitle: 'Not available',
   goHome: 'Go to the home screen',
+  invalidFields: 'Check the fields marked in red.',
   uploading: 'Uploading {{name}}',
   characterCount: '{{length}} of {{maximum}}',
 });

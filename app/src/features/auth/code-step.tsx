@@ -1,7 +1,8 @@
-import { codeSchema, verifyCodeSchema } from '@portal/domain/auth';
+import { codeSchema } from '@portal/domain/auth';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { object } from 'yup';
 import { api, SKIP_INVALIDATION } from '@/api/client';
 import { createStringsHook } from '@/i18n';
 import { saveSessionToken } from '@/platform/server';
@@ -27,6 +28,8 @@ const useStrings = createStringsHook('codeStep', {
   changeEmail: 'Change e-mail',
 });
 
+const codeFormSchema = object({ code: codeSchema });
+
 interface CodeStepProps {
   email: string;
   nextPath?: string;
@@ -35,15 +38,15 @@ interface CodeStepProps {
 
 export function CodeStep({ email, nextPath, onChangeEmail }: CodeStepProps): ReactNode {
   const t = useStrings();
-  const form = useSchemaForm(verifyCodeSchema, { email, code: '' });
+  const form = useSchemaForm(codeFormSchema, { code: '' });
   const resend = useMutation({
     mutationFn: () => requestCode(email, nextPath),
     onSuccess: () => showToast(t('resent')),
   });
 
-  const submitForm = createSubmitHandler(form, async (values) => {
+  const submitForm = createSubmitHandler(form, async ({ code }) => {
     const { token, account } = await api.auth.verifyCode.mutate(
-      { ...values, deviceId: getDeviceId() },
+      { email, code, deviceId: getDeviceId() },
       SKIP_INVALIDATION,
     );
     await saveSessionToken(token);

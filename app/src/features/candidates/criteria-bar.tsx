@@ -66,6 +66,7 @@ function ExperienceSheet({
       onClose={onClose}
       footer={
         <FilterSheetFooter
+          form={form}
           clearLabel={t('clear')}
           submitLabel={t('submit')}
           onClear={() => applyFilters(EMPTY_VALUES)}

@@ -12,7 +12,6 @@ import { ButtonRow } from '@/ui/button-row';
 import { FormError } from '@/ui/form/submit';
 import { createSubmitHandler, showFieldErrors } from '@/ui/form/use-schema-form';
 import { ScreenBody, ScreenFooter } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { JobFields } from './job-fields';
 
@@ -20,7 +19,6 @@ const useStrings = createStringsHook('jobEditor', {
   saveDraft: 'Save draft',
   saveChanges: 'Save changes',
   publish: 'Publish',
-  invalid: 'Check the fields marked in red.',
   saved: 'Job saved',
   published: 'Your job is live',
   held: 'Saved, but seekers cannot see this job. Your dashboard says why.',
@@ -47,8 +45,7 @@ export default function JobEditor({
     jobSchema,
     defaultValues,
   );
-  const { isSubmitting, errors: formErrors } = form.formState;
-  const hasFieldErrors = Object.keys(formErrors).some((name) => name !== 'root');
+  const { isSubmitting } = form.formState;
   const [isPublishing, setIsPublishing] = useState(false);
 
   async function saveJob(values: JobInput, shouldPublish: boolean): Promise<void> {
@@ -76,12 +73,6 @@ export default function JobEditor({
         <JobFields form={form} />
       </ScreenBody>
       <ScreenFooter>
-        {/* A phone scrolls to an invalid text input, but not to an invalid picker. */}
-        {hasFieldErrors && (
-          <Text size="small" color="danger">
-            {t('invalid')}
-          </Text>
-        )}
         <FormError form={form} />
         <ButtonRow>
           <Button

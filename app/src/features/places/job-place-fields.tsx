@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { createStringsHook } from '@/i18n';
+import { usePickerRef } from '@/platform/form-scroll-view';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/form/field';
 import { TextField } from '@/ui/form/text-field';
@@ -29,6 +30,7 @@ function PinField({ form }: { form: UseFormReturn<JobInput> }): ReactNode {
     field: { ref },
     fieldState,
   } = useController({ control: form.control, name: 'lat' });
+  const pickerRef = usePickerRef(ref);
   const { locality, placedPin, setPlacedPin } = useJobPin(form);
   const [state, workMode] = useWatch({ control: form.control, name: ['state', 'workMode'] });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -46,7 +48,7 @@ function PinField({ form }: { form: UseFormReturn<JobInput> }): ReactNode {
       {pin && <PinPreview pin={pin} isApproximate={!placedPin} />}
       <Row wrap>
         <Chip
-          ref={ref}
+          ref={pickerRef}
           label={t(pin ? 'movePin' : 'placePin')}
           icon={MapPin}
           onPress={() => setIsSheetOpen(true)}

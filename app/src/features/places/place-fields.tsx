@@ -2,6 +2,7 @@ import { STATES, type StateCode } from '@portal/domain/states';
 import { useState, type ReactNode } from 'react';
 import { useController, type Path, type UseFormReturn } from 'react-hook-form';
 import { createStringsHook } from '@/i18n';
+import { usePickerRef } from '@/platform/form-scroll-view';
 import { Field, FieldRow } from '@/ui/form/field';
 import { PickerButton } from '@/ui/form/picker-button';
 import { OptionSheet } from '@/ui/option-sheet';
@@ -24,6 +25,8 @@ export function PlaceFields<Values extends { state?: StateCode | null; city?: st
     field: { ref: cityRef, value: city, onChange: setCity },
     fieldState: { error: cityError },
   } = useController({ control, name: 'city' as Path<Values> });
+  const statePickerRef = usePickerRef(stateRef);
+  const cityPickerRef = usePickerRef(cityRef);
   const [openSheet, setOpenSheet] = useState<'state' | 'city' | null>(null);
   const state = stateValue as Values['state'];
 
@@ -38,7 +41,7 @@ export function PlaceFields<Values extends { state?: StateCode | null; city?: st
       <FieldRow>
         <Field label={t('state')} error={stateError?.message}>
           <PickerButton
-            ref={stateRef}
+            ref={statePickerRef}
             label={t('state')}
             value={state && STATES.getLabel(state)}
             hasError={stateError !== undefined}
@@ -47,7 +50,7 @@ export function PlaceFields<Values extends { state?: StateCode | null; city?: st
         </Field>
         <Field label={t('city')} error={cityError?.message}>
           <PickerButton
-            ref={cityRef}
+            ref={cityPickerRef}
             label={t('city')}
             value={city}
             hasError={cityError !== undefined}

@@ -82,6 +82,7 @@ export function FilterSheet({
       onClose={onClose}
       footer={
         <FilterSheetFooter
+          form={form}
           clearLabel={t('clear')}
           submitLabel={t('submit')}
           onClear={() => replaceFilter(showKeyword ? {} : { keyword: filter.keyword })}

@@ -2,6 +2,7 @@ import type { Option } from '@portal/domain/strings';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { usePickerRef } from '@/platform/form-scroll-view';
 import { Chip } from '../chip';
 import { Row } from '../layout';
 import { Field, type FieldProps } from './field';
@@ -17,6 +18,7 @@ export function ChoiceField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const pickerRef = usePickerRef(ref);
   return (
     <Field {...labels} error={fieldState.error?.message}>
       <Row wrap role="radiogroup" aria-label={labels.label} style={{ rowGap: 0 }}>
@@ -25,7 +27,7 @@ export function ChoiceField<Values extends FieldValues>({
           return (
             <Chip
               key={option.label}
-              ref={index === 0 ? ref : undefined}
+              ref={index === 0 ? pickerRef : undefined}
               role="radio"
               aria-checked={isSelected}
               label={option.label}

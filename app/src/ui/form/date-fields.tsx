@@ -11,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { DateInput } from '@/platform/date-input';
+import { usePickerRef } from '@/platform/form-scroll-view';
 import { IconButton } from '../button';
 import { Row } from '../layout';
 import { OptionSheet } from '../option-sheet';
@@ -41,11 +42,12 @@ export function FutureDateField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const pickerRef = usePickerRef(ref);
   return (
     <Field {...labels} error={fieldState.error?.message}>
       <Row>
         {/* A failed submission focuses this view, which scrolls the error into sight. */}
-        <View ref={ref} tabIndex={-1} style={{ flex: 1 }}>
+        <View ref={pickerRef} collapsable={false} tabIndex={-1} style={{ flex: 1 }}>
           <DateInput
             label={labels.label}
             placeholder={t('choose')}
@@ -79,6 +81,7 @@ export function MonthField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const pickerRef = usePickerRef(ref);
   const [picker, setPicker] = useState<{ year?: number }>();
 
   function selectOption([option]: (string | number)[]): void {
@@ -90,7 +93,7 @@ export function MonthField<Values extends FieldValues>({
   return (
     <Field {...labels} error={fieldState.error?.message}>
       <PickerButton
-        ref={ref}
+        ref={pickerRef}
         label={labels.label}
         value={value && formatMonth(value)}
         placeholder={placeholder}

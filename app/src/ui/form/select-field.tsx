@@ -1,6 +1,7 @@
 import type { Option } from '@portal/domain/strings';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { usePickerRef } from '@/platform/form-scroll-view';
 import { OptionSheet } from '../option-sheet';
 import { Field, type FieldProps } from './field';
 import { PickerButton } from './picker-button';
@@ -29,6 +30,7 @@ export function SelectField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const pickerRef = usePickerRef(ref);
   const [isOpen, setIsOpen] = useState(false);
   const values = [value ?? []].flat() as OptionValue[];
   const selectedLabels = options
@@ -37,7 +39,7 @@ export function SelectField<Values extends FieldValues>({
   return (
     <Field {...labels} error={fieldState.error?.message}>
       <PickerButton
-        ref={ref}
+        ref={pickerRef}
         label={labels.label}
         value={selectedLabels.join(', ')}
         placeholder={placeholder}
