@@ -63,18 +63,17 @@ describe('a job page', () => {
     },
   );
 
-  test.each(['Apply', 'Save'])(
-    'leads from %s through sign-in to the job in the app',
-    async (label) => {
-      const job = await publishJob(employer);
+  test.each([
+    ['Apply', 'apply'],
+    ['Save', 'save'],
+    ['Report this job', 'report'],
+  ])('leads from %s through sign-in to the job in the app', async (label, action) => {
+    const job = await publishJob(employer);
 
-      const page = await fetchPage(guest, getJobPagePath(job));
+    const page = await fetchPage(guest, getJobPagePath(job));
 
-      expect(page.getLinkHref(label)).toBe(
-        `/sign-in?next=%2Fjobs%2F${job.id}%3Faction%3D${label.toLowerCase()}`,
-      );
-    },
-  );
+    expect(page.getLinkHref(label)).toBe(`/sign-in?next=%2Fjobs%2F${job.id}%3Faction%3D${action}`);
+  });
 
   test('renders bullets, list numbers and bold text', async () => {
     const job = await publishJob(employer, {
