@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { QUERY_CACHE_KEY } from '@/api/query-provider';
+import { storage } from '@/platform/storage';
 import { applyToJob, createEmployer, createSeeker, publishJob } from '../../test/builders';
 import { createOutreach, OUTREACH_BODY } from '../../test/candidate-builders';
 import { fillField, launchApp, pressControl, relaunchApp, server } from './support/app';
@@ -31,6 +33,17 @@ test('a message being typed survives a restart', async () => {
   await relaunchApp(path);
 
   expect(await screen.findByDisplayValue('Yes, I am')).toBeOnTheScreen();
+});
+
+test("a deleted seeker's thread leaves the employer's stored cache", async () => {
+  const { employer, seeker, conversationId } = await createOutreach(server);
+  await seeker.api.messages.send.mutate({ conversationId, body: 'Yes, please' });
+  await launchApp(`/messages/${conversationId}`, employer);
+  await waitFor(() => expect(storage.getItem(QUERY_CACHE_KEY)).toContain('Yes, please'));
+
+  await seeker.api.account.delete.mutate();
+
+  await waitFor(() => expect(storage.getItem(QUERY_CACHE_KEY)).not.toContain('Yes, please'));
 });
 
 test('Send is disabled while offline', async () => {

@@ -24,6 +24,12 @@ export function getErrorCode(error: unknown): TRPC_ERROR_CODE_KEY | undefined {
   return isTRPCClientError<AppRouter>(error) ? error.data?.code : undefined;
 }
 
+/** Returns whether the server said that the data is gone or forbidden. */
+export function isAccessLost(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'NOT_FOUND' || code === 'FORBIDDEN';
+}
+
 export function getFieldErrors(error: unknown): FieldErrors {
   return (isTRPCClientError<AppRouter>(error) && error.data?.fieldErrors) || {};
 }

@@ -8,6 +8,7 @@ import {
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { storage } from '@/platform/storage';
+import { isAccessLost } from './errors';
 import { limitPages } from './paging';
 import { CACHE_LIFETIME_MS, queryClient } from './query-client';
 
@@ -59,7 +60,8 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
         buster: Constants.expoConfig?.version,
         // The default drops a query whose refetch failed, which would empty the next offline start.
         dehydrateOptions: {
-          shouldDehydrateQuery: (query) => query.state.data !== undefined && query.gcTime > 0,
+          shouldDehydrateQuery: ({ state, gcTime }) =>
+            state.data !== undefined && gcTime > 0 && !isAccessLost(state.error),
         },
       }}
       // Restored data shows at once, and is refetched because live events were missed.

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '@/api/connectivity';
-import { getErrorCode, getErrorMessage } from '@/api/errors';
+import { getErrorMessage, isAccessLost } from '@/api/errors';
 import { Button, type ButtonProps } from './button';
 import { EmptyState } from './empty-state';
 import { Card, Stack } from './layout';
@@ -15,11 +15,6 @@ interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
   refetch: () => Promise<unknown>;
-}
-
-function isAccessLost(error: unknown): boolean {
-  const code = getErrorCode(error);
-  return code === 'NOT_FOUND' || code === 'FORBIDDEN';
 }
 
 /** Returns the query's data, unless the server has since said that it is gone or forbidden. */
