@@ -1,8 +1,9 @@
 import type { Role } from '@portal/domain/auth';
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { SuspendedScreen } from '@/features/trust/suspended-screen';
-import { QueryView } from '@/ui/query-view';
+import { getVisibleData, QueryPlaceholder } from '@/ui/query-view';
 import { getSignInHref } from './pending-sign-in';
 import { getHomeHref, useAccountQuery, type Account } from './session';
 
@@ -27,17 +28,19 @@ export function guardScreen(
     const query = useAccountQuery();
     const currentHref = useUnstableGlobalHref();
     const needsProfile = audience === 'seeker' || audience === 'employer';
-    return (
-      <QueryView query={query}>
-        {(account) => {
-          if (!account || (needsProfile && account.name === ''))
-            return <Redirect href={getSignInHref(currentHref)} />;
-          if (!isInAudience(account, audience)) return <Redirect href={getHomeHref(account)} />;
-          if (account.suspensionReason && audience !== 'session')
-            return <SuspendedScreen reason={account.suspensionReason} />;
-          return <Screen key={account.id} account={account} />;
-        }}
-      </QueryView>
-    );
+    const account = getVisibleData(query);
+    if (account === undefined) {
+      return (
+        <SafeAreaView style={{ padding: 16 }}>
+          <QueryPlaceholder query={query} />
+        </SafeAreaView>
+      );
+    }
+    if (!account || (needsProfile && account.name === ''))
+      return <Redirect href={getSignInHref(currentHref)} />;
+    if (!isInAudience(account, audience)) return <Redirect href={getHomeHref(account)} />;
+    if (account.suspensionReason && audience !== 'session')
+      return <SuspendedScreen reason={account.suspensionReason} />;
+    return <Screen key={account.id} account={account} />;
   };
 }
