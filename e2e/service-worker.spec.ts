@@ -1,3 +1,6 @@
+import { readFileSync, statSync } from 'node:fs';
+import { SERVICE_WORKER_PATH, SHELL_PATH } from '@portal/domain/server-paths';
+import { WEB_APP_DIRECTORY } from '@portal/server/paths';
 import {
   createEmployer,
   createResume,
@@ -13,6 +16,21 @@ import {
   waitForStoredText,
   WITH_SERVICE_WORKER,
 } from './service-worker';
+
+/** A first load must stay under 450 kB, of which headers and API responses take about 14 kB. */
+const MAX_OFFLINE_FILE_BYTES = 435_500;
+
+test("the first load's files stay within their size limit", () => {
+  const script = readFileSync(WEB_APP_DIRECTORY + SERVICE_WORKER_PATH, 'utf8');
+  const precachePaths = JSON.parse(script.match(/\["\/.*?"\]/)[0]);
+
+  const byteCount = [SERVICE_WORKER_PATH, ...precachePaths]
+    .map((path) => statSync(`${WEB_APP_DIRECTORY}${path}.br`).size)
+    .reduce((sum, size) => sum + size);
+
+  expect(precachePaths).toContain(SHELL_PATH);
+  expect(byteCount).toBeLessThan(MAX_OFFLINE_FILE_BYTES);
+});
 
 test('two cold starts in a row with the server down show the feed and an opened job', async ({
   server,
