@@ -39,7 +39,7 @@ export function Banner({
       style={{ backgroundColor: useColors()[background], borderRadius: RADII.control }}
     >
       <Icon source={icon} color={foreground} />
-      <Stack fill gap={4} align="flex-start">
+      <Stack fill gap={8} align="flex-start">
         <Text size="small" weight="medium" color={foreground}>
           {message}
         </Text>

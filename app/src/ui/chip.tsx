@@ -42,13 +42,18 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls sideways. */
+/** Chips in one line that scrolls sideways. On desktops they wrap, because a mouse cannot swipe. */
 export function ChipBar({ children }: { children: ReactNode }): ReactNode {
+  if (useIsDesktop())
+    return (
+      <Row wrap style={styles.desktopBar}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal
-      // A mouse cannot swipe, so it needs the scroll bar.
-      showsHorizontalScrollIndicator={useIsDesktop()}
+      showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
       contentContainerStyle={styles.barContent}
@@ -106,5 +111,6 @@ const styles = StyleSheet.create({
   },
   chip: { minHeight: 36, paddingHorizontal: 12, borderRadius: 18, borderWidth: 1 },
   bar: { flexGrow: 0, flexShrink: 0 },
+  desktopBar: { rowGap: 0, paddingHorizontal: 16 },
   barContent: { flexGrow: 1, gap: 8, paddingHorizontal: 16, alignItems: 'center' },
 });

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
+import { Checkbox } from './form/checkbox';
 import { SearchInput } from './form/search-input';
 import { Icon } from './icon';
 import { Stack } from './layout';
@@ -53,6 +54,31 @@ export function OptionSheet<Value extends string | number>({
     else submitValues([value]);
   }
 
+  function renderOption({ value, label }: Option<Value>): ReactNode {
+    const isSelected = values.includes(value);
+    if (isMultiple)
+      return (
+        <Checkbox
+          key={value}
+          label={label}
+          isChecked={isSelected}
+          onChange={() => selectValue(value)}
+        />
+      );
+    return (
+      <MenuRow
+        key={value}
+        label={label}
+        role="radio"
+        aria-checked={isSelected}
+        isSelected={isSelected}
+        onPress={() => selectValue(value)}
+      >
+        {isSelected && <Icon source={Check} color="primary" />}
+      </MenuRow>
+    );
+  }
+
   return (
     <Sheet
       title={title}
@@ -74,18 +100,7 @@ export function OptionSheet<Value extends string | number>({
       }
     >
       <Stack role={isMultiple ? 'group' : 'radiogroup'} aria-label={title}>
-        {matches.map(({ value, label }) => (
-          <MenuRow
-            key={value}
-            label={label}
-            role={isMultiple ? 'checkbox' : 'radio'}
-            aria-checked={values.includes(value)}
-            isSelected={values.includes(value)}
-            onPress={() => selectValue(value)}
-          >
-            {values.includes(value) && <Icon source={Check} color="primary" />}
-          </MenuRow>
-        ))}
+        {matches.map(renderOption)}
       </Stack>
       {matches.length === 0 && <MutedText>{t('noMatches')}</MutedText>}
     </Sheet>

@@ -1,3 +1,4 @@
+import { RADII } from '@portal/domain/design-tokens';
 import { router, useIsFocused, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -37,7 +38,7 @@ export function goBack(parentHref: Href): void {
   else router.replace(parentHref);
 }
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ isRounded = false }: { isRounded?: boolean }): ReactNode {
   const t = useUiStrings();
   const colors = useColors();
   const isOnline = useIsOnline();
@@ -49,7 +50,11 @@ export function OfflineBanner(): ReactNode {
       justify="center"
       wrap
       padding={8}
-      style={{ backgroundColor: colors.warningSoft, rowGap: 0 }}
+      style={{
+        backgroundColor: colors.warningSoft,
+        borderRadius: isRounded ? RADII.control : 0,
+        rowGap: 0,
+      }}
     >
       <Icon source={WifiOff} size={16} color="warning" />
       <Text size="small" weight="bold" color="warning">

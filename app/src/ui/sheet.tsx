@@ -71,7 +71,11 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
               styles.panel,
               isDesktop && styles.dialog,
               header !== undefined && styles.tall,
-              { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+              {
+                backgroundColor: colors.surface,
+                borderColor: colors.border,
+                paddingBottom: insets.bottom,
+              },
             ]}
           >
             <Row style={styles.titleRow}>
@@ -108,7 +112,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
-  dialog: { borderRadius: RADII.card, marginBottom: 24 },
+  dialog: { borderWidth: 1, borderRadius: RADII.card, marginBottom: 24 },
   tall: { height: 640 },
   titleRow: { paddingLeft: 16, paddingRight: 4, paddingVertical: 8 },
   header: { paddingHorizontal: 16, paddingBottom: 8 },

@@ -122,7 +122,7 @@ export function ApplySheet({
         />
       }
     >
-      <OfflineBanner />
+      <OfflineBanner isRounded />
       <Row gap={12}>
         <Avatar name={job.companyName} logoKey={job.logoKey} />
         <Stack fill>

@@ -111,7 +111,7 @@ export default function ReviewSheet({
         </>
       }
     >
-      <OfflineBanner />
+      <OfflineBanner isRounded />
       {isEditing ? (
         <ReviewEditor form={form} draft={pendingImport} />
       ) : (

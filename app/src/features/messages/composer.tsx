@@ -17,6 +17,7 @@ import { createStringsHook } from '@/i18n';
 import { getChatInputProps } from '@/platform/chat-input';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { FormError } from '@/ui/form/submit';
 import { TextInput } from '@/ui/form/text-input';
 import { createSubmitHandler } from '@/ui/form/use-schema-form';
@@ -113,13 +114,15 @@ function RefusalNotice({
     <>
       <Banner message={SEND_REFUSALS.getLabel(refusal)} />
       {refusal === 'blockedByViewer' && conversationId !== null && (
-        <Button
-          label={t('unblock')}
-          variant="secondary"
-          requiresNetwork
-          isLoading={setBlocked.isPending}
-          onPress={() => setBlocked.mutate({ conversationId, isBlocked: false })}
-        />
+        <ButtonRow>
+          <Button
+            label={t('unblock')}
+            variant="secondary"
+            requiresNetwork
+            isLoading={setBlocked.isPending}
+            onPress={() => setBlocked.mutate({ conversationId, isBlocked: false })}
+          />
+        </ButtonRow>
       )}
     </>
   );

@@ -18,7 +18,8 @@ import { DecisionButton } from './decision-button';
 
 const useStrings = createStringsHook('queueItems', {
   heldCompany: 'Company on hold',
-  heldCompanyMessage: 'Its jobs are hidden after {{count}} reports, which are listed below.',
+  heldCompanyMessage:
+    'Its jobs are hidden after {{count}} reports. Each has its own card in this queue.',
   report: 'Reported {{target}}',
   showAll: 'Show all',
   dismiss: 'Dismiss report',
