@@ -42,24 +42,30 @@ export function Chip({
   );
 }
 
-/** Chips in one line that scrolls sideways. On desktops they wrap, because a mouse cannot swipe. */
-export function ChipBar({ children }: { children: ReactNode }): ReactNode {
-  if (useIsDesktop())
-    return (
-      <Row wrap style={styles.desktopBar}>
-        {children}
-      </Row>
-    );
+/** One line of controls that scrolls sideways. */
+export function ScrollingRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse cannot swipe, so it needs the scroll bar.
+      showsHorizontalScrollIndicator={useIsDesktop()}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
       contentContainerStyle={styles.barContent}
     >
       {children}
     </ScrollView>
+  );
+}
+
+/** Chips that scroll sideways on phones and wrap on desktops. */
+export function ChipBar({ children }: { children: ReactNode }): ReactNode {
+  const isDesktop = useIsDesktop();
+  if (!isDesktop) return <ScrollingRow>{children}</ScrollingRow>;
+  return (
+    <Row wrap style={{ rowGap: 0, paddingHorizontal: 16 }}>
+      {children}
+    </Row>
   );
 }
 
@@ -111,6 +117,5 @@ const styles = StyleSheet.create({
   },
   chip: { minHeight: 36, paddingHorizontal: 12, borderRadius: 18, borderWidth: 1 },
   bar: { flexGrow: 0, flexShrink: 0 },
-  desktopBar: { rowGap: 0, paddingHorizontal: 16 },
   barContent: { flexGrow: 1, gap: 8, paddingHorizontal: 16, alignItems: 'center' },
 });

@@ -7,7 +7,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { string, type InferType } from 'yup';
 import { createStringsHook } from '@/i18n';
-import { Chip, ChipBar, FilterChip } from '@/ui/chip';
+import { Chip, ChipBar, FilterChip, ScrollingRow } from '@/ui/chip';
 import { SearchInput } from '@/ui/form/search-input';
 import { Stack } from '@/ui/layout';
 import { Tabs } from '@/ui/tabs';
@@ -56,7 +56,7 @@ function StageTabs({ state, summary, onChange }: DeskFiltersProps): ReactNode {
     { value: 'all' as const, label: t('all'), stages: STAGES.values },
   ];
   return (
-    <ChipBar>
+    <ScrollingRow>
       <Stack style={{ flexGrow: 1 }}>
         <Tabs
           options={tabs.map(({ value, label, stages }) => ({
@@ -68,7 +68,7 @@ function StageTabs({ state, summary, onChange }: DeskFiltersProps): ReactNode {
           onChange={(stage) => onChange({ stage: stage === 'active' ? undefined : stage })}
         />
       </Stack>
-    </ChipBar>
+    </ScrollingRow>
   );
 }
 
