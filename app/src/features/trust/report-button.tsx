@@ -1,7 +1,7 @@
 import { REPORT_TARGETS } from '@portal/domain/trust';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { getSignInHref } from '@/features/auth/pending-sign-in';
 import { useAccount } from '@/features/auth/session';
 import { createStringsHook } from '@/i18n';
@@ -12,7 +12,6 @@ const useStrings = createStringsHook('reportButton', { label: 'Report this {{tar
 
 const SCREEN_PATHS = { job: '/jobs', company: '/companies' };
 
-/** The sheet is open while the URL has `action=report`, so a guest returns to it from sign-in. */
 export function ReportButton({
   target,
   targetId,
@@ -22,8 +21,16 @@ export function ReportButton({
 }): ReactNode {
   const t = useStrings();
   const account = useAccount();
-  const isFocused = useIsFocused();
-  const { action } = useLocalSearchParams<{ action?: string }>();
+  const [isOpen, setIsOpen] = useState(false);
+  // A guest who chose Report returns from sign-in with `action=report`.
+  const { action, id } = useLocalSearchParams<{ action?: string; id?: string }>();
+  const isResumed = account !== null && action === 'report' && id === targetId;
+
+  function closeSheet(): void {
+    setIsOpen(false);
+    if (isResumed) router.setParams({ action: undefined });
+  }
+
   return (
     <>
       <Button
@@ -33,16 +40,12 @@ export function ReportButton({
         requiresNetwork
         onPress={() =>
           account
-            ? router.setParams({ action: 'report' })
+            ? setIsOpen(true)
             : router.push(getSignInHref(`${SCREEN_PATHS[target]}/${targetId}?action=report`))
         }
       />
-      {action === 'report' && account !== null && isFocused && (
-        <ReportSheet
-          target={target}
-          targetId={targetId}
-          onClose={() => router.setParams({ action: undefined })}
-        />
+      {(isOpen || isResumed) && (
+        <ReportSheet target={target} targetId={targetId} onClose={closeSheet} />
       )}
     </>
   );
