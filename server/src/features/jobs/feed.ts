@@ -6,6 +6,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/any-of';
 import { createPage, parseTimeCursor, type Page } from '../../db/paging';
+import { PREPARED } from '../../db/prepared-statements';
 import { guestProcedure } from '../../trpc';
 import { validateInput } from '../../validation';
 import { isJobListed, selectJobCards, type JobCard } from './queries';
@@ -44,7 +45,8 @@ export async function fetchFeedPage(ctx: Context, feedQuery: FeedQuery): Promise
   const rows = await query
     .orderBy('jobs.publishedAt', 'desc')
     .orderBy('jobs.id', 'desc')
-    .limit(PAGE_SIZE + 1)
+    .limit(sql.lit(PAGE_SIZE + 1))
+    .modifyEnd(PREPARED)
     .execute();
   return createPage(rows, (job) => `${job.publishedAt?.getTime()}_${job.id}`);
 }
