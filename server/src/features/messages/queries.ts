@@ -21,6 +21,9 @@ export interface Message {
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row type.
 export function selectMessages(ctx: ViewerContext, conversationId: string | null) {
   const isMine = sql<boolean>`sender_user_id = ${ctx.viewer.userId}`;
+  // The subquery hides the id from the planner. For a long thread it would walk the primary key,
+  // past every newer message of other threads.
+  const hiddenId = sql<string>`(select ${conversationId}::bigint)`;
   return ctx.db
     .selectFrom('messages')
     .select([
@@ -31,7 +34,7 @@ export function selectMessages(ctx: ViewerContext, conversationId: string | null
       isMine.as('isMine'),
       sql<boolean>`has_warning and not ${isMine}`.as('hasWarning'),
     ])
-    .where('conversationId', '=', conversationId);
+    .where('conversationId', '=', hiddenId);
 }
 
 /** Counts the viewer's unread messages that satisfy `condition`, up to MAX_UNREAD_COUNT. */
