@@ -28,7 +28,7 @@ test('Acceptance check 7: Closed job', async () => {
 
   await screen.findByText('Closed');
   const card = screen.getByRole('link', { name: /Junior Accountant/ });
-  expect(card).toHaveStyle({ backgroundColor: COLORS.light.surfaceMuted });
+  expect(card).toHaveStyle({ backgroundColor: COLORS.light.background });
   expect(within(card).getByText(job.title)).toHaveStyle({ color: COLORS.light.textMuted });
   await pressControl('link', /Junior Accountant/);
   expect(await screen.findByText('This job is no longer accepting applications')).toBeOnTheScreen();

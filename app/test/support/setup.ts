@@ -8,6 +8,15 @@ jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => jest.requireActual('./maps'));
 
+// A throttled write would outlive the app that a test killed, and store its cache in the next one.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const actual = jest.requireActual('@tanstack/query-async-storage-persister');
+  return {
+    createAsyncStoragePersister: (options) =>
+      actual.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
+
 installNetwork();
 configure({ asyncUtilTimeout: 15_000 });
 
