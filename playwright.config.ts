@@ -4,6 +4,24 @@ import { findChromium } from './test/chromium';
 
 loadEnvironmentFile();
 
+// Chromium renders its address bar's popups for each context, which takes a seventh of a test's CPU
+// time. The switch replaces Playwright's own, so the other names restate what matters of that.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './test/database-template.ts',
@@ -15,5 +33,11 @@ export default defineConfig({
   retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 15_000 },
-  use: { actionTimeout: 15_000, launchOptions: { executablePath: findChromium() } },
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
+    },
+  },
 });

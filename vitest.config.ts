@@ -7,7 +7,7 @@ export default defineConfig({
   test: {
     setupFiles: ['test/child-process-loader.ts', 'test/seed-property-tests.ts'],
     // Each worker's server holds up to 17 of PostgreSQL's default 100 connections.
-    maxWorkers: 4,
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },

@@ -6,7 +6,10 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   setupFilesAfterEnv: ['./test/support/setup.ts'],
   testTimeout: 90_000,
-  maxWorkers: 2,
+  // A second worker would repeat the first one's transforms, which are half of a cold run.
+  maxWorkers: 1,
+  // The app's query cache and WebSocket keep timers for as long as it runs.
+  forceExit: true,
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
