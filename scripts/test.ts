@@ -13,11 +13,12 @@ async function checkPrerequisites(): Promise<void> {
 
 await runEntryPoint(async () => {
   await checkPrerequisites();
-  // The build and Jest each use one core, so Vitest runs beside them. Its output is printed after theirs.
-  const serverTests = execa({ all: true, reject: false })`npm run test:server`;
-  await runCommands(['npm run build', 'npm run test:app']);
-  const { all: output, failed } = await serverTests;
-  console.log(output);
-  if (failed) process.exitCode = 1;
-  else await runCommands(['npm run test:browser']);
+  // The build and Jest each use one core, so Vitest runs beside them. Its output follows theirs.
+  const [appTests, serverTests] = await Promise.all([
+    execa('npm run build && npm run test:app', { shell: true, stdio: 'inherit', reject: false }),
+    execa('npm run test:server', { shell: true, all: true, reject: false }),
+  ]);
+  console.log(serverTests.all);
+  if (appTests.failed || serverTests.failed) process.exit(1);
+  await runCommands(['npm run test:browser']);
 });
