@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
-import { createEmployer, createSeeker, publishJob } from '../../test/builders';
+import { syncResumeDraft } from '@/features/resumes/draft-sync';
+import { createEmployer, createResume, createSeeker, publishJob } from '../../test/builders';
 import { fillField, launchApp, pressControl, relaunchApp, server } from './support/app';
 
 test('a guest who taps the heart returns to the saved job, even if the app is killed at the code', async () => {
@@ -25,6 +27,23 @@ test('a job being typed survives a restart', async () => {
   await relaunchApp('/employer/jobs/new');
 
   expect(await screen.findByDisplayValue('Night Watchman')).toBeOnTheScreen();
+});
+
+test('the resume editor says "Saved" after the background sync has sent its draft', async () => {
+  const seeker = await createSeeker(server);
+  const { id } = await createResume(seeker);
+  await launchApp(`/resumes/${id}`, seeker);
+  await screen.findByText('Saved');
+  onlineManager.setOnline(false);
+  await fillField('Resume title', 'Audit resume');
+  // The editor's own save is due a second after the edit, and does nothing offline.
+  await new Promise((resolve) => setTimeout(resolve, 1_200));
+  await syncResumeDraft(seeker.id, id);
+  await screen.findByText('Saved on this device until you are back online');
+
+  onlineManager.setOnline(true);
+
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 test('a new job waits behind a button instead of moving the feed', async () => {

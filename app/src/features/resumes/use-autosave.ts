@@ -82,11 +82,15 @@ export function useAutosave(resume: Resume): Autosave {
     };
   }, [form, draft, initial, seekerId, id]);
 
+  // The status decides, not the draft: `useResumeSync` may have sent and removed that already.
+  const savePendingEdit = useEffectEvent(() => {
+    if (status !== 'saved') void saveNow();
+  });
   useEffect(() => {
-    if (!isOnline || !draft.read()) return;
-    const timer = setTimeout(() => saveDraft());
+    if (!isOnline) return;
+    const timer = setTimeout(() => savePendingEdit());
     return () => clearTimeout(timer);
-  }, [isOnline, draft]);
+  }, [isOnline]);
 
   // Adopts a version that another editor saved, unless this one has an unsaved edit.
   useEffect(() => {
