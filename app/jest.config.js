@@ -6,7 +6,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   setupFilesAfterEnv: ['./test/support/setup.ts'],
   testTimeout: 90_000,
-  // A second worker would repeat the first one's transforms, which are half of a cold run.
+  // A second worker repeats the first one's transforms, so it does not shorten a cold run.
   maxWorkers: 1,
   // The app's query cache and WebSocket keep timers for as long as it runs.
   forceExit: true,

@@ -6,7 +6,7 @@ const OUTPUT_DIRECTORY = 'server/dist';
 /** The first three read files of their own at run time. The AWS SDK is large and optional. */
 const EXTERNAL_PACKAGES = ['sharp', 'pdfkit', 'expo-server-sdk', '@aws-sdk/*'];
 
-/** Bundles the libraries too: resolving and reading their files took most of a process's start-up. */
+/** Bundles the libraries too: resolving and reading their files took half of a process's load time. */
 export async function buildServer(): Promise<void> {
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await build({
